@@ -1,0 +1,49 @@
+"""Builds the FastAPI application from the settings and gateways that an entry point passes."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from app.api.error_handlers import add_error_handlers
+from app.api.router import router
+from app.context import AppContext, Gateways
+from app.core.clock import Clock, get_system_time
+from app.core.limits import DEFAULT_MAX_BODY_BYTES
+from app.core.settings import Settings
+from app.db.engine import create_engine
+from app.tasks.scheduler import run_scheduler
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with run_scheduler(context):
+        yield
+    await context.engine.dispose()
+
+
+def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_system_time) -> FastAPI:
+    app = FastAPI(
+        title="Chipless",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
+        # The function name becomes the operationId, and so the name in the generated client.
+        generate_unique_id_function=lambda route: route.name,
+        # The interactive documentation pages load scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    engine = create_engine(settings)
+    app.state.context = AppContext(
+        settings=settings,
+        gateways=gateways,
+        get_time=get_time,
+        engine=engine,
+        session_factory=async_sessionmaker(engine, expire_on_commit=False),
+    )
+    add_error_handlers(app)
+    app.include_router(router)
+    return app

@@ -1,0 +1,27 @@
+"""What one worker process shares between requests."""
+
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+
+from app.core.clock import Clock
+from app.core.settings import Settings
+from app.gateways.identity import IdentityGateway
+from app.gateways.mail import MailGateway
+from app.gateways.payment import PaymentGateway
+
+
+@dataclass(frozen=True)
+class Gateways:
+    mail: MailGateway
+    payment: PaymentGateway
+    identity: IdentityGateway
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    gateways: Gateways
+    get_time: Clock
+    engine: AsyncEngine
+    session_factory: async_sessionmaker[AsyncSession]

@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class IdentityGateway(Protocol):
+    """Sign in with Apple and Google."""

@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class MailGateway(Protocol):
+    async def send_message(self, recipient: str, subject: str, body: str) -> None: ...
