@@ -176,6 +176,16 @@ def upgrade() -> None:
         sa.Column("distance_m", sa.Double(), nullable=False),
         sa.Column("track_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_upload_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("point_count", sa.Integer(), nullable=False),
+        sa.Column("is_complete", sa.Boolean(), nullable=False),
+        sa.Column("pauses", sa.JSON(), nullable=False),
+        sa.Column("km_times_s", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("mile_times_s", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("timing_state", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("route", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("thumbnail", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("timed_course_version", sa.Integer(), nullable=True),
+        sa.Column("progress_m", sa.Double(), nullable=False),
         sa.Column("passage_times_s", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("race_time_s", sa.Integer(), nullable=True),
         sa.Column("review_flags", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -185,10 +195,11 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["race_id"], ["races.id"], name=op.f("fk_runs_race_id"), ondelete="SET NULL"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_runs_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
+        postgresql_with={"fillfactor": 70, "toast_tuple_target": 4000},
     )
     op.create_index(op.f("ix_runs_challenge_id"), "runs", ["challenge_id"], unique=False)
     op.create_index(op.f("ix_runs_race_id"), "runs", ["race_id"], unique=False)
-    op.create_index(op.f("ix_runs_user_id_started_at"), "runs", ["user_id", "started_at"], unique=False)
+    op.create_index(op.f("ix_runs_user_id_started_at_id"), "runs", ["user_id", "started_at", "id"], unique=False)
     op.create_table(
         "registrations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -218,12 +229,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "race_id", name=op.f("uq_registrations_user_id_race_id")),
     )
     op.create_index(op.f("ix_registrations_category_id"), "registrations", ["category_id"], unique=False)
+    op.create_table(
+        "track_batches",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("first_point_index", sa.Integer(), nullable=False),
+        sa.Column("times_ms", postgresql.ARRAY(sa.Integer(), dimensions=1), nullable=False),
+        sa.Column("lats_e7", postgresql.ARRAY(sa.Integer(), dimensions=1), nullable=False),
+        sa.Column("lons_e7", postgresql.ARRAY(sa.Integer(), dimensions=1), nullable=False),
+        sa.Column("accuracies_m", postgresql.ARRAY(sa.REAL(), dimensions=1), nullable=False),
+        sa.Column("mocked_indexes", postgresql.ARRAY(sa.SmallInteger(), dimensions=1), nullable=False),
+        sa.ForeignKeyConstraint(["run_id"], ["runs.id"], name=op.f("fk_track_batches_run_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("run_id", "first_point_index", name=op.f("pk_track_batches")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("track_batches")
     op.drop_index(op.f("ix_registrations_category_id"), table_name="registrations")
     op.drop_table("registrations")
-    op.drop_index(op.f("ix_runs_user_id_started_at"), table_name="runs")
+    op.drop_index(op.f("ix_runs_user_id_started_at_id"), table_name="runs")
     op.drop_index(op.f("ix_runs_race_id"), table_name="runs")
     op.drop_index(op.f("ix_runs_challenge_id"), table_name="runs")
     op.drop_table("runs")

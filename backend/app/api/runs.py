@@ -1,52 +1,71 @@
+"""These routes take the session id instead of Database and CurrentUserId.
+
+Their services check the session in their own transaction, which ends before the ranking is read.
+"""
+
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from app.api.dependencies import CurrentUserId
+from app.api.dependencies import Context, CurrentSessionId
+from app.api.workout_body import MAX_WORKOUT_BODY_BYTES, WorkoutBody, describe_workout_body
 from app.schemas.run import RunDetail, RunPage
-from app.schemas.run_upload import NewRun, PointBatch, RunEnd, RunSubmission, UploadStatus, WorkoutImport
+from app.schemas.run_upload import NewRun, PointBatch, RunEnd, RunSubmission, UploadStatus
+from app.services.point_upload import store_batch
+from app.services.run_completion import complete_run, discard_own_run
+from app.services.run_creation import start_run
+from app.services.run_history import load_run_detail, load_run_page
+from app.services.run_submission import submit_own_run
+from app.services.workout_import import store_workout
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 50
 
 router = APIRouter(tags=["runs"])
 
 
 @router.post("/runs/{run_id}/points")
-async def upload_points(run_id: UUID, body: PointBatch, user_id: CurrentUserId) -> UploadStatus:
-    raise NotImplementedError
+async def upload_points(run_id: UUID, body: PointBatch, session_id: CurrentSessionId, context: Context) -> UploadStatus:
+    return await store_batch(context, session_id, run_id, body)
 
 
 @router.post("/runs")
-async def create_run(body: NewRun, user_id: CurrentUserId) -> UploadStatus:
-    raise NotImplementedError
+async def create_run(body: NewRun, session_id: CurrentSessionId, context: Context) -> UploadStatus:
+    return await start_run(context, session_id, body)
 
 
 @router.post("/runs/{run_id}/finish")
-async def finish_run(run_id: UUID, body: RunEnd, user_id: CurrentUserId) -> UploadStatus:
-    raise NotImplementedError
+async def finish_run(run_id: UUID, body: RunEnd, session_id: CurrentSessionId, context: Context) -> UploadStatus:
+    return await complete_run(context, session_id, run_id, body)
 
 
 @router.post("/runs/{run_id}/submit")
-async def submit_run(run_id: UUID, body: RunSubmission, user_id: CurrentUserId) -> RunDetail:
-    raise NotImplementedError
+async def submit_run(run_id: UUID, body: RunSubmission, session_id: CurrentSessionId, context: Context) -> RunDetail:
+    return await submit_own_run(context, session_id, run_id, body)
 
 
-@router.delete("/runs/{run_id}", status_code=204)
-async def discard_run(run_id: UUID, user_id: CurrentUserId) -> None:
-    raise NotImplementedError
+@router.delete("/runs/{run_id}", status_code=HTTPStatus.NO_CONTENT)
+async def discard_run(run_id: UUID, session_id: CurrentSessionId, context: Context) -> None:
+    await discard_own_run(context, session_id, run_id)
 
 
-@router.post("/runs/import")
-async def import_workout(body: WorkoutImport, user_id: CurrentUserId) -> RunDetail:
-    raise NotImplementedError
+@router.post("/runs/import", max_body_size=MAX_WORKOUT_BODY_BYTES, openapi_extra=describe_workout_body())
+async def import_workout(workout: WorkoutBody, session_id: CurrentSessionId, context: Context) -> RunDetail:
+    return await store_workout(context, session_id, workout)
 
 
 @router.get("/runs/{run_id}")
-async def get_run(run_id: UUID, user_id: CurrentUserId) -> RunDetail:
-    raise NotImplementedError
+async def get_run(run_id: UUID, session_id: CurrentSessionId, context: Context) -> RunDetail:
+    return await load_run_detail(context, session_id, run_id)
 
 
 @router.get("/runs")
 async def list_runs(
-    user_id: CurrentUserId, cursor: UUID | None = None, limit: Annotated[int, Query(ge=1, le=50)] = 20
+    session_id: CurrentSessionId,
+    context: Context,
+    cursor: UUID | None = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> RunPage:
-    raise NotImplementedError
+    return await load_run_page(context, session_id, cursor, limit)

@@ -83,6 +83,6 @@ class RunDetail(RunFigures):
     km_splits: list[RunSplit]
     mile_splits: list[RunSplit]
     segments: list[list[Coordinate]] = Field(
-        description="The simplified route, divided at pauses and signal gaps; empty once the track has expired"
+        description="The simplified route, divided at pauses and gaps; empty before the run ends and after expiry"
     )
     race: RunRaceDetail | None

@@ -80,15 +80,18 @@ class RunSubmission(Schema):
     replace_finish: bool = Field(default=False, description="The runner confirmed replacing their current finish")
 
 
-class WorkoutImport(Schema):
+class Workout(Schema):
     workout_id: str = Field(min_length=1, max_length=MAX_WORKOUT_ID_LENGTH, pattern=SINGLE_LINE_PATTERN)
     started_at: Instant
     ended_at: Instant
     utc_offset_minutes: UtcOffsetMinutes
-    points: list[RunPoint] = Field(max_length=MAX_RUN_POINT_COUNT)
     pause_intervals: RunPauses
     race_id: UUID | None = None
     replace_finish: bool = False
+
+
+class WorkoutImport(Workout):
+    points: list[RunPoint] = Field(max_length=MAX_RUN_POINT_COUNT, fail_fast=True)
 
 
 class RaceProgress(RunResult):

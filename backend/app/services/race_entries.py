@@ -1,0 +1,170 @@
+"""Decides whether a run may enter a race, and which of an athlete's runs supplies their one result."""
+
+from dataclasses import asdict
+from datetime import datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import and_, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from app.core.errors import MissingResourceError, RuleViolationError
+from app.db.base import JsonObject
+from app.models.race import Race
+from app.models.registration import Registration
+from app.models.run import Run, RunSource
+from app.services.ranking_events import notify_ranking_changed
+from app.services.run_access import RACE_CLOSES_AT, RunRow
+from app.timing.engine import TimingState, summarize_race
+from app.timing.prepared_course import PreparedCourse
+from app.timing.review_flags import check_late_upload
+
+PHONE_WINDOW_TOLERANCE = timedelta(minutes=2)
+MAX_FUTURE_START = timedelta(minutes=10)
+
+
+class NotRegisteredError(RuleViolationError):
+    def __init__(self, race_id: UUID) -> None:
+        super().__init__("not_registered", f"The caller has no registration for race id={race_id}")
+
+
+class RaceEntry(NamedTuple):
+    registration_id: UUID
+    course_version: int
+    closes_at: datetime
+
+
+class RaceOutcome(NamedTuple):
+    """The columns of a Run that hold its GPS result."""
+
+    progress_m: float
+    passage_times_s: list[int | None]
+    race_time_s: int | None
+    review_flags: list[JsonObject]
+
+
+class CountedRun(NamedTuple):
+    id: UUID
+    started_at: datetime
+    ended_at: datetime | None
+    race_time_s: int | None
+
+
+class LockedRegistration(NamedTuple):
+    # The organizer disqualified the athlete or entered a manual time.
+    has_decision: bool
+    counted_run: CountedRun | None
+
+
+EMPTY_OUTCOME = RaceOutcome(progress_m=0, passage_times_s=[], race_time_s=None, review_flags=[])
+
+
+async def validate_entry(
+    connection: AsyncConnection, race_id: UUID, user_id: UUID, source: RunSource, started_at: datetime, now: datetime
+) -> RaceEntry:
+    """Raise unless user_id is registered for the race and its window holds started_at."""
+    rows = await connection.execute(
+        select(Registration.id, Race.course_version, RACE_CLOSES_AT, Race.window_start, Race.window_end)
+        .select_from(Race)
+        .outerjoin(Registration, and_(Registration.race_id == Race.id, Registration.user_id == user_id))
+        .where(Race.id == race_id, Race.published_at.is_not(None))
+        # FOR KEY SHARE prevents the race's deletion until the run references it.
+        .with_for_update(of=Race, read=True, key_share=True)
+    )
+    row = rows.one_or_none()
+    if row is None:
+        raise MissingResourceError("race_not_found", f"No race with id={race_id}")
+    if row.id is None:
+        raise NotRegisteredError(race_id)
+    tolerance = PHONE_WINDOW_TOLERANCE if source is RunSource.PHONE else timedelta()
+    if not row.window_start - tolerance <= started_at <= row.window_end + tolerance:
+        raise RuleViolationError(
+            "outside_window",
+            f"startedAt={started_at.isoformat()} is outside the race's start window",
+            {"windowStart": row.window_start.isoformat(), "windowEnd": row.window_end.isoformat()},
+        )
+    if started_at > now + MAX_FUTURE_START:
+        ahead_s = round((started_at - now).total_seconds())
+        raise RuleViolationError("start_in_future", f"startedAt is {ahead_s} s after server time", {"aheadS": ahead_s})
+    return RaceEntry(row.id, row.course_version, row.closes_at)
+
+
+def build_outcome(state: TimingState, course: PreparedCourse, closes_at: datetime | None, now: datetime) -> RaceOutcome:
+    timing = summarize_race(state, course)
+    passage_times_s = [
+        None if time_s is None else time_s - timing.origin_time_s
+        for time_s in timing.passage_times_s[: timing.next_checkpoint_index]
+    ]
+    if timing.race_time_s is None:
+        return RaceOutcome(timing.progress_m, passage_times_s, race_time_s=None, review_flags=[])
+    flags = [asdict(flag) for flag in (*timing.review_flags, check_late_upload(closes_at, now)) if flag is not None]
+    return RaceOutcome(timing.progress_m, passage_times_s, timing.race_time_s, flags)
+
+
+async def lock_registration(connection: AsyncConnection, registration_id: UUID) -> LockedRegistration | None:
+    """Serialize the runs that compete for a registration. Lock the run first, to keep one lock order."""
+    rows = await connection.execute(
+        select(Registration.run_id, Registration.dq_reason, Registration.manual_time_s)
+        .where(Registration.id == registration_id)
+        .with_for_update()
+    )
+    registration = rows.one_or_none()
+    if registration is None:
+        return None
+    # A separate statement sees what the previous holder of the lock committed; a join would not.
+    run_rows = await connection.execute(
+        select(Run.id, Run.started_at, Run.ended_at, Run.race_time_s).where(Run.id == registration.run_id)
+    )
+    run = run_rows.one_or_none()
+    return LockedRegistration(
+        has_decision=registration.dq_reason is not None or registration.manual_time_s is not None,
+        counted_run=None if run is None else CountedRun(*run),
+    )
+
+
+async def set_counted_run(
+    connection: AsyncConnection, race_id: UUID, registration_id: UUID, run_id: UUID | None
+) -> None:
+    """An acceptance applies to one timing of one run, so it is cleared too."""
+    await connection.execute(
+        update(Registration).where(Registration.id == registration_id).values(run_id=run_id, accepted_run_id=None)
+    )
+    await notify_ranking_changed(connection, race_id)
+
+
+async def withdraw_result(connection: AsyncConnection, run_id: UUID) -> None:
+    """Detach the run from its registration. A dq or a manual time stays."""
+    race_id = await connection.scalar(
+        update(Registration).where(Registration.run_id == run_id).values(run_id=None).returning(Registration.race_id)
+    )
+    if race_id is not None:
+        await notify_ranking_changed(connection, race_id)
+
+
+async def claim_registration(connection: AsyncConnection, run: RunRow, now: datetime) -> bool:
+    """Make `run` the registration's result if that needs no confirmation. Return whether it is the result."""
+    if run.race_id is None or run.registration_id is None:
+        return False
+    registration = await lock_registration(connection, run.registration_id)
+    if registration is None:
+        return False
+    if registration.counted_run is not None and registration.counted_run.id == run.run_id:
+        return True
+    if not _can_replace_result(registration, run, now):
+        return False
+    await set_counted_run(connection, run.race_id, run.registration_id, run.run_id)
+    return True
+
+
+def _can_replace_result(registration: LockedRegistration, run: RunRow, now: datetime) -> bool:
+    has_finished = run.race_time_s is not None
+    # A late finish is held for review, so it is the only change that a closed race admits.
+    if run.is_race_closed(now) and not has_finished:
+        return False
+    counted_run = registration.counted_run
+    if counted_run is None:
+        return True
+    if registration.has_decision or counted_run.race_time_s is not None:
+        return False
+    # Of two runs on the course, the later start is counted until either one finishes.
+    return has_finished or counted_run.ended_at is not None or run.started_at > counted_run.started_at

@@ -1,0 +1,141 @@
+"""Selects a run with its race and registration on behalf of its owner."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, and_, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from app.core.errors import MissingResourceError
+from app.db.base import JsonObject
+from app.models.race import AUTOMATIC_CLOSE_DELAY, Race
+from app.models.registration import Registration
+from app.models.run import Run, RunSource, RunState
+from app.models.user import AuthSession
+from app.services.sessions import load_session_user_id
+from app.services.track_storage import is_track_expired
+from app.timing.moving_time import Pause
+
+RACE_CLOSES_AT = func.coalesce(Race.closed_at, Race.window_end + AUTOMATIC_CLOSE_DELAY).label("closes_at")
+
+
+class MissingRunError(MissingResourceError):
+    """Also raised for another user's run, so that a response does not reveal which ids exist."""
+
+    def __init__(self, run_id: UUID) -> None:
+        super().__init__("run_not_found", f"The caller has no run with id={run_id}")
+
+
+@dataclass(slots=True)
+class RunRow:
+    """A row of select_runs. The fields of the race and the registration are None where those do not exist."""
+
+    run_id: UUID
+    race_id: UUID | None
+    source: RunSource
+    state: RunState
+    started_at: datetime
+    ended_at: datetime | None
+    track_expires_at: datetime | None
+    progress_m: float
+    passage_times_s: list[int | None]
+    race_time_s: int | None
+    review_flags: list[JsonObject]
+    closes_at: datetime | None
+    registration_id: UUID | None
+    # Whether this run supplies the registration's result.
+    is_counted: bool
+    accepted_run_id: UUID | None
+    dq_reason: str | None
+    manual_time_s: int | None
+
+    def has_track(self, now: datetime) -> bool:
+        return self.state is not RunState.DISCARDED and not is_track_expired(self.track_expires_at, now)
+
+    def is_race_closed(self, now: datetime) -> bool:
+        return self.closes_at is not None and self.closes_at <= now
+
+
+@dataclass(slots=True)
+class LockedRun(RunRow):
+    user_id: UUID
+    is_complete: bool
+    point_count: int
+    pauses: list[Pause]
+    timing_state: JsonObject | None
+    timed_course_version: int | None
+    course_version: int | None
+
+    def __post_init__(self) -> None:
+        # JSON stores each Pause as a list.
+        self.pauses = [Pause(*pause) for pause in self.pauses]
+
+
+def select_runs() -> Select[*tuple[Any, ...]]:
+    return (
+        select(
+            Run.id.label("run_id"),
+            Run.race_id,
+            Run.source,
+            Run.state,
+            Run.started_at,
+            Run.ended_at,
+            Run.track_expires_at,
+            Run.progress_m,
+            Run.passage_times_s,
+            Run.race_time_s,
+            Run.review_flags,
+            RACE_CLOSES_AT,
+            Registration.id.label("registration_id"),
+            Registration.run_id.is_not_distinct_from(Run.id).label("is_counted"),
+            Registration.accepted_run_id,
+            Registration.dq_reason,
+            Registration.manual_time_s,
+        )
+        .select_from(Run)
+        .outerjoin(Race, Race.id == Run.race_id)
+        .outerjoin(Registration, and_(Registration.user_id == Run.user_id, Registration.race_id == Run.race_id))
+    )
+
+
+# The session check is part of this statement, which saves every upload one round trip.
+LOCK_RUN = (
+    select_runs()
+    .add_columns(
+        Run.user_id,
+        Run.is_complete,
+        Run.point_count,
+        Run.pauses,
+        Run.timing_state,
+        Run.timed_course_version,
+        Race.course_version,
+    )
+    .join(AuthSession, AuthSession.user_id == Run.user_id)
+    .where(
+        Run.id == bindparam("run_id"),
+        AuthSession.id == bindparam("session_id"),
+        AuthSession.expires_at > bindparam("now"),
+    )
+    .with_for_update(of=Run, key_share=True)
+)
+
+
+async def lock_run_if_exists(
+    connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime
+) -> LockedRun | None:
+    """Lock the run until the transaction ends. Raises UnauthenticatedError if the session is not valid."""
+    rows = await connection.execute(LOCK_RUN, {"run_id": run_id, "session_id": session_id, "now": now})
+    row = rows.one_or_none()
+    if row is None:
+        await load_session_user_id(connection, session_id, now)
+        return None
+    return LockedRun(**row._asdict())
+
+
+async def lock_run(connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime) -> LockedRun:
+    run = await lock_run_if_exists(connection, session_id, run_id, now)
+    if run is None:
+        raise MissingRunError(run_id)
+    return run

@@ -1,0 +1,102 @@
+"""Computations over a whole track. They run outside the event loop, so that uploads continue meanwhile."""
+
+import asyncio
+from collections.abc import Callable, Sequence
+from concurrent.futures import ProcessPoolExecutor
+from functools import partial
+from multiprocessing import get_context
+from typing import NamedTuple, TypeVar
+
+from app.models.run import Segments
+from app.services.track_storage import PackedBatch, count_points, unpack_points
+from app.timing.course import downsample_points
+from app.timing.engine import TimingState, advance_timing
+from app.timing.geo import Coordinate
+from app.timing.moving_time import Pause
+from app.timing.outline import MAX_OUTLINE_POINT_COUNT, simplify_outline
+from app.timing.prepared_course import PreparedCourse
+from app.timing.track_filter import build_route_segments
+
+MAX_THREAD_POINT_COUNT = 25_000
+MAX_THUMBNAIL_POINT_COUNT = 48
+# Simplification costs more per point than timing does, so it reads a multiple of its output size only.
+SIMPLIFICATION_INPUT_RATIO = 3
+MIN_MEAN_SEGMENT_POINT_COUNT = 4
+ROUTE_DECIMAL_COUNT = 5
+
+ReturnType = TypeVar("ReturnType")
+
+# One subprocess at a time bounds the CPU and memory that long tracks take from a race in progress.
+_subprocess_lock = asyncio.Lock()
+
+
+class TrackSummary(NamedTuple):
+    """The columns of a Run that are derived from its whole track."""
+
+    distance_m: float
+    km_times_s: list[int]
+    mile_times_s: list[int]
+    route: Segments
+    thumbnail: Segments
+
+
+async def offload_computation(compute: Callable[[], ReturnType], point_count: int) -> ReturnType:
+    """A thread starts at once but competes for the GIL, so a long track gets a subprocess. compute must pickle."""
+    if point_count <= MAX_THREAD_POINT_COUNT:
+        return await asyncio.to_thread(compute)
+    async with _subprocess_lock:
+        executor = ProcessPoolExecutor(max_workers=1, mp_context=get_context("spawn"))
+        try:
+            return await asyncio.wrap_future(executor.submit(compute))
+        finally:
+            executor.shutdown(wait=False)
+
+
+async def replay_track(batches: list[PackedBatch], pauses: list[Pause], course: PreparedCourse) -> TimingState:
+    return await offload_computation(partial(_replay_track, batches, pauses, course), count_points(batches))
+
+
+async def summarize_track(batches: list[PackedBatch], pauses: list[Pause]) -> TrackSummary:
+    return await offload_computation(partial(_summarize_track, batches, pauses), count_points(batches))
+
+
+def _replay_track(batches: list[PackedBatch], pauses: list[Pause], course: PreparedCourse) -> TimingState:
+    state = TimingState()
+    advance_timing(state, course, unpack_points(batches), pauses)
+    return state
+
+
+def _summarize_track(batches: list[PackedBatch], pauses: list[Pause]) -> TrackSummary:
+    points = unpack_points(batches)
+    state = TimingState()
+    advance_timing(state, None, points, pauses)
+    lines = [[Coordinate(point.lat, point.lon) for point in line] for line in build_route_segments(points, pauses)]
+    route = _simplify_segments(lines, MAX_OUTLINE_POINT_COUNT)
+    return TrackSummary(
+        distance_m=state.track.distance_m,
+        km_times_s=[time_ms // 1000 for time_ms in state.track.km_times_ms],
+        mile_times_s=[time_ms // 1000 for time_ms in state.track.mile_times_ms],
+        route=_round_segments(route),
+        thumbnail=_round_segments(_simplify_segments(route, MAX_THUMBNAIL_POINT_COUNT)),
+    )
+
+
+def _simplify_segments(segments: Sequence[list[Coordinate]], target_point_count: int) -> list[list[Coordinate]]:
+    """Divide target_point_count among the segments by size. A fragmented track keeps only its largest segments."""
+    indexes_by_size = sorted(range(len(segments)), key=lambda index: len(segments[index]), reverse=True)
+    max_segment_count = target_point_count // MIN_MEAN_SEGMENT_POINT_COUNT
+    kept_segments = [segments[index] for index in sorted(indexes_by_size[:max_segment_count])]
+    total_point_count = sum(len(segment) for segment in kept_segments)
+    outlines = []
+    for segment in kept_segments:
+        point_count = max(2, target_point_count * len(segment) // total_point_count)
+        samples = downsample_points(segment, SIMPLIFICATION_INPUT_RATIO * point_count)
+        outlines.append(simplify_outline(samples, point_count))
+    return outlines
+
+
+def _round_segments(segments: Sequence[list[Coordinate]]) -> Segments:
+    return [
+        [[round(lat, ROUTE_DECIMAL_COUNT), round(lon, ROUTE_DECIMAL_COUNT)] for lat, lon in segment]
+        for segment in segments
+    ]
