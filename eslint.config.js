@@ -7,7 +7,11 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 function forbidImports(files, directories = []) {
   const regex = `^\\.{1,2}/(.*/)?(${['dev', 'tests', ...directories].join('|')})(/|$)`;
   const message = 'This import points against the dependency direction in docs/architecture.md.';
-  return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] } };
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+  };
 }
 
 module.exports = defineConfig([

@@ -1,3 +1,6 @@
+// Expected dates and times in tests are written in UTC.
+process.env.TZ = 'UTC';
+
 /** Builds a Jest project for one platform preset of jest-expo. */
 function createProject(preset, testMatch, testPathIgnorePatterns) {
   return {

@@ -1,1 +1,25 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React renders strings as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});
+
+/** The language never changes at run time, so components and services share this one function. */
+export const t = i18n.t;

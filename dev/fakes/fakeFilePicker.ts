@@ -1,0 +1,7 @@
+import type { FilePickerAdapter } from '../../src/adapters/filePicker/types';
+
+export type FakeFilePickerAdapter = FilePickerAdapter;
+
+export function createFakeFilePickerAdapter(): FakeFilePickerAdapter {
+  return {};
+}

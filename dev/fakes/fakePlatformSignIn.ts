@@ -1,0 +1,7 @@
+import type { PlatformSignInAdapter } from '../../src/adapters/platformSignIn/types';
+
+export type FakePlatformSignInAdapter = PlatformSignInAdapter;
+
+export function createFakePlatformSignInAdapter(): FakePlatformSignInAdapter {
+  return {};
+}

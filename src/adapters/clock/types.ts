@@ -1,0 +1,4 @@
+export interface ClockAdapter {
+  /** Returns milliseconds since the Unix epoch. */
+  getTimeMs(): number;
+}

@@ -1,0 +1,5 @@
+import type { FilePickerAdapter } from './types';
+
+export function createFilePickerAdapter(): FilePickerAdapter {
+  return {};
+}

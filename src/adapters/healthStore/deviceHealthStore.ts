@@ -1,0 +1,5 @@
+import type { HealthStoreAdapter } from './types';
+
+export function createHealthStoreAdapter(): HealthStoreAdapter {
+  return {};
+}

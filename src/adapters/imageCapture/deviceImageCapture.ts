@@ -1,0 +1,5 @@
+import type { ImageCaptureAdapter } from './types';
+
+export function createImageCaptureAdapter(): ImageCaptureAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationAdapter } from './types';
+
+export function createLocationAdapter(): LocationAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapViewAdapter } from './types';
+
+export function createMapViewAdapter(): MapViewAdapter {
+  return { TileMap: null };
+}

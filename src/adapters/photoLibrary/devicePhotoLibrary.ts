@@ -1,0 +1,5 @@
+import type { PhotoLibraryAdapter } from './types';
+
+export function createPhotoLibraryAdapter(): PhotoLibraryAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlatformSignInAdapter } from './types';
+
+export function createPlatformSignInAdapter(): PlatformSignInAdapter {
+  return {};
+}

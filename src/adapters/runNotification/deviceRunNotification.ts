@@ -1,0 +1,5 @@
+import type { RunNotificationAdapter } from './types';
+
+export function createRunNotificationAdapter(): RunNotificationAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechAdapter } from './types';
+
+export function createSpeechAdapter(): SpeechAdapter {
+  return {};
+}

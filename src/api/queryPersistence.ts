@@ -1,0 +1,63 @@
+/** Keeps selected queries on the phone, per user, so that the app opens offline. */
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
+// Increment when a persisted response changes shape. The cache is then dropped and fetched again.
+const CACHE_VERSION = '1';
+
+/** Spread into the options of a query that must be readable offline. */
+export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
+
+export interface QueryPersistence {
+  /** Stops saving and deletes the stored cache. */
+  deleteCache(): Promise<void>;
+}
+
+/** Stores each query as its last success: an axios error holds the request's bearer token. */
+function serializeCache(cache: PersistedClient): string {
+  const queries = cache.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+export async function startQueryPersistence(queryClient: QueryClient, userId: string): Promise<QueryPersistence> {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: `queries:${userId}`,
+    serialize: serializeCache,
+    throttleTime: 0,
+  });
+  const options = { queryClient, persister, buster: CACHE_VERSION };
+
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch((error: unknown) => {
+    console.warn('The stored query cache is unreadable and was dropped', error);
+  });
+
+  let pendingSave = Promise.resolve();
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success' || !event.query.meta?.isPersisted) return;
+    pendingSave = pendingSave.then(() =>
+      persistQueryClientSave({
+        ...options,
+        dehydrateOptions: { shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.isPersisted && state.data) },
+      }),
+    );
+  });
+
+  return {
+    async deleteCache() {
+      unsubscribe();
+      await pendingSave;
+      await persister.removeClient();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TARGET_SIZE, typography } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  variant?: 'captionStrong' | 'bodyStrong';
+  accessibilityLabel?: string;
+}
+
+export function TextLink({
+  label,
+  onPress,
+  icon,
+  variant = 'captionStrong',
+  accessibilityLabel = label,
+}: TextLinkProps): ReactElement {
+  const hitSlop = (MIN_TARGET_SIZE - typography[variant].lineHeight) / 2;
+  return (
+    <Touchable aria-label={accessibilityLabel} hitSlop={hitSlop} onPress={() => onPress()} style={styles.link}>
+      {icon && <Icon name={icon} size={16} color="brandText" />}
+      <AppText variant={variant} color="brandText">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

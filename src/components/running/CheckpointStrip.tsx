@@ -1,0 +1,87 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { getCheckpointState, type PassageTimesS } from '../../domain/checkpoints';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useUnits } from '../../hooks/useProfile';
+import { t } from '../../i18n';
+import { type CheckpointDistance, formatCheckpointName } from '../../i18n/labels';
+import { type ColorToken, createThemedStyles } from '../../theme';
+import { AppText, Column } from '../common';
+import { CheckpointIcon, type CheckpointIconKind } from '../map/CheckpointIcon';
+
+const MAX_VISIBLE_COUNT = 6;
+const LABEL_COLORS: Partial<Record<CheckpointIconKind, ColorToken>> = { missed: 'warning', next: 'textPrimary' };
+
+interface CheckpointStripProps {
+  checkpoints: CheckpointDistance[];
+  /** Omit it to show a course that has not been run. */
+  passageTimesS?: PassageTimesS;
+  /** During a run: the covered share of the leg to the next checkpoint, from 0 to 1. */
+  legFraction?: number;
+}
+
+function getIconKind(
+  { checkpoints, passageTimesS, legFraction }: CheckpointStripProps,
+  order: number,
+): CheckpointIconKind {
+  if (order === checkpoints.length - 1) return 'finish';
+  if (!passageTimesS) return order === 0 ? 'start' : 'later';
+  const state = getCheckpointState(order, passageTimesS);
+  return state === 'next' && legFraction === undefined ? 'later' : state;
+}
+
+/** The checkpoints on a line. A long course scrolls, and follows the next checkpoint during a run. */
+export function CheckpointStrip(props: CheckpointStripProps): ReactElement {
+  const { checkpoints, passageTimesS, legFraction } = props;
+  const styles = useStyles();
+  const units = useUnits();
+  const { width, onLayout } = useLayoutSize();
+  const scrollView = useRef<ScrollView>(null);
+
+  // Half a cell at the edge shows that the strip scrolls.
+  const cellWidth = width / (checkpoints.length > MAX_VISIBLE_COUNT ? MAX_VISIBLE_COUNT - 0.5 : checkpoints.length);
+  const legCount = checkpoints.length - 1;
+  const nextOrder = passageTimesS?.length ?? 0;
+  const coveredLegCount = Math.min(legCount, Math.max(0, nextOrder - 1 + (legFraction ?? 0)));
+  const scrollOffset = legFraction === undefined ? 0 : Math.max(0, (nextOrder + 0.5) * cellWidth - width / 2);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={onLayout}
+      style={styles.strip}
+    >
+      <View style={[styles.line, { left: cellWidth / 2, width: legCount * cellWidth }]}>
+        <View style={[styles.coveredLine, { width: coveredLegCount * cellWidth }]} />
+      </View>
+      {checkpoints.map((_, order) => {
+        const kind = getIconKind(props, order);
+        const name = formatCheckpointName(checkpoints, order, units);
+        const label = passageTimesS
+          ? `${name}, ${t(`common.checkpoint.${getCheckpointState(order, passageTimesS)}`)}`
+          : name;
+        return (
+          <Column key={order} accessible aria-label={label} align="center" gap={5} style={{ width: cellWidth }}>
+            <CheckpointIcon kind={kind} />
+            <AppText variant="footnote" color={LABEL_COLORS[kind] ?? 'textMuted'} fitLength={8}>
+              {kind === 'missed' ? t('common.checkpoint.missed') : name}
+            </AppText>
+          </Column>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  line: { position: 'absolute', top: 10, backgroundColor: colors.borderSubtle },
+  coveredLine: { height: 4, backgroundColor: colors.brandStroke },
+}));

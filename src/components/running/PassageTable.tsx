@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { findLeg, getCheckpointState, type PassageTimesS } from '../../domain/checkpoints';
+import { formatElapsedTime } from '../../domain/format';
+import { useUnits } from '../../hooks/useProfile';
+import { t } from '../../i18n';
+import { type CheckpointDistance, formatCheckpointName, formatOrdinal, formatSpokenDuration } from '../../i18n/labels';
+import { space } from '../../theme';
+import { AppText, ListCard, Row, StatusTag } from '../common';
+import { CheckpointIcon, type CheckpointIconKind } from '../map/CheckpointIcon';
+
+const EMPTY_CELL = '–';
+
+interface PassageTableProps {
+  checkpoints: CheckpointDistance[];
+  passageTimesS: PassageTimesS;
+  /** The athlete's position at each checkpoint. Adds the Rank column. */
+  positions?: (number | null)[];
+}
+
+interface PassageRowProps extends PassageTableProps {
+  order: number;
+  timeWidth: number;
+}
+
+function getIconKind({ checkpoints, passageTimesS, order }: PassageRowProps): CheckpointIconKind {
+  const state = getCheckpointState(order, passageTimesS);
+  if (state === 'next') return 'later';
+  return state === 'passed' && order === checkpoints.length - 1 ? 'finish' : state;
+}
+
+function PassageRow(props: PassageRowProps): ReactElement {
+  const { checkpoints, passageTimesS, positions, order, timeWidth } = props;
+  const units = useUnits();
+  const name = formatCheckpointName(checkpoints, order, units);
+  const timeS = passageTimesS[order];
+  const position = positions?.[order];
+  const leg = findLeg(order, passageTimesS);
+  const isMissed = timeS === null;
+  const absenceText = t(isMissed ? 'common.checkpoint.missed' : 'common.checkpoint.later');
+  const labelParts = [
+    name,
+    timeS == null ? absenceText : formatSpokenDuration(timeS),
+    position && formatOrdinal(position),
+  ];
+
+  return (
+    <Row gap={8} accessible aria-label={labelParts.filter(Boolean).join(', ')} style={styles.row}>
+      <CheckpointIcon kind={getIconKind(props)} />
+      <Row flex={1} align="baseline" style={styles.name}>
+        <AppText variant="bodyStrong" color={timeS === undefined ? 'textMuted' : 'textPrimary'}>
+          {name}
+        </AppText>
+        {leg && leg.fromOrder < order - 1 && (
+          <AppText variant="caption" color="textMuted">
+            {t('common.passages.from', { checkpoint: formatCheckpointName(checkpoints, leg.fromOrder, units) })}
+          </AppText>
+        )}
+      </Row>
+      {isMissed ? (
+        <StatusTag tone="warning" label={absenceText} />
+      ) : (
+        <>
+          {positions && (
+            <AppText variant="caption" color="textMuted" style={styles.rank}>
+              {position ?? EMPTY_CELL}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textMuted" style={styles.split}>
+            {leg ? formatElapsedTime(leg.splitS) : EMPTY_CELL}
+          </AppText>
+          <AppText variant="metricSm" align="right" style={{ minWidth: timeWidth }}>
+            {timeS === undefined ? EMPTY_CELL : formatElapsedTime(timeS)}
+          </AppText>
+        </>
+      )}
+    </Row>
+  );
+}
+
+export function PassageTable(props: PassageTableProps): ReactElement {
+  const hasHours = (props.passageTimesS.at(-1) ?? 0) >= 3600;
+  const timeWidth = hasHours ? 78 : 56;
+  return (
+    <ListCard>
+      <Row gap={8} aria-hidden style={[styles.row, styles.header]}>
+        <AppText variant="label" color="textMuted" numberOfLines={1} style={styles.nameHeader}>
+          {t('common.passages.checkpoint')}
+        </AppText>
+        {props.positions && (
+          <AppText variant="label" color="textMuted" style={styles.rank}>
+            {t('common.passages.rank')}
+          </AppText>
+        )}
+        <AppText variant="label" color="textMuted" style={styles.split}>
+          {t('common.passages.split')}
+        </AppText>
+        <AppText variant="label" color="textMuted" align="right" style={{ minWidth: timeWidth }}>
+          {t('common.passages.time')}
+        </AppText>
+      </Row>
+      {props.checkpoints.map((_, order) => (
+        <PassageRow key={order} {...props} order={order} timeWidth={timeWidth} />
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 40, paddingHorizontal: space.cardPadding },
+  header: { minHeight: 32 },
+  nameHeader: { flex: 1 },
+  name: { flexWrap: 'wrap', columnGap: 6, marginLeft: 4 },
+  rank: { minWidth: 36, textAlign: 'right' },
+  split: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,3 @@
+export const challenges = {} as const;
+
+export const challengesErrors = {} as const;

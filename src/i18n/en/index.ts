@@ -1,0 +1,45 @@
+import { auth, authErrors } from './auth';
+import { challenges, challengesErrors } from './challenges';
+import { common, commonErrors } from './common';
+import { organizer, organizerErrors } from './organizer';
+import { profile, profileErrors } from './profile';
+import { progress, progressErrors } from './progress';
+import { raceEditor, raceEditorErrors } from './raceEditor';
+import { races, racesErrors } from './races';
+import { ranking, rankingErrors } from './ranking';
+import { recording, recordingErrors } from './recording';
+import { run, runErrors } from './run';
+import { summary, summaryErrors } from './summary';
+import { workoutImport, workoutImportErrors } from './workoutImport';
+
+export const en = {
+  common,
+  auth,
+  challenges,
+  organizer,
+  profile,
+  progress,
+  raceEditor,
+  races,
+  ranking,
+  recording,
+  run,
+  summary,
+  workoutImport,
+  // Keyed by the server's error code. Placeholders are filled from the error's details.
+  errors: {
+    ...commonErrors,
+    ...authErrors,
+    ...challengesErrors,
+    ...organizerErrors,
+    ...profileErrors,
+    ...progressErrors,
+    ...raceEditorErrors,
+    ...racesErrors,
+    ...rankingErrors,
+    ...recordingErrors,
+    ...runErrors,
+    ...summaryErrors,
+    ...workoutImportErrors,
+  },
+} as const;

@@ -1,0 +1,3 @@
+export const organizer = {} as const;
+
+export const organizerErrors = {} as const;

@@ -1,0 +1,3 @@
+export const raceEditor = {} as const;
+
+export const raceEditorErrors = {} as const;

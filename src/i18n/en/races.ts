@@ -1,0 +1,3 @@
+export const races = {} as const;
+
+export const racesErrors = {} as const;

@@ -1,0 +1,3 @@
+export const ranking = {} as const;
+
+export const rankingErrors = {} as const;

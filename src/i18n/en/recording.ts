@@ -1,0 +1,3 @@
+export const recording = {} as const;
+
+export const recordingErrors = {} as const;

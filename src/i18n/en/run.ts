@@ -1,0 +1,3 @@
+export const run = {} as const;
+
+export const runErrors = {} as const;

@@ -1,0 +1,3 @@
+export const summary = {} as const;
+
+export const summaryErrors = {} as const;

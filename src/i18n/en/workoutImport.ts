@@ -1,0 +1,3 @@
+export const workoutImport = {} as const;
+
+export const workoutImportErrors = {} as const;

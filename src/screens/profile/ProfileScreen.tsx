@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen, TabTitleBar } from '../../components/common';
+import { t } from '../../i18n';
+
+export function ProfileScreen(): ReactElement {
+  return (
+    <Screen isTabRoot>
+      <TabTitleBar title={t('common.tabs.Profile')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen, TabTitleBar } from '../../components/common';
+import { t } from '../../i18n';
+
+export function RunSetupScreen(): ReactElement {
+  return (
+    <Screen isTabRoot>
+      <TabTitleBar title={t('common.tabs.Run')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+
+import { AppNavigator } from '../src/navigation/AppNavigator';
+import { AppProviders } from '../src/navigation/AppProviders';
+import type { StackRoutes } from '../src/navigation/stack';
+import type { TestEnvironment } from './testEnvironment';
+
+function buildInitialState(name: keyof StackRoutes, params: object | undefined) {
+  return { routes: name === 'Home' ? [{ name, params }] : [{ name: 'Home' }, { name, params }] };
+}
+
+/** Renders the whole app, on the screen `name` above the tabs. Open a tab with `'Home', { screen: 'Races' }`. */
+export async function renderApp<Name extends keyof StackRoutes>(
+  { services }: Pick<TestEnvironment, 'services'>,
+  name?: Name,
+  params?: StackRoutes[Name],
+) {
+  render(
+    <AppProviders services={services}>
+      <AppNavigator initialState={name && buildInitialState(name, params)} />
+    </AppProviders>,
+  );
+  // Flushes the effects and promises of the first render.
+  await act(async () => {});
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Sets the DateTimeField with `label`. `text` is yyyy-MM-dd or HH:mm. */
+export async function pickDateTime(label: string, text: string) {
+  await pressButton(label);
+  await userEvent.paste(screen.getByLabelText(`${label} picker`), text);
+  await pressButton('Done');
+}
