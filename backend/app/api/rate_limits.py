@@ -1,0 +1,71 @@
+"""Request limits, counted in each worker's memory.
+
+Limits that protect one account must hold across workers, so services/attempt_limits.py counts those in a table.
+"""
+
+import time
+from dataclasses import dataclass
+from math import ceil
+from typing import Annotated
+
+from fastapi import Depends, Request
+from limits import RateLimitItem, RateLimitItemPerMinute
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter
+
+from app.api.dependencies import CurrentUserId
+from app.core.errors import RateLimitError
+
+WINDOW_MINUTES = 10
+GPX_UPLOADS_PER_USER = RateLimitItemPerMinute(20, WINDOW_MINUTES, namespace="gpx_upload")
+FAILED_JOIN_CODES_PER_USER = RateLimitItemPerMinute(20, WINDOW_MINUTES, namespace="join_code")
+# 200 runners behind one Wi-Fi address, with 10 requests each.
+AUTH_REQUESTS_PER_IP_ADDRESS = RateLimitItemPerMinute(2000, WINDOW_MINUTES, namespace="auth")
+
+
+@dataclass(frozen=True)
+class Quota:
+    """One caller's counter for one limit."""
+
+    limiter: FixedWindowRateLimiter
+    limit: RateLimitItem
+    caller_key: str
+
+    def is_exhausted(self) -> bool:
+        return not self.limiter.test(self.limit, self.caller_key)
+
+    def raise_if_exhausted(self) -> None:
+        if self.is_exhausted():
+            reset_time_s = self.limiter.get_window_stats(self.limit, self.caller_key).reset_time
+            raise RateLimitError("rate_limited", f"The limit is {self.limit}", ceil(reset_time_s - time.time()))
+
+    def record_hit(self) -> None:
+        self.limiter.hit(self.limit, self.caller_key)
+
+    def admit_request(self) -> None:
+        self.raise_if_exhausted()
+        self.record_hit()
+
+
+async def create_limiter() -> FixedWindowRateLimiter:
+    return FixedWindowRateLimiter(MemoryStorage())
+
+
+Limiter = Annotated[FixedWindowRateLimiter, Depends(create_limiter, scope="lifespan")]
+
+
+async def limit_gpx_uploads(user_id: CurrentUserId, limiter: Limiter) -> None:
+    Quota(limiter, GPX_UPLOADS_PER_USER, str(user_id)).admit_request()
+
+
+async def limit_auth_requests(request: Request, limiter: Limiter) -> None:
+    ip_address = request.client.host if request.client else "unknown"
+    Quota(limiter, AUTH_REQUESTS_PER_IP_ADDRESS, ip_address).admit_request()
+
+
+async def get_join_code_quota(user_id: CurrentUserId, limiter: Limiter) -> Quota:
+    return Quota(limiter, FAILED_JOIN_CODES_PER_USER, str(user_id))
+
+
+# Call raise_if_exhausted before looking a code up, and record_hit when it matches nothing.
+JoinCodeQuota = Annotated[Quota, Depends(get_join_code_quota)]
