@@ -86,8 +86,11 @@ def parse_gpx(data: bytes) -> list[Coordinate]:
     points = list(chain.from_iterable(segments))
     _validate_points(points)
     _validate_gaps(segments)
-    _validate_distance(measure_course(points).distance_m)
-    return downsample_points(points, MAX_COURSE_POINT_COUNT)
+    _validate_distance(points)
+    if len(points) > MAX_COURSE_POINT_COUNT:
+        points = downsample_points(points, MAX_COURSE_POINT_COUNT)
+        _validate_distance(points)
+    return points
 
 
 def _read_segments(data: bytes) -> list[list[Coordinate]]:
@@ -133,8 +136,8 @@ def _validate_gaps(segments: list[list[Coordinate]]) -> None:
         raise InvalidGpxError(GpxErrorCause.DISCONNECTED, message, gap_m, MAX_SEGMENT_GAP_M)
 
 
-def _validate_distance(distance_m: float) -> None:
-    rounded_m = round(distance_m)
+def _validate_distance(points: list[Coordinate]) -> None:
+    rounded_m = round(measure_course(points).distance_m)
     if rounded_m < MIN_COURSE_DISTANCE_M:
         message = f"course length is {rounded_m} m, minimum is {MIN_COURSE_DISTANCE_M} m"
         raise InvalidGpxError(GpxErrorCause.TOO_SHORT, message, rounded_m, MIN_COURSE_DISTANCE_M)

@@ -44,7 +44,7 @@ def build_course_index(course: Course) -> CourseIndex:
 
 
 def find_projections(
-    course_index: CourseIndex, position: Position, min_progress_m: float = 0, max_progress_m: float = inf
+    course_index: CourseIndex, position: Position, min_progress_m: float, max_progress_m: float
 ) -> list[Projection]:
     """Return the nearest sample of each pass of the course within MAX_OFFSET_M of position."""
     point = project_to_plane(course_index.origin, position)

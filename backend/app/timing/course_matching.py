@@ -5,17 +5,24 @@ meters, how far the track disagrees with having followed the course to it.
 """
 
 from collections.abc import Sequence
+from math import inf
 from typing import NamedTuple
 
 from app.timing.course_index import SAMPLE_SPACING_M, CourseIndex, Projection, find_projections
 from app.timing.geo import Position
 
 MAX_HYPOTHESIS_COUNT = 4
-SEARCH_RANGE_M = 1200
+NARROW_SEARCH_RANGE_M = 150
+WIDE_SEARCH_RANGE_M = 1200
+MAX_NARROW_SEARCH_COST_M = 10
 FREE_OFFSET_M = 15
-OFFSET_WEIGHT = 0.5
-GAP_STOP_COST_M = 100
-GAP_ESTIMATE_WEIGHT = 0.05
+OFFSET_WEIGHT = 1.5
+OFF_COURSE_COST_M = 75
+MIN_SKIP_M = 35
+SKIP_COST_M = 40
+GAP_STOP_COST_M = 30
+GAP_STOP_DISPLACEMENT_WEIGHT = 2
+GAP_ESTIMATE_WEIGHT = 0.07
 
 
 class Hypothesis(NamedTuple):
@@ -27,24 +34,37 @@ START_HYPOTHESES = (Hypothesis(cost_m=0, progress_m=0),)
 
 
 class Movement(NamedTuple):
-    """The runner's movement since the last position that matched the course."""
-
+    # The straight line from the last position that matched the course.
     displacement_m: float
-    # The distance at the runner's recent speed, when the signal was lost; otherwise None.
-    gap_estimate_m: float | None
+    # The length of this step at the runner's recent speed.
+    estimated_distance_m: float
+    # The straight line across the signal gap in this step, or None if there was no gap.
+    gap_displacement_m: float | None
 
 
 def match_position(
     course_index: CourseIndex, hypotheses: Sequence[Hypothesis], position: Position, movement: Movement
 ) -> tuple[Hypothesis, ...]:
     """Return the hypotheses after moving to position, best first, or none if position is off the course."""
-    progress_m = hypotheses[0].progress_m
-    range_m = SEARCH_RANGE_M + movement.displacement_m
-    projections = find_projections(
-        course_index, position, progress_m - range_m, progress_m + range_m + (movement.gap_estimate_m or 0)
-    ) or find_projections(course_index, position)
-    matches = sorted([_extend_best_hypothesis(hypotheses, projection, movement) for projection in projections])
-    return tuple(matches[:MAX_HYPOTHESIS_COUNT])
+    best = hypotheses[0]
+
+    def match_within(range_m: float) -> list[Hypothesis]:
+        projections = find_projections(course_index, position, best.progress_m - range_m, best.progress_m + range_m)
+        return [_extend_best_hypothesis(hypotheses, projection, movement) for projection in projections]
+
+    matches = match_within(NARROW_SEARCH_RANGE_M)
+    if matches and min(matches).cost_m - best.cost_m <= MAX_NARROW_SEARCH_COST_M:
+        return _select_best(matches)
+    wide_range_m = WIDE_SEARCH_RANGE_M + movement.displacement_m + movement.estimated_distance_m
+    matches = match_within(wide_range_m) or match_within(inf)
+    if matches and movement.gap_displacement_m is None:
+        # A wrong turn can cross a distant part of the course, so being off the course remains a hypothesis.
+        matches.append(Hypothesis(best.cost_m + OFF_COURSE_COST_M, best.progress_m))
+    return _select_best(matches)
+
+
+def _select_best(hypotheses: list[Hypothesis]) -> tuple[Hypothesis, ...]:
+    return tuple(sorted(hypotheses)[:MAX_HYPOTHESIS_COUNT])
 
 
 def _extend_best_hypothesis(hypotheses: Sequence[Hypothesis], projection: Projection, movement: Movement) -> Hypothesis:
@@ -57,8 +77,14 @@ def _extend_best_hypothesis(hypotheses: Sequence[Hypothesis], projection: Projec
 
 
 def _calculate_advance_cost_m(advance_m: float, movement: Movement) -> float:
-    if movement.gap_estimate_m is None:
-        return max(0, abs(advance_m - movement.displacement_m) - SAMPLE_SPACING_M)
+    estimate_error_m = abs(advance_m - movement.estimated_distance_m)
+    if movement.gap_displacement_m is None:
+        # The estimate fits a step around a turn, and the displacement fits a change of speed.
+        error_m = max(0, min(estimate_error_m, abs(advance_m - movement.displacement_m)) - SAMPLE_SPACING_M)
+        # Skipping ahead costs more than falling behind, so that doubt never gains a lap.
+        is_skip = advance_m > movement.displacement_m and error_m > MIN_SKIP_M
+        return error_m + SKIP_COST_M if is_skip else error_m
     # During a gap the runner either kept running or stood still, which stops some devices from reporting.
-    running_cost_m = abs(advance_m - movement.gap_estimate_m) + GAP_ESTIMATE_WEIGHT * movement.gap_estimate_m
-    return min(running_cost_m, GAP_STOP_COST_M + abs(advance_m))
+    running_cost_m = estimate_error_m + GAP_ESTIMATE_WEIGHT * movement.estimated_distance_m
+    stop_cost_m = GAP_STOP_COST_M + GAP_STOP_DISPLACEMENT_WEIGHT * movement.gap_displacement_m
+    return min(running_cost_m, stop_cost_m + abs(advance_m - movement.displacement_m))

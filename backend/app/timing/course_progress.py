@@ -4,21 +4,16 @@ from app.timing.course_index import CourseIndex
 from app.timing.course_matching import Movement, match_position
 from app.timing.geo import calculate_distance_m
 from app.timing.moving_time import MovingClock
-from app.timing.odometer import DEFAULT_SPEED_MPS, advance_odometer, start_odometer
+from app.timing.odometer import DEFAULT_SPEED_MPS, MIN_STEP_M, advance_odometer, start_odometer
 from app.timing.race_state import RaceState
-from app.timing.review_flags import (
-    MAX_LEG_SPEED_MPS,
-    ReviewFlag,
-    ReviewFlagKind,
-    check_window_speed,
-    measure_pause_displacement_m,
-)
+from app.timing.review_flags import MAX_LEG_SPEED_MPS, check_pause, check_window_speed
 from app.timing.track_filter import TrackPoint
 
 # In this time a runner can round a turn, so the straight line between two points understates the distance.
 MIN_BRIDGED_GAP_MS = 8000
 MAX_GAP_SPEED_RATIO = 1.25
-START_TOLERANCE_M = 100
+# A runner can go out and back by about one step without ending the step.
+MAX_HIDDEN_TURN_M = 2.5 * MIN_STEP_M
 
 
 def advance_progress(
@@ -31,51 +26,44 @@ def advance_progress(
         return
 
     interval_ms = moving_time_ms - clock.calculate_moving_time_ms(last_point.time_ms)
-    gap_estimate_m = odometer.estimate_distance_m(moving_time_ms) if interval_ms >= MIN_BRIDGED_GAP_MS else None
-    advance_m = _match_course(state, course_index, point, gap_estimate_m)
-    bridged_m = min(advance_m, MAX_GAP_SPEED_RATIO * (gap_estimate_m or 0))
-    state.leg_distance_m += max(calculate_distance_m(odometer.point, point), bridged_m)
+    step_m = calculate_distance_m(odometer.point, point)
+    estimate_m = odometer.estimate_distance_m(moving_time_ms)
+    displacement_m = calculate_distance_m(state.last_matched_point or course_index.origin, point)
+    if interval_ms >= MIN_BRIDGED_GAP_MS:
+        max_distance_m = MAX_GAP_SPEED_RATIO * estimate_m
+        movement = Movement(displacement_m, estimate_m, gap_displacement_m=calculate_distance_m(last_point, point))
+    else:
+        has_stopped = estimate_m > step_m + MAX_HIDDEN_TURN_M
+        max_distance_m = step_m if has_stopped else estimate_m
+        movement = Movement(displacement_m, max_distance_m, gap_displacement_m=None)
+
+    advance_m = _match_course(state, course_index, point, movement)
+    state.leg_distance_m += max(step_m, min(advance_m, max_distance_m))
     state.odometer = advance_odometer(odometer, point, moving_time_ms, is_continuous=is_continuous)
     state.add_flag(check_window_speed(state.odometer, state.leg_start_index))
-
-    paused_ms = point.time_ms - last_point.time_ms - interval_ms
-    if paused_ms > 0:
-        displacement_m = measure_pause_displacement_m(last_point, point, odometer.speed_mps * interval_ms / 1000)
-        _record_pause(state, displacement_m, paused_ms)
+    if clock.has_pause_between(last_point.time_ms, point.time_ms):
+        state.leg_paused_distance_m += step_m
+        state.add_flag(check_pause(last_point, point, interval_ms, odometer.speed_mps, state.leg_start_index))
 
 
 def _start_progress(state: RaceState, course_index: CourseIndex, point: TrackPoint, moving_time_ms: int) -> None:
     """Treat the time before the first point as a signal gap that began at the start line."""
-    progress_m = _match_course(state, course_index, point, DEFAULT_SPEED_MPS * moving_time_ms / 1000)
+    displacement_m = calculate_distance_m(course_index.origin, point)
+    movement = Movement(displacement_m, DEFAULT_SPEED_MPS * moving_time_ms / 1000, gap_displacement_m=displacement_m)
+    progress_m = _match_course(state, course_index, point, movement)
     reachable_m = MAX_LEG_SPEED_MPS * moving_time_ms / 1000
-    is_on_course = state.last_matched_point is not None
-    state.has_begun_at_start = is_on_course and progress_m <= reachable_m + START_TOLERANCE_M
+    if state.last_matched_point is not None:
+        state.start_offset_m = max(0, progress_m - reachable_m)
     state.leg_distance_m = min(progress_m, reachable_m)
     state.odometer = start_odometer(point, moving_time_ms)
 
 
-def _match_course(
-    state: RaceState, course_index: CourseIndex, point: TrackPoint, gap_estimate_m: float | None
-) -> float:
+def _match_course(state: RaceState, course_index: CourseIndex, point: TrackPoint, movement: Movement) -> float:
     """Update the hypotheses and return the progress gained. Running off the course gains none."""
-    displacement_m = calculate_distance_m(state.last_matched_point or course_index.origin, point)
-    hypotheses = match_position(course_index, state.hypotheses, point, Movement(displacement_m, gap_estimate_m))
+    hypotheses = match_position(course_index, state.hypotheses, point, movement)
     if not hypotheses:
         return 0
     advance_m = hypotheses[0].progress_m - state.hypotheses[0].progress_m
     state.hypotheses = hypotheses
     state.last_matched_point = point
     return advance_m
-
-
-def _record_pause(state: RaceState, displacement_m: float, paused_ms: int) -> None:
-    if displacement_m == 0:
-        return
-    state.add_flag(
-        ReviewFlag(
-            ReviewFlagKind.MOVED_WHILE_PAUSED,
-            distance_m=round(displacement_m),
-            duration_s=round(paused_ms / 1000),
-            after_checkpoint_index=state.leg_start_index,
-        )
-    )

@@ -27,9 +27,10 @@ class PlanePoint(NamedTuple):
 
 def calculate_distance_m(start: Position, end: Position) -> float:
     """Return the haversine distance between start and end."""
-    lat_term = sin(radians(end.lat - start.lat) / 2) ** 2
-    lon_term = sin(radians(end.lon - start.lon) / 2) ** 2
-    haversine = lat_term + cos(radians(start.lat)) * cos(radians(end.lat)) * lon_term
+    start_lat, end_lat = radians(start.lat), radians(end.lat)
+    lat_sine = sin((end_lat - start_lat) * 0.5)
+    lon_sine = sin(radians(end.lon - start.lon) * 0.5)
+    haversine = lat_sine * lat_sine + cos(start_lat) * cos(end_lat) * lon_sine * lon_sine
     return 2 * EARTH_RADIUS_M * asin(sqrt(haversine) if haversine < 1 else 1)
 
 

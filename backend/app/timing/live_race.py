@@ -10,11 +10,13 @@ from app.timing.moving_time import MovingClock
 from app.timing.odometer import is_step_due, start_odometer
 from app.timing.prepared_course import LiveCourse, Visit
 from app.timing.race_state import RaceState
-from app.timing.review_flags import ReviewFlag, ReviewFlagKind, check_leg_speed, is_leg_short
+from app.timing.review_flags import check_leg_distance, check_leg_speed
 from app.timing.track_filter import TrackPoint
 
 START_INDEX = 0
-MIN_FIRST_LEG_RATIO = 0.25
+MIN_FIRST_LEG_RATIO = 0.5
+MAX_START_OFFSET_M = 100
+MAX_LATE_START_OFFSET_M = 500
 
 
 def advance_live_race(
@@ -61,12 +63,17 @@ def _is_inside_radius(checkpoint: CourseCheckpoint, point: TrackPoint) -> bool:
 def _is_own_visit(state: RaceState, visit: Visit, index: int) -> bool:
     is_in_range = visit.min_progress_m <= state.hypotheses[0].progress_m <= visit.max_progress_m
     if index == START_INDEX:
-        # Only a runner who left the line before the first fix can be completing a lap here.
-        return is_in_range or not state.has_begun_at_start
+        return is_in_range or _is_warming_up(state)
     if not state.passage_times_ms and state.leg_distance_m < MIN_FIRST_LEG_RATIO * visit.entry_progress_m:
         # The recording began near this checkpoint, so the runner has yet to go to the start.
         return False
     return is_in_range
+
+
+def _is_warming_up(state: RaceState) -> bool:
+    """Tell a runner on the way to the start from one who missed the start passage and is completing a lap."""
+    max_offset_m = MAX_LATE_START_OFFSET_M if state.passage_times_ms else MAX_START_OFFSET_M
+    return state.start_offset_m is None or state.start_offset_m > max_offset_m
 
 
 def _record_start(state: RaceState, point: TrackPoint, moving_time_ms: int) -> None:
@@ -74,23 +81,20 @@ def _record_start(state: RaceState, point: TrackPoint, moving_time_ms: int) -> N
     state.passage_times_ms = (moving_time_ms,)
     state.flags = ()
     state.odometer = start_odometer(point, moving_time_ms)
-    state.leg_distance_m = 0
+    state.leg_distance_m = state.leg_paused_distance_m = 0
     state.hypotheses = START_HYPOTHESES
     state.last_matched_point = point
 
 
 def _record_passage(state: RaceState, course: LiveCourse, index: int, moving_time_ms: int) -> None:
     start_index = state.leg_start_index
-    course_leg_m = course.visits[index].entry_progress_m - course.visits[start_index].entry_progress_m
-    if is_leg_short(course_leg_m, state.leg_distance_m):
-        shortfall_m = round(course_leg_m - state.leg_distance_m)
-        state.add_flag(
-            ReviewFlag(ReviewFlagKind.SHORT_DISTANCE, distance_m=shortfall_m, after_checkpoint_index=start_index)
-        )
-    duration_ms = moving_time_ms - state.leg_start_time_ms
-    state.add_flag(check_leg_speed(min(course_leg_m, state.leg_distance_m), duration_ms, start_index))
+    entry_progress_m = course.visits[index].entry_progress_m
+    course_leg_m = entry_progress_m - course.visits[start_index].entry_progress_m
+    state.add_flag(check_leg_distance(course_leg_m, state.leg_distance_m, start_index))
+    timed_distance_m = min(course_leg_m, state.leg_distance_m) - state.leg_paused_distance_m
+    state.add_flag(check_leg_speed(timed_distance_m, moving_time_ms - state.leg_start_time_ms, start_index))
 
     missed_passages = (None,) * (index - state.next_checkpoint_index)
     state.passage_times_ms = (*state.passage_times_ms, *missed_passages, moving_time_ms)
-    state.leg_distance_m = 0
-    state.hypotheses = state.hypotheses[:1]
+    state.leg_distance_m = state.leg_paused_distance_m = 0
+    state.hypotheses = (min(state.hypotheses, key=lambda hypothesis: abs(hypothesis.progress_m - entry_progress_m)),)

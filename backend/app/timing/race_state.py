@@ -21,10 +21,11 @@ class RaceState:
     leg_distance_m: float = 0
 
     # The remaining fields apply to live races only.
+    leg_paused_distance_m: float = 0
     hypotheses: tuple[Hypothesis, ...] = START_HYPOTHESES
     last_matched_point: TrackPoint | None = None
-    # Whether the first point lay where a runner could be who left the start line when the run began.
-    has_begun_at_start: bool = False
+    # How far past the start line the run must have begun; None if its first point was off the course.
+    start_offset_m: float | None = None
 
     @property
     def next_checkpoint_index(self) -> int:

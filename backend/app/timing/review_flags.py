@@ -10,7 +10,7 @@ from app.timing.odometer import SPEED_WINDOW_MS, Odometer
 from app.timing.track_filter import TrackPoint
 
 MAX_PAUSE_DISPLACEMENT_M = 60
-MIN_POSITION_ERROR_M = 12
+POSITION_ERROR_MARGIN_M = 12
 MAX_SHORTFALL_M = 150
 MAX_SHORTFALL_RATIO = 0.15
 MAX_LEG_SPEED_MPS = 7
@@ -45,18 +45,28 @@ class ReviewFlag:
     after_checkpoint_index: int | None = None
 
 
-def measure_pause_displacement_m(before: TrackPoint, after: TrackPoint, unpaused_distance_m: float) -> float:
-    """Return the displacement across a pause, or 0 if position error explains it.
+def check_pause(
+    before: TrackPoint, after: TrackPoint, unpaused_ms: int, speed_mps: float, checkpoint_index: int
+) -> ReviewFlag | None:
+    """Return the displacement between consecutive points that neither unpaused running nor position error explains."""
+    paused_ms = after.time_ms - before.time_ms - unpaused_ms
+    displacement_m = calculate_distance_m(before, after) - speed_mps * unpaused_ms / 1000
+    error_m = sum((point.accuracy_m or 0) + POSITION_ERROR_MARGIN_M for point in (before, after))
+    if displacement_m <= error_m:
+        return None
+    return ReviewFlag(
+        ReviewFlagKind.MOVED_WHILE_PAUSED,
+        distance_m=round(displacement_m),
+        duration_s=round(paused_ms / 1000),
+        after_checkpoint_index=checkpoint_index,
+    )
 
-    unpaused_distance_m is what the runner covered between the two points while the clock ran.
-    """
-    displacement_m = calculate_distance_m(before, after) - unpaused_distance_m
-    error_m = sum(max(point.accuracy_m or 0, MIN_POSITION_ERROR_M) for point in (before, after))
-    return displacement_m if displacement_m > error_m else 0
 
-
-def is_leg_short(leg_distance_m: float, covered_distance_m: float) -> bool:
-    return leg_distance_m - covered_distance_m > max(MAX_SHORTFALL_M, MAX_SHORTFALL_RATIO * leg_distance_m)
+def check_leg_distance(course_leg_m: float, covered_m: float, checkpoint_index: int) -> ReviewFlag | None:
+    shortfall_m = round(course_leg_m - covered_m)
+    if shortfall_m <= max(MAX_SHORTFALL_M, MAX_SHORTFALL_RATIO * course_leg_m):
+        return None
+    return ReviewFlag(ReviewFlagKind.SHORT_DISTANCE, distance_m=shortfall_m, after_checkpoint_index=checkpoint_index)
 
 
 def check_leg_speed(distance_m: float, duration_ms: int, checkpoint_index: int) -> ReviewFlag | None:

@@ -45,7 +45,8 @@ class TrackState:
         return self.segment_distance_m >= CONFIRMED_SEGMENT_DISTANCE_M
 
 
-class TrackStep(NamedTuple):
+@dataclass(slots=True)
+class TrackStep:
     """`replaces_segment` retracts the current segment as a false anchor and starts a new one.
 
     accepted_points ends with the given point, after any earlier candidates that it confirms.
@@ -146,10 +147,12 @@ def _extend_segment(state: TrackState, start: TrackPoint, end: TrackPoint, step_
     state.segment_distance_m += step_m
     state.segment_point_count += 1
     state.candidates = []
-    for times_ms, unit_m in ((state.km_times_ms, METERS_PER_KM), (state.mile_times_ms, METERS_PER_MILE)):
-        excess_m = state.distance_m - (len(times_ms) + 1) * unit_m
-        if excess_m >= 0:
-            times_ms.append(interpolate_moving_time_ms(start, end, excess_m, clock))
+    km_excess_m = state.distance_m - (len(state.km_times_ms) + 1) * METERS_PER_KM
+    if km_excess_m >= 0:
+        state.km_times_ms.append(interpolate_moving_time_ms(start, end, km_excess_m, clock))
+    mile_excess_m = state.distance_m - (len(state.mile_times_ms) + 1) * METERS_PER_MILE
+    if mile_excess_m >= 0:
+        state.mile_times_ms.append(interpolate_moving_time_ms(start, end, mile_excess_m, clock))
 
 
 def interpolate_moving_time_ms(start: TrackPoint, end: TrackPoint, excess_m: float, clock: MovingClock) -> int:
