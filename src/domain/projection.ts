@@ -1,4 +1,4 @@
-/** Fits coordinates into a rectangle, for drawing without map tiles. */
+/** Fits coordinates into a rectangle. */
 
 import { convertToRadians, type Coordinate } from './geo';
 
@@ -13,6 +13,13 @@ export interface Viewport {
   padding: number;
 }
 
+/** Spans are in degrees. */
+export interface MapArea {
+  center: Coordinate;
+  latSpan: number;
+  lonSpan: number;
+}
+
 export type Projection = (coordinate: Coordinate) => ScreenPoint;
 
 // About 220 m: the first meters of a run must not fill the viewport.
@@ -24,26 +31,32 @@ function measureRange(values: number[]): { center: number; span: number } {
   return { center: (minimum + maximum) / 2, span: Math.max(maximum - minimum, MIN_SPAN_DEGREES) };
 }
 
-/** Returns an equirectangular projection that centers `coordinates` in `viewport`. */
-export function createProjection(coordinates: Coordinate[], { width, height, padding }: Viewport): Projection {
+/** Wraps to ±180°, so that a route across the antimeridian stays continuous. */
+function wrapLongitude(lon: number): number {
+  return ((lon + 540) % 360) - 180;
+}
+
+/** Returns the smallest area with the shape of `viewport` that shows `coordinates` inside its padding. */
+export function fitMapArea(coordinates: Coordinate[], { width, height, padding }: Viewport): MapArea {
   const origin = coordinates[0] ?? { lat: 0, lon: 0 };
   const lonScale = Math.cos(convertToRadians(origin.lat));
-
-  function measureOffset({ lat, lon }: Coordinate): ScreenPoint {
-    // Wrapped to ±180°, so that a route across the antimeridian stays continuous.
-    const lonOffset = ((lon - origin.lon + 540) % 360) - 180;
-    return { x: lonOffset * lonScale, y: origin.lat - lat };
-  }
-
-  const offsets = coordinates.map(measureOffset);
-  const xRange = measureRange(offsets.map((offset) => offset.x));
-  const yRange = measureRange(offsets.map((offset) => offset.y));
-  const scale = Math.min((width - 2 * padding) / xRange.span, (height - 2 * padding) / yRange.span);
-
-  return (coordinate) => {
-    const { x, y } = measureOffset(coordinate);
-    return { x: width / 2 + (x - xRange.center) * scale, y: height / 2 + (y - yRange.center) * scale };
+  const eastRange = measureRange(coordinates.map(({ lon }) => wrapLongitude(lon - origin.lon) * lonScale));
+  const northRange = measureRange(coordinates.map(({ lat }) => lat - origin.lat));
+  const degreesPerPoint = Math.max(eastRange.span / (width - 2 * padding), northRange.span / (height - 2 * padding));
+  return {
+    center: { lat: origin.lat + northRange.center, lon: wrapLongitude(origin.lon + eastRange.center / lonScale) },
+    latSpan: height * degreesPerPoint,
+    lonSpan: (width * degreesPerPoint) / lonScale,
   };
+}
+
+/** Returns an equirectangular projection that centers `coordinates` in `viewport`. */
+export function createProjection(coordinates: Coordinate[], viewport: Viewport): Projection {
+  const { center, latSpan, lonSpan } = fitMapArea(coordinates, viewport);
+  return ({ lat, lon }) => ({
+    x: viewport.width * (0.5 + wrapLongitude(lon - center.lon) / lonSpan),
+    y: viewport.height * (0.5 - (lat - center.lat) / latSpan),
+  });
 }
 
 /** Builds SVG path data with one subpath per segment. */

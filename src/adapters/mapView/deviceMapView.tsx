@@ -1,5 +1,0 @@
-import type { MapViewAdapter } from './types';
-
-export function createMapViewAdapter(): MapViewAdapter {
-  return { TileMap: null };
-}
