@@ -1,19 +1,7 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
-
-function findChromium(): string {
-  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = directories.flatMap((directory) =>
-    ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath) throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
-  return executablePath;
-}
+import { findChromium } from './scripts/findChromium';
 
 export default defineConfig({
   timeout: 90_000,

@@ -1,0 +1,12 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export function findChromium(): string {
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = directories.flatMap((directory) =>
+    ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) throw new Error('chromium is not on PATH; install it or set CHROMIUM_PATH');
+  return executablePath;
+}
