@@ -140,11 +140,14 @@ def upgrade() -> None:
             sa.Enum("pending", "paid", "failed", name="paymentstatus", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("is_expired", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["race_id"], ["races.id"], name=op.f("fk_payments_race_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_payments_provider_ref")),
+        sa.UniqueConstraint("race_id", name=op.f("uq_payments_race_id")),
     )
-    op.create_index(op.f("ix_payments_race_id"), "payments", ["race_id"], unique=False)
     op.create_table(
         "runs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -251,7 +254,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_runs_race_id"), table_name="runs")
     op.drop_index(op.f("ix_runs_challenge_id"), table_name="runs")
     op.drop_table("runs")
-    op.drop_index(op.f("ix_payments_race_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_table("courses")
     op.drop_table("checkpoints")

@@ -14,12 +14,19 @@ class PaymentStatus(StrEnum):
 
 
 class Payment(Base):
+    """The one payment of a race. A retry after a failure replaces its checkout."""
+
     __tablename__ = "payments"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    race_id: Mapped[UUID] = mapped_column(ForeignKey("races.id", ondelete="CASCADE"), index=True)
+    race_id: Mapped[UUID] = mapped_column(ForeignKey("races.id", ondelete="CASCADE"), unique=True)
     # In minor units of `currency`.
     amount: Mapped[int]
     currency: Mapped[str]
     status: Mapped[PaymentStatus]
-    provider_ref: Mapped[str | None]
+    # The processor's id of the latest checkout.
+    provider_ref: Mapped[str] = mapped_column(unique=True)
+    # None unless that checkout is open.
+    checkout_url: Mapped[str | None]
+    # Whether the payment failed because that checkout expired.
+    is_expired: Mapped[bool] = mapped_column(default=False)

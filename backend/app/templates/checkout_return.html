@@ -1,0 +1,23 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="robots" content="noindex" />
+    <title>Back to Chipless</title>
+    <style>
+      body { display: grid; place-items: center; min-height: 90vh; margin: 0; font: 17px/1.5 system-ui, sans-serif; text-align: center; }
+      main { max-width: 340px; padding: 20px; }
+      h1 { margin: 0; font-size: 28px; }
+      a { display: block; margin-top: 24px; padding: 15px 20px; border-radius: 999px; background: #ff7a33; color: #111; font-weight: 700; text-decoration: none; }
+    </style>
+  </head>
+  <body>
+    <main>
+      <h1>Back to Chipless</h1>
+      <p>The app shows whether your payment went through. You can close this page.</p>
+      <a href="chipless://races/{{ race_id }}/payment">Open the app</a>
+    </main>
+  </body>
+</html>
