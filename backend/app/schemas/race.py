@@ -3,9 +3,12 @@
 import datetime as dt
 from uuid import UUID
 
+from pydantic import Field
+
 from app.models.race import CategorySex, RaceMode, RaceStatus
 from app.models.registration import RegistrationStatus
-from app.schemas.base import Coordinate, Schema
+from app.models.user import Sex
+from app.schemas.base import CalendarDate, Coordinate, Schema
 
 
 class RaceCheckpoint(Schema):
@@ -46,7 +49,9 @@ class OwnRegistration(Schema):
     run_id: UUID | None
 
 
-class RaceDetail(Schema):
+class RaceOverview(Schema):
+    """The fields that RaceSummary and RaceDetail share."""
+
     id: UUID
     name: str
     date: dt.date
@@ -59,13 +64,47 @@ class RaceDetail(Schema):
     athlete_limit: int
     effective_athlete_limit: int
     registration_count: int
-    paid: bool
-    is_listed: bool
     is_organizer: bool
     has_started_athlete: bool
+    registration: OwnRegistration | None
+
+
+class RaceSummary(RaceOverview):
+    """A list item. Its size does not depend on the length of the course."""
+
+    thumbnail: list[Coordinate]
+
+
+class RaceDetail(RaceOverview):
+    paid: bool
+    is_listed: bool
     join_code: str
     public_slug: str
     course: RaceCourse | None
     checkpoints: list[RaceCheckpoint]
     categories: list[RaceCategory]
-    registration: OwnRegistration | None
+
+
+class MyRaces(Schema):
+    """The caller's current races, which the app stores for offline use. Every list has a maximum length."""
+
+    registered: list[RaceSummary] = Field(description="By window start. Includes races that closed recently.")
+    organized: list[RaceSummary] = Field(description="By window start. Includes drafts and excludes closed races.")
+    details: list[RaceDetail] = Field(description="The registered races that the caller can start soonest.")
+
+
+class RacePage(Schema):
+    items: list[RaceSummary]
+    next_offset: int | None
+
+
+class AthleteDetails(Schema):
+    """The values that determine a category."""
+
+    birth_date: CalendarDate
+    sex: Sex
+
+
+class CategoryPreview(Schema):
+    age: int
+    category: RaceCategory | None

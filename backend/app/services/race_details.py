@@ -1,4 +1,4 @@
-"""Builds the RaceDetail response for a viewer."""
+"""Builds the RaceDetail and RaceSummary responses for a viewer."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -6,14 +6,28 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
 
 from app.models.race import Course, Race, RaceStatus
 from app.models.registration import Registration
 from app.schemas.base import Coordinate
-from app.schemas.race import OwnRegistration, RaceCategory, RaceCheckpoint, RaceCourse, RaceDetail
+from app.schemas.race import (
+    OwnRegistration,
+    RaceCategory,
+    RaceCheckpoint,
+    RaceCourse,
+    RaceDetail,
+    RaceOverview,
+    RaceSummary,
+)
 from app.services.results import derive_result, select_result_rows
+from app.timing import geo
+from app.timing.course import downsample_points
+
+MAX_THUMBNAIL_POINT_COUNT = 40
+THUMBNAIL_DECIMAL_COUNT = 5
 
 
 async def build_race_detail(db: AsyncSession, race: Race, viewer_id: UUID, now: datetime) -> RaceDetail:
@@ -24,7 +38,38 @@ async def build_race_detail(db: AsyncSession, race: Race, viewer_id: UUID, now: 
 async def build_race_details(
     db: AsyncSession, races: Sequence[Race], viewer_id: UUID, now: datetime
 ) -> list[RaceDetail]:
-    """`races` must come from select_races. The query count does not depend on len(races)."""
+    """`races` must come from select_races."""
+    overviews = await _build_overviews(db, races, viewer_id, now)
+    return [
+        RaceDetail(
+            **vars(overview),
+            paid=race.paid,
+            is_listed=race.is_listed,
+            join_code=race.join_code,
+            public_slug=race.public_slug,
+            course=build_race_course(race.course) if race.course else None,
+            checkpoints=[RaceCheckpoint.model_validate(checkpoint) for checkpoint in race.checkpoints],
+            categories=[RaceCategory.model_validate(category) for category in race.categories],
+        )
+        for race, overview in zip(races, overviews, strict=True)
+    ]
+
+
+async def load_race_summaries(
+    db: AsyncSession, statement: Select[Race], viewer_id: UUID, now: datetime
+) -> list[RaceSummary]:
+    races = (await db.scalars(statement.options(selectinload(Race.course)))).all()
+    overviews = await _build_overviews(db, races, viewer_id, now)
+    return [
+        RaceSummary(**vars(overview), thumbnail=_build_thumbnail(race.course) if race.course else [])
+        for race, overview in zip(races, overviews, strict=True)
+    ]
+
+
+async def _build_overviews(
+    db: AsyncSession, races: Sequence[Race], viewer_id: UUID, now: datetime
+) -> list[RaceOverview]:
+    """The query count does not depend on len(races)."""
     race_ids = [race.id for race in races]
     count_rows = await db.execute(
         select(Race.id, func.count(Registration.id).label("total"), func.count(Registration.run_id).label("started"))
@@ -38,10 +83,11 @@ async def build_race_details(
         .add_columns(Registration.race_id)
         .where(Registration.user_id == viewer_id, Registration.race_id.in_(race_ids))
     )
-    registrations = {row.race_id: row for row in own_rows}
+    statuses = {race.id: race.get_status(now) for race in races}
+    registrations = {row.race_id: build_own_registration(row, statuses[row.race_id]) for row in own_rows}
 
     return [
-        RaceDetail(
+        RaceOverview(
             id=race.id,
             name=race.name,
             date=race.date,
@@ -50,21 +96,14 @@ async def build_race_details(
             window_start=race.window_start.astimezone(ZoneInfo(race.time_zone)),
             window_end=race.window_end.astimezone(ZoneInfo(race.time_zone)),
             mode=race.mode,
-            status=race.get_status(now),
+            status=statuses[race.id],
             course_distance_m=race.course_distance_m,
             athlete_limit=race.athlete_limit,
             effective_athlete_limit=race.effective_athlete_limit,
             registration_count=counts[race.id].total,
-            paid=race.paid,
-            is_listed=race.is_listed,
             is_organizer=race.organizer_id == viewer_id,
             has_started_athlete=counts[race.id].started > 0,
-            join_code=race.join_code,
-            public_slug=race.public_slug,
-            course=build_race_course(race.course) if race.course else None,
-            checkpoints=[RaceCheckpoint.model_validate(checkpoint) for checkpoint in race.checkpoints],
-            categories=[RaceCategory.model_validate(category) for category in race.categories],
-            registration=build_own_registration(registrations.get(race.id), race.get_status(now)),
+            registration=registrations.get(race.id),
         )
         for race in races
     ]
@@ -79,9 +118,15 @@ def build_race_course(course: Course) -> RaceCourse:
     )
 
 
-def build_own_registration(row: Row[*tuple[Any, ...]] | None, race_status: RaceStatus) -> OwnRegistration | None:
-    if row is None:
-        return None
+def _build_thumbnail(course: Course) -> list[Coordinate]:
+    points = downsample_points([geo.Coordinate(lat, lon) for lat, lon in course.outline], MAX_THUMBNAIL_POINT_COUNT)
+    return [
+        Coordinate(lat=round(lat, THUMBNAIL_DECIMAL_COUNT), lon=round(lon, THUMBNAIL_DECIMAL_COUNT))
+        for lat, lon in points
+    ]
+
+
+def build_own_registration(row: Row[*tuple[Any, ...]], race_status: RaceStatus) -> OwnRegistration:
     result = derive_result(row, is_race_closed=race_status is RaceStatus.CLOSED)
     return OwnRegistration(
         id=row.id,
