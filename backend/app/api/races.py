@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.api.dependencies import CurrentUserId, Database, Now
+from app.api.rate_limits import JoinCodeQuota
 from app.schemas.base import Name
 from app.schemas.race import (
     AthleteDetails,
@@ -44,13 +45,17 @@ async def list_open_races(user_id: CurrentUserId, db: Database, now: Now) -> lis
 
 
 @router.get("/race-search")
-async def search_races(text: Name, user_id: CurrentUserId, db: Database, now: Now) -> list[RaceSummary]:
-    return await load_matching_races(db, text, user_id, now)
+async def search_races(
+    text: Name, user_id: CurrentUserId, quota: JoinCodeQuota, db: Database, now: Now
+) -> list[RaceSummary]:
+    return await load_matching_races(db, text, user_id, quota, now)
 
 
 @router.get("/race-codes/{code}")
-async def get_race_by_code(code: Name, user_id: CurrentUserId, db: Database, now: Now) -> RaceSummary:
-    return await load_race_by_code(db, code, user_id, now)
+async def get_race_by_code(
+    code: Name, user_id: CurrentUserId, quota: JoinCodeQuota, db: Database, now: Now
+) -> RaceSummary:
+    return await load_race_by_code(db, code, user_id, quota, now)
 
 
 @router.get("/races/{race_id}")

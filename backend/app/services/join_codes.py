@@ -2,10 +2,21 @@
 
 import secrets
 import unicodedata
+from typing import Protocol
 
 JOIN_CODE_LENGTH = 6
 # No 0, 1, I, L or O: they are confused when read from a poster.
 JOIN_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+
+
+class GuessQuota(Protocol):
+    """Limits the codes that one caller may try without a match."""
+
+    def is_exhausted(self) -> bool: ...
+
+    def raise_if_exhausted(self) -> None: ...
+
+    def record_hit(self) -> None: ...
 
 
 def generate_join_code() -> str:

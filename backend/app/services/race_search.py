@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import MissingResourceError
 from app.models.race import AUTOMATIC_CLOSE_DELAY, Race
 from app.schemas.race import RaceSummary
-from app.services.join_codes import parse_join_code
+from app.services.join_codes import GuessQuota, parse_join_code
 from app.services.own_races import IS_PUBLISHED, build_registered_filter
 from app.services.race_details import load_race_summaries
 
@@ -29,27 +29,40 @@ async def load_open_races(db: AsyncSession, user_id: UUID, now: datetime) -> lis
     return await load_race_summaries(db, statement, user_id, now)
 
 
-async def load_race_by_code(db: AsyncSession, text: str, user_id: UUID, now: datetime) -> RaceSummary:
-    matches = await _match_join_code(db, text, user_id, now)
+async def load_race_by_code(
+    db: AsyncSession, text: str, user_id: UUID, quota: GuessQuota, now: datetime
+) -> RaceSummary:
+    matches = await _match_join_code(db, text, user_id, quota, now)
     if not matches:
         raise MissingResourceError("race_code_not_found", "No published race has this join code")
     return matches[0]
 
 
-async def load_matching_races(db: AsyncSession, text: str, user_id: UUID, now: datetime) -> list[RaceSummary]:
+async def load_matching_races(
+    db: AsyncSession, text: str, user_id: UUID, quota: GuessQuota, now: datetime
+) -> list[RaceSummary]:
     """Return the race whose join code is `text`, then the listed races whose name contains every word of `text`."""
     # strpos has no wildcards, unlike LIKE.
     word_filters = [func.strpos(_fold_text(Race.name), _fold_text(word)) > 0 for word in text.split()]
     name_matches = await load_race_summaries(db, _select_listed_races(now).where(*word_filters), user_id, now)
-    code_matches = await _match_join_code(db, text, user_id, now)
+    # A word such as "turkey" is also a valid code, so an exhausted quota must not hide name matches.
+    if name_matches and quota.is_exhausted():
+        return name_matches
+    code_matches = await _match_join_code(db, text, user_id, quota, now)
     return list({race.id: race for race in code_matches + name_matches}.values())
 
 
-async def _match_join_code(db: AsyncSession, text: str, user_id: UUID, now: datetime) -> list[RaceSummary]:
+async def _match_join_code(
+    db: AsyncSession, text: str, user_id: UUID, quota: GuessQuota, now: datetime
+) -> list[RaceSummary]:
     code = parse_join_code(text)
     if code is None:
         return []
-    return await load_race_summaries(db, select(Race).where(IS_PUBLISHED, Race.join_code == code), user_id, now)
+    quota.raise_if_exhausted()
+    matches = await load_race_summaries(db, select(Race).where(IS_PUBLISHED, Race.join_code == code), user_id, now)
+    if not matches:
+        quota.record_hit()
+    return matches
 
 
 def _select_listed_races(now: datetime) -> Select[Race]:

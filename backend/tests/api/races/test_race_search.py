@@ -126,3 +126,36 @@ async def test_code_does_not_find_a_draft(user, create_race, look_up_code):
     response = await look_up_code("HARB5K")
 
     assert (response.status_code, response.json()["code"]) == (404, "race_code_not_found")
+
+
+async def test_20_failed_lookups_block_a_correct_code(create_race, look_up_code):
+    await create_race(join_code="HARB5K")
+    for _ in range(20):
+        await look_up_code("AAAAAA")
+
+    assert (await look_up_code("HARB5K")).status_code == 429
+
+
+async def test_successful_lookups_are_not_limited(create_race, look_up_code):
+    await create_race(join_code="HARB5K")
+    for _ in range(20):
+        await look_up_code("HARB5K")
+
+    assert (await look_up_code("HARB5K")).status_code == 200
+
+
+async def test_20_failed_code_searches_block_a_correct_code(create_race, search_races):
+    await create_race(join_code="HARB5K")
+    for _ in range(20):
+        await search_races("AAAAAA")
+
+    assert (await search_races("HARB5K")).status_code == 429
+
+
+async def test_search_matches_only_names_while_codes_are_blocked(create_race, search_races, look_up_code):
+    await create_race(name="Sunset Mile")
+    await create_race(name="Office 5K", join_code="SUNSET", is_listed=False)
+    for _ in range(20):
+        await look_up_code("AAAAAA")
+
+    assert list_names(await search_races("sunset")) == ["Sunset Mile"]
