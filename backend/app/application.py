@@ -13,6 +13,7 @@ from app.core.clock import Clock, get_system_time
 from app.core.limits import DEFAULT_MAX_BODY_BYTES
 from app.core.settings import Settings
 from app.db.engine import create_engine
+from app.services.ranking_cache import RankingCache
 from app.tasks.scheduler import run_scheduler
 
 
@@ -43,6 +44,7 @@ def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_sys
         get_time=get_time,
         engine=engine,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
+        ranking_cache=RankingCache(engine, get_time),
     )
     add_error_handlers(app)
     app.include_router(router)

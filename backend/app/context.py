@@ -9,6 +9,7 @@ from app.core.settings import Settings
 from app.gateways.identity import IdentityGateway
 from app.gateways.mail import MailGateway
 from app.gateways.payment import PaymentGateway
+from app.services.ranking_cache import RankingCache
 
 
 @dataclass(frozen=True)
@@ -25,3 +26,4 @@ class AppContext:
     get_time: Clock
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    ranking_cache: RankingCache

@@ -1,3 +1,98 @@
-from fastapi import APIRouter
+"""Rankings are served from the worker's cache as encoded bytes, so each route declares its response_model."""
 
-router = APIRouter(tags=["rankings"])
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, FastAPI, Query, Request, Response, WebSocket, WebSocketDisconnect, status
+from sqlalchemy.exc import SQLAlchemyError
+
+from app.api.dependencies import Context, CurrentSessionId
+from app.context import AppContext
+from app.core.errors import MissingResourceError
+from app.schemas.ranking import AthleteSplits, PublicRace, RankingQuery, RankingView
+from app.services.ranking_access import load_public_ranking, load_visible_ranking, stream_view_messages
+from app.services.ranking_encoder import EncodedBody
+from app.services.ranking_listener import CONNECTION_ERRORS
+
+NOT_FOUND_CLOSE_CODE = 4404
+
+ViewQuery = Annotated[RankingQuery, Query()]
+
+
+@asynccontextmanager
+async def run_ranking_cache(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with context.ranking_cache.run_background_tasks():
+        yield
+
+
+router = APIRouter(tags=["rankings"], lifespan=run_ranking_cache)
+
+
+@router.get("/races/{race_id}/ranking", response_model=RankingView)
+async def get_ranking(
+    race_id: UUID, query: ViewQuery, session_id: CurrentSessionId, context: Context, request: Request
+) -> Response:
+    encoder = await load_visible_ranking(context, session_id, race_id)
+    return build_conditional_response(request, encoder.encode_view(query))
+
+
+@router.get("/races/{race_id}/athletes/{bib}", response_model=AthleteSplits)
+async def get_athlete_splits(
+    race_id: UUID, bib: int, session_id: CurrentSessionId, context: Context, request: Request
+) -> Response:
+    encoder = await load_visible_ranking(context, session_id, race_id)
+    return build_conditional_response(request, encoder.encode_splits(bib))
+
+
+@router.get("/public/{slug}", response_model=PublicRace)
+async def get_public_race(slug: str, context: Context, request: Request) -> Response:
+    encoder = await load_public_ranking(context.ranking_cache, slug)
+    return build_conditional_response(request, encoder.encode_race())
+
+
+@router.get("/public/{slug}/ranking", response_model=RankingView)
+async def get_public_ranking(slug: str, query: ViewQuery, context: Context, request: Request) -> Response:
+    encoder = await load_public_ranking(context.ranking_cache, slug)
+    return build_conditional_response(request, encoder.encode_view(query))
+
+
+@router.get("/public/{slug}/athletes/{bib}", response_model=AthleteSplits)
+async def get_public_athlete_splits(slug: str, bib: int, context: Context, request: Request) -> Response:
+    encoder = await load_public_ranking(context.ranking_cache, slug)
+    return build_conditional_response(request, encoder.encode_splits(bib))
+
+
+@router.websocket("/public/{slug}/ranking/live")
+async def push_ranking(slug: str, query: ViewQuery, context: Context, websocket: WebSocket) -> None:
+    await websocket.accept()
+    async with asyncio.TaskGroup() as tasks:
+        sender = tasks.create_task(send_messages(websocket, stream_view_messages(context.ranking_cache, slug, query)))
+        # Clients send nothing, so the first event is the disconnection or a protocol violation.
+        await websocket.receive()
+        sender.cancel()
+
+
+async def send_messages(websocket: WebSocket, messages: AsyncIterator[str]) -> None:
+    with suppress(WebSocketDisconnect):
+        try:
+            async for message in messages:
+                await websocket.send_text(message)
+        except MissingResourceError as error:
+            await websocket.close(NOT_FOUND_CLOSE_CODE, error.code)
+        except (SQLAlchemyError, *CONNECTION_ERRORS):
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "unavailable")
+
+
+def build_conditional_response(request: Request, body: EncodedBody) -> Response:
+    # no-cache lets a client store the body, and makes it revalidate with the ETag before each use.
+    headers = {"ETag": body.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding", "X-Robots-Tag": "noindex"}
+    if body.etag in request.headers.get("If-None-Match", ""):
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        return Response(body.gzip_bytes, headers=headers | {"Content-Encoding": "gzip"}, media_type="application/json")
+    return Response(body.json_bytes, headers=headers, media_type="application/json")

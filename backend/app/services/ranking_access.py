@@ -1,0 +1,44 @@
+"""Gives a signed-in user or a spectator access to a race's cached ranking."""
+
+from collections.abc import AsyncIterator
+from uuid import UUID
+
+from app.context import AppContext
+from app.core.errors import MissingResourceError
+from app.models.race import RaceStatus
+from app.schemas.ranking import RankingQuery
+from app.services.ranking_cache import RankingCache
+from app.services.ranking_encoder import RankingEncoder, ViewFields, join_fields
+from app.services.sessions import load_session_user_id
+
+HEARTBEAT_INTERVAL_S = 10
+
+
+async def load_visible_ranking(context: AppContext, session_id: UUID, race_id: UUID) -> RankingEncoder:
+    """Return the ranking of a published race, or of a draft that the caller organizes."""
+    async with context.session_factory() as db:
+        user_id = await load_session_user_id(db, session_id, context.get_time())
+    encoder = await context.ranking_cache.get_fresh_encoder(race_id)
+    if encoder.snapshot.status is RaceStatus.DRAFT and encoder.snapshot.race.organizer_id != user_id:
+        raise MissingResourceError("race_not_found", f"No race with id={race_id}")
+    return encoder
+
+
+async def load_public_ranking(cache: RankingCache, slug: str) -> RankingEncoder:
+    return await cache.get_fresh_encoder(await cache.resolve_slug(slug))
+
+
+async def stream_view_messages(cache: RankingCache, slug: str, query: RankingQuery) -> AsyncIterator[str]:
+    """Yield the whole RankingView, then the fields that differ from the previous message. "{}" is a heartbeat.
+
+    Nothing is queued: a consumer that was slow gets the newest snapshot next.
+    """
+    encoder = await load_public_ranking(cache, slug)
+    race_id = encoder.snapshot.race.id
+    sent_fields: ViewFields = {}
+    while True:
+        fields = encoder.encode_view_fields(query)
+        yield join_fields({name: text for name, text in fields.items() if text != sent_fields.get(name)})
+        sent_fields = fields
+        await cache.wait_for_change(encoder, HEARTBEAT_INTERVAL_S)
+        encoder = await cache.get_encoder(race_id)

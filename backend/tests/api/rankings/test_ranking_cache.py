@@ -1,0 +1,125 @@
+import asyncio
+from datetime import date
+
+import pytest
+from sqlalchemy import delete
+
+from app.models.registration import Registration
+from app.models.user import Sex
+from app.services.ranking_events import notify_ranking_changed
+from tests.run_client import RunClient
+
+WAIT_TIMEOUT_S = 30
+
+
+@pytest.fixture
+def add_guests(db, clock):
+    async def add_guests(race, guest_count):
+        fields = {"race_id": race.id, "birth_date": date(2000, 1, 1), "sex": Sex.MALE, "created_at": clock.now}
+        db.add_all(Registration(bib=100 + index, guest_name=f"Guest {index}", **fields) for index in range(guest_count))
+        await db.commit()
+
+    return add_guests
+
+
+async def test_small_race_reads_its_own_write(race, create_registration, store_passages, fetch_view):
+    registration = await create_registration(race, passage_times_s=[0])
+    await fetch_view()
+
+    await store_passages(registration, [0, 300])
+
+    assert (await fetch_view())["page"]["rows"][0]["timeS"] == 300
+
+
+async def test_large_race_is_rebuilt_only_after_its_interval(
+    context, clock, race, create_registration, add_guests, store_passages, fetch_view
+):
+    registration = await create_registration(race, passage_times_s=[0])
+    await add_guests(race, 500)
+    encoder = await context.ranking_cache.get_encoder(race.id)
+    await store_passages(registration, [0, 300])
+
+    view_before_interval = await fetch_view()
+    clock.advance_time(seconds=1)
+    await context.ranking_cache.wait_for_change(encoder, WAIT_TIMEOUT_S)
+
+    assert view_before_interval["page"]["rows"][0]["timeS"] == 0
+    assert (await fetch_view())["page"]["rows"][0]["timeS"] == 300
+
+
+async def test_concurrent_first_reads_all_get_the_ranking(race, create_registration, fetch_view):
+    await create_registration(race)
+
+    views = await asyncio.gather(*(fetch_view() for _ in range(30)))
+
+    assert {view["summary"]["athleteCount"] for view in views} == {1}
+
+
+async def test_removed_registration_leaves_the_ranking(db, race, create_registration, fetch_view):
+    registration = await create_registration(race)
+    await fetch_view(search="1")
+
+    await db.execute(delete(Registration))
+    await notify_ranking_changed(db, race.id, registration.id)
+    await db.commit()
+
+    assert (await fetch_view(search="1"))["page"]["rows"] == []
+
+
+async def test_automatic_close_turns_started_into_dnf_without_an_event(clock, race, create_registration, fetch_view):
+    await create_registration(race, passage_times_s=[0, 300])
+    clock.now = race.closes_at
+    clock.advance_time(seconds=-1)
+    await fetch_view()
+
+    clock.advance_time(seconds=1)
+    view = await fetch_view()
+
+    assert view["summary"]["status"] == "closed"
+    assert view["page"]["rows"][0]["section"] == "dnf"
+
+
+async def test_idle_race_is_evicted(context, clock, race):
+    snapshot = await context.ranking_cache.get_snapshot(race.id)
+
+    clock.advance_time(minutes=2)
+    await context.ranking_cache.maintain_entries()
+
+    assert await context.ranking_cache.get_snapshot(race.id) is not snapshot
+
+
+async def test_upload_response_has_a_position_that_includes_its_passage(client, race, create_registration):
+    await create_registration(race, passage_times_s=[0, 200])
+    registration = await create_registration(race)
+    run = RunClient(client, registration.user, race)
+    await run.create_run()
+
+    response = await run.upload_track(2100)
+
+    assert response.json()["race"]["position"] == 1
+    assert response.json()["race"]["athleteCount"] == 2
+
+
+async def test_unchanged_view_answers_304(client, race):
+    path = f"/public/{race.public_slug}/ranking"
+    etag = (await client.get(path)).headers["ETag"]
+
+    assert (await client.get(path, headers={"If-None-Match": etag})).status_code == 304
+
+
+async def test_changed_view_has_another_etag(client, race, create_registration, store_passages):
+    registration = await create_registration(race, passage_times_s=[0])
+    path = f"/public/{race.public_slug}/ranking"
+    etag = (await client.get(path)).headers["ETag"]
+
+    await store_passages(registration, [0, 300])
+
+    assert (await client.get(path, headers={"If-None-Match": etag})).status_code == 200
+
+
+@pytest.mark.parametrize(("accepted_encoding", "expected_encoding"), [("gzip, br", "gzip"), ("identity", None)])
+async def test_body_is_compressed_on_request(client, race, accepted_encoding, expected_encoding):
+    response = await client.get(f"/public/{race.public_slug}", headers={"Accept-Encoding": accepted_encoding})
+
+    assert response.headers.get("Content-Encoding") == expected_encoding
+    assert response.json()["name"] == "Canal 5K"

@@ -1,0 +1,65 @@
+/** The client side of the ranking push. The app and the public page share it, so it imports no React Native. */
+import { client } from './generated/client.gen';
+import type { GetPublicRankingData, RankingView } from './generated/types.gen';
+
+const MIN_RECONNECT_DELAY_MS = 1000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+// The server sends a message at least every 10 s. A change of network can end a connection without a close event.
+const MESSAGE_TIMEOUT_MS = 25_000;
+
+export type RankingQuery = NonNullable<GetPublicRankingData['query']>;
+
+/** `apiUrl` is the server's absolute http or https address. */
+export function buildRankingSocketUrl(apiUrl: string, slug: string, query: RankingQuery): string {
+  const baseURL = apiUrl.replace(/^http/, 'ws');
+  return client.buildUrl({ baseURL, url: '/public/{slug}/ranking/live', path: { slug }, query });
+}
+
+/** The random factor spreads out the clients of a server that restarted. */
+function calculateReconnectDelayMs(failureCount: number): number {
+  const maxDelayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  return maxDelayMs * (0.5 + Math.random() / 2);
+}
+
+/** Calls `onView` with the whole view after every message, and reconnects until the returned function is called. */
+export function subscribeToRanking(url: string, onView: (view: RankingView) => void): () => void {
+  let socket: WebSocket;
+  let timer: ReturnType<typeof setTimeout>;
+  let failureCount = 0;
+
+  function openSocket(): void {
+    let view: RankingView | undefined;
+    socket = new WebSocket(url);
+    socket.onclose = scheduleReconnection;
+    socket.onmessage = (event) => {
+      // The first message of a connection holds every field, and later ones hold the fields that changed.
+      const mergedView: RankingView = { ...view, ...JSON.parse(event.data) };
+      view = mergedView;
+      failureCount = 0;
+      restartMessageTimeout();
+      onView(mergedView);
+    };
+    restartMessageTimeout();
+  }
+
+  function closeSocket(): void {
+    clearTimeout(timer);
+    socket.onclose = null;
+    socket.onmessage = null;
+    socket.close();
+  }
+
+  function restartMessageTimeout(): void {
+    clearTimeout(timer);
+    timer = setTimeout(scheduleReconnection, MESSAGE_TIMEOUT_MS);
+  }
+
+  function scheduleReconnection(): void {
+    closeSocket();
+    timer = setTimeout(openSocket, calculateReconnectDelayMs(failureCount));
+    failureCount += 1;
+  }
+
+  openSocket();
+  return closeSocket;
+}

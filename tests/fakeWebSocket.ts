@@ -1,0 +1,34 @@
+/** Replaces the global WebSocket, so that no test opens a connection. */
+export class FakeWebSocket {
+  static instances: FakeWebSocket[] = [];
+
+  readonly url: string;
+  isClosed = false;
+  onmessage: ((event: { data: string }) => void) | null = null;
+  onclose: (() => void) | null = null;
+
+  constructor(url: string) {
+    this.url = url;
+    FakeWebSocket.instances.push(this);
+  }
+
+  close() {
+    this.isClosed = true;
+    this.onclose?.();
+  }
+
+  receiveMessage(message: object) {
+    this.onmessage?.({ data: JSON.stringify(message) });
+  }
+}
+
+export function getLatestSocket() {
+  const socket = FakeWebSocket.instances.at(-1);
+  if (!socket) throw new Error('No WebSocket was opened');
+  return socket;
+}
+
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+  Object.assign(globalThis, { WebSocket: FakeWebSocket });
+});
