@@ -1,3 +1,83 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Path
+
+from app.api.dependencies import CurrentUserId, Database, Now
+from app.models.registration import Registration
+from app.schemas.roster import Disqualification, ManualTime, NewGuest, ResultAcceptance, RosterEntry
+from app.services.organizer_decisions import (
+    close_organized_race,
+    delete_registration,
+    lock_organized_registration,
+    save_accepted_run,
+    save_dq_reason,
+    save_manual_time,
+)
+from app.services.roster import load_roster, register_guest
+
+# The range of the integer column.
+MAX_BIB = 2**31 - 1
 
 router = APIRouter(tags=["organizer"])
+
+
+async def get_organized_registration(
+    race_id: UUID, bib: Annotated[int, Path(ge=1, le=MAX_BIB)], user_id: CurrentUserId, db: Database
+) -> Registration:
+    return await lock_organized_registration(db, race_id, bib, user_id)
+
+
+OrganizedRegistration = Annotated[Registration, Depends(get_organized_registration)]
+
+
+# Omitting nulls halves the response of a large race.
+@router.get("/races/{race_id}/registrations", response_model_exclude_none=True)
+async def list_registrations(race_id: UUID, user_id: CurrentUserId, db: Database, now: Now) -> list[RosterEntry]:
+    return await load_roster(db, race_id, user_id, now)
+
+
+@router.post("/races/{race_id}/registrations", status_code=HTTPStatus.CREATED, response_model_exclude_none=True)
+async def add_guest(race_id: UUID, guest: NewGuest, user_id: CurrentUserId, db: Database, now: Now) -> RosterEntry:
+    return await register_guest(db, race_id, user_id, guest, now)
+
+
+@router.delete("/races/{race_id}/registrations/{bib}", status_code=HTTPStatus.NO_CONTENT)
+async def remove_registration(registration: OrganizedRegistration, db: Database) -> None:
+    await delete_registration(db, registration)
+
+
+@router.put("/races/{race_id}/registrations/{bib}/disqualification", status_code=HTTPStatus.NO_CONTENT)
+async def disqualify_athlete(registration: OrganizedRegistration, body: Disqualification, db: Database) -> None:
+    await save_dq_reason(db, registration, body.reason)
+
+
+@router.delete("/races/{race_id}/registrations/{bib}/disqualification", status_code=HTTPStatus.NO_CONTENT)
+async def undo_disqualification(registration: OrganizedRegistration, db: Database) -> None:
+    await save_dq_reason(db, registration, None)
+
+
+@router.put("/races/{race_id}/registrations/{bib}/manual-time", status_code=HTTPStatus.NO_CONTENT)
+async def set_manual_time(registration: OrganizedRegistration, body: ManualTime, db: Database) -> None:
+    await save_manual_time(db, registration, body)
+
+
+@router.delete("/races/{race_id}/registrations/{bib}/manual-time", status_code=HTTPStatus.NO_CONTENT)
+async def undo_manual_time(registration: OrganizedRegistration, db: Database) -> None:
+    await save_manual_time(db, registration, None)
+
+
+@router.put("/races/{race_id}/registrations/{bib}/acceptance", status_code=HTTPStatus.NO_CONTENT)
+async def accept_result(registration: OrganizedRegistration, body: ResultAcceptance, db: Database) -> None:
+    await save_accepted_run(db, registration, body.run_id)
+
+
+@router.delete("/races/{race_id}/registrations/{bib}/acceptance", status_code=HTTPStatus.NO_CONTENT)
+async def undo_acceptance(registration: OrganizedRegistration, db: Database) -> None:
+    await save_accepted_run(db, registration, None)
+
+
+@router.post("/races/{race_id}/close", status_code=HTTPStatus.NO_CONTENT)
+async def close_race(race_id: UUID, user_id: CurrentUserId, db: Database, now: Now) -> None:
+    await close_organized_race(db, race_id, user_id, now)

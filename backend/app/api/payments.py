@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from pathlib import Path
 from typing import Annotated
 from uuid import UUID
@@ -35,7 +36,7 @@ async def get_checkout_return_page(race_id: UUID, request: Request) -> HTMLRespo
     return templates.TemplateResponse(request, "checkout_return.html", {"race_id": race_id})
 
 
-@router.post("/payments/webhook", status_code=204, include_in_schema=False)
+@router.post("/payments/webhook", status_code=HTTPStatus.NO_CONTENT, include_in_schema=False)
 async def receive_payment_event(
     request: Request, db: Database, context: Context, now: Now, stripe_signature: Annotated[str, Header()] = ""
 ) -> None:
