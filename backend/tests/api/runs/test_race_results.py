@@ -3,6 +3,7 @@
 import asyncio
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import delete, update
 
 from app.models.race import Race, RaceMode
@@ -131,21 +132,11 @@ async def test_dnf_uploaded_after_closing_changes_no_result(record_run, race, cl
     assert await get_result(race) == ("registered", None)
 
 
-async def test_run_continues_as_a_free_run_after_its_registration_is_removed(start_run, race, execute_statement):
+@pytest.mark.parametrize("deleted_model", [Registration, Race])
+async def test_deletion_in_mid_run_leaves_a_free_run(start_run, race, execute_statement, deleted_model):
     run = await start_run(race)
     await run.upload_track(400)
-    await execute_statement(delete(Registration))
-
-    await run.complete_run(1200)
-
-    detail = await run.get_detail()
-    assert (detail["kind"], detail["race"], round(detail["distanceM"])) == ("free", None, 1200)
-
-
-async def test_run_continues_as_a_free_run_after_its_race_is_deleted(start_run, race, execute_statement):
-    run = await start_run(race)
-    await run.upload_track(400)
-    await execute_statement(delete(Race))
+    await execute_statement(delete(deleted_model))
 
     await run.complete_run(1200)
 
