@@ -1,14 +1,13 @@
 // Mirrors backend/app/timing/track_filter.py. tests/fixtures/trackCases.json pins both.
 import { calculateDistanceM, type Coordinate } from './geo';
 import { calculateMovingTimeMs, hasPauseBetween, isPausedAt, type Pause } from './movingTime';
+import { METERS_PER_UNIT } from './units';
 
 export const MAX_ACCURACY_M = 30;
 export const MAX_GAP_MS = 30_000;
 const MAX_SPEED_MPS = 12;
 const CONFIRMED_SEGMENT_DISTANCE_M = 50;
 const MAX_CANDIDATE_COUNT = 10;
-const METERS_PER_KM = 1000;
-const METERS_PER_MILE = 1609.344;
 
 export interface TrackPoint extends Coordinate {
   /** Integer offset from the run's start. */
@@ -133,8 +132,8 @@ function retractSegment(state: TrackState): TrackState {
   return {
     ...state,
     distanceM,
-    kmTimesMs: state.kmTimesMs.slice(0, Math.floor(distanceM / METERS_PER_KM)),
-    mileTimesMs: state.mileTimesMs.slice(0, Math.floor(distanceM / METERS_PER_MILE)),
+    kmTimesMs: state.kmTimesMs.slice(0, Math.floor(distanceM / METERS_PER_UNIT.km)),
+    mileTimesMs: state.mileTimesMs.slice(0, Math.floor(distanceM / METERS_PER_UNIT.mi)),
   };
 }
 
@@ -162,8 +161,8 @@ function extendSegment(state: TrackState, point: TrackPoint, pauses: readonly Pa
 
   return {
     distanceM,
-    kmTimesMs: appendSplit(state.kmTimesMs, METERS_PER_KM),
-    mileTimesMs: appendSplit(state.mileTimesMs, METERS_PER_MILE),
+    kmTimesMs: appendSplit(state.kmTimesMs, METERS_PER_UNIT.km),
+    mileTimesMs: appendSplit(state.mileTimesMs, METERS_PER_UNIT.mi),
     lastPoint: point,
     segmentDistanceM: state.segmentDistanceM + stepM,
     segmentPointCount: state.segmentPointCount + 1,

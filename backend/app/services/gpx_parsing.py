@@ -20,6 +20,8 @@ from app.timing.geo import Coordinate, calculate_distance_m
 MAX_GPX_SIZE_BYTES = 20 * 1024 * 1024
 MAX_SEGMENT_GAP_M = 500
 MIN_POINT_COUNT = 2
+# The parser's memory grows with the depth.
+MAX_ELEMENT_DEPTH = 100
 
 
 class GpxErrorCause(StrEnum):
@@ -56,13 +58,15 @@ class _PointCollector:
     def __init__(self) -> None:
         self.track_segments: list[list[Coordinate]] = [[]]
         self.routes: list[list[Coordinate]] = [[]]
-        self._has_root = False
+        self._depth = 0
 
     def start(self, tag: str, attributes: dict[str, str]) -> None:
         local_name = tag.rpartition("}")[2]
-        if not self._has_root and local_name != "gpx":
+        if self._depth == 0 and local_name != "gpx":
             raise InvalidGpxError(GpxErrorCause.NOT_GPX, f"root element is <{local_name[:40]}>, expected <gpx>")
-        self._has_root = True
+        self._depth += 1
+        if self._depth > MAX_ELEMENT_DEPTH:
+            raise InvalidGpxError(GpxErrorCause.NOT_GPX, f"elements are nested more than {MAX_ELEMENT_DEPTH} deep")
         if local_name == "trkpt":
             self.track_segments[-1].append(_read_coordinate(attributes))
         elif local_name == "rtept":
@@ -71,6 +75,9 @@ class _PointCollector:
             self.track_segments.append([])
         elif local_name == "rte":
             self.routes.append([])
+
+    def end(self, tag: str) -> None:
+        self._depth -= 1
 
 
 def validate_gpx_size(size_bytes: int) -> None:
@@ -96,11 +103,13 @@ def parse_gpx(data: bytes) -> list[Coordinate]:
 def _read_segments(data: bytes) -> list[list[Coordinate]]:
     # Editors re-encode a file without updating its XML declaration, so the declaration is ignored. Tags and
     # coordinates are ASCII: only the code unit width matters, and undecodable bytes belong to names and notes.
-    text = data.decode(detect_encoding(data), errors="replace")
+    text = data.decode(detect_encoding(data), errors="replace").lstrip()
+    if not text:
+        raise InvalidGpxError(GpxErrorCause.NOT_XML, "file is empty")
     collector = _PointCollector()
     parser = DefusedXMLParser(target=collector, forbid_dtd=True)
     try:
-        parser.feed(text.lstrip())
+        parser.feed(text)
         parser.close()
     except DefusedXmlException as error:
         raise InvalidGpxError(GpxErrorCause.HAS_DTD, "file has a DTD, which is not allowed") from error

@@ -12,14 +12,12 @@ from app.timing.course_index import SAMPLE_SPACING_M, CourseIndex, Projection, f
 from app.timing.geo import Position
 
 MAX_HYPOTHESIS_COUNT = 4
-NARROW_SEARCH_RANGE_M = 150
+NARROW_SEARCH_RANGE_M = 100
 WIDE_SEARCH_RANGE_M = 1200
 MAX_NARROW_SEARCH_COST_M = 10
-FREE_OFFSET_M = 15
-OFFSET_WEIGHT = 1.5
+FREE_OFFSET_M = 20
+OFFSET_WEIGHT = 3
 OFF_COURSE_COST_M = 75
-MIN_SKIP_M = 35
-SKIP_COST_M = 40
 GAP_STOP_COST_M = 30
 GAP_STOP_DISPLACEMENT_WEIGHT = 2
 GAP_ESTIMATE_WEIGHT = 0.07
@@ -80,10 +78,7 @@ def _calculate_advance_cost_m(advance_m: float, movement: Movement) -> float:
     estimate_error_m = abs(advance_m - movement.estimated_distance_m)
     if movement.gap_displacement_m is None:
         # The estimate fits a step around a turn, and the displacement fits a change of speed.
-        error_m = max(0, min(estimate_error_m, abs(advance_m - movement.displacement_m)) - SAMPLE_SPACING_M)
-        # Skipping ahead costs more than falling behind, so that doubt never gains a lap.
-        is_skip = advance_m > movement.displacement_m and error_m > MIN_SKIP_M
-        return error_m + SKIP_COST_M if is_skip else error_m
+        return max(0, min(estimate_error_m, abs(advance_m - movement.displacement_m)) - SAMPLE_SPACING_M)
     # During a gap the runner either kept running or stood still, which stops some devices from reporting.
     running_cost_m = estimate_error_m + GAP_ESTIMATE_WEIGHT * movement.estimated_distance_m
     stop_cost_m = GAP_STOP_COST_M + GAP_STOP_DISPLACEMENT_WEIGHT * movement.gap_displacement_m

@@ -12,8 +12,8 @@ from app.timing.track_filter import TrackPoint
 # In this time a runner can round a turn, so the straight line between two points understates the distance.
 MIN_BRIDGED_GAP_MS = 8000
 MAX_GAP_SPEED_RATIO = 1.25
-# A runner can go out and back by about one step without ending the step.
-MAX_HIDDEN_TURN_M = 2.5 * MIN_STEP_M
+# A runner can go out and back by one step plus the GPS error without ending the step.
+MAX_HIDDEN_TURN_M = 3.5 * MIN_STEP_M
 
 
 def advance_progress(

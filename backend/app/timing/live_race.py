@@ -10,7 +10,7 @@ from app.timing.moving_time import MovingClock
 from app.timing.odometer import is_step_due, start_odometer
 from app.timing.prepared_course import LiveCourse, Visit
 from app.timing.race_state import RaceState
-from app.timing.review_flags import check_leg_distance, check_leg_speed
+from app.timing.review_flags import check_leg_speed, check_shortfall
 from app.timing.track_filter import TrackPoint
 
 START_INDEX = 0
@@ -90,7 +90,9 @@ def _record_passage(state: RaceState, course: LiveCourse, index: int, moving_tim
     start_index = state.leg_start_index
     entry_progress_m = course.visits[index].entry_progress_m
     course_leg_m = entry_progress_m - course.visits[start_index].entry_progress_m
-    state.add_flag(check_leg_distance(course_leg_m, state.leg_distance_m, start_index))
+    # A shortcut often bypasses a checkpoint, which must not double the tolerated shortfall.
+    leg_count = index - start_index
+    state.add_flag(check_shortfall(round(course_leg_m - state.leg_distance_m), course_leg_m / leg_count, start_index))
     timed_distance_m = min(course_leg_m, state.leg_distance_m) - state.leg_paused_distance_m
     state.add_flag(check_leg_speed(timed_distance_m, moving_time_ms - state.leg_start_time_ms, start_index))
 

@@ -62,8 +62,7 @@ def check_pause(
     )
 
 
-def check_leg_distance(course_leg_m: float, covered_m: float, checkpoint_index: int) -> ReviewFlag | None:
-    shortfall_m = round(course_leg_m - covered_m)
+def check_shortfall(shortfall_m: int, course_leg_m: float, checkpoint_index: int) -> ReviewFlag | None:
     if shortfall_m <= max(MAX_SHORTFALL_M, MAX_SHORTFALL_RATIO * course_leg_m):
         return None
     return ReviewFlag(ReviewFlagKind.SHORT_DISTANCE, distance_m=shortfall_m, after_checkpoint_index=checkpoint_index)

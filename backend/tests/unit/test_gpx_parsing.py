@@ -78,6 +78,10 @@ def test_other_xml_format_is_refused():
     assert get_refusal(f"<kml>{TRACK}</kml>".encode()) == ("not_gpx", None, None)
 
 
+def test_deeply_nested_xml_is_refused():
+    assert get_refusal(b"<gpx>" + b"<a>" * 100) == ("not_gpx", None, None)
+
+
 def test_dtd_is_refused():
     assert get_refusal(f'<!DOCTYPE gpx [<!ENTITY a "b">]><gpx>{TRACK}</gpx>'.encode()) == ("has_dtd", None, None)
 

@@ -39,6 +39,12 @@ def test_early_turn_is_flagged_with_missing_distance():
     ]
 
 
+def test_shortcut_that_bypasses_checkpoint_is_flagged():
+    timing = time_run(prepare_course(build_out_and_back_course(4000)), run_meridian(0, 1870, 0))
+
+    assert [flag.kind for flag in timing.review_flags] == ["short_distance"]
+
+
 def test_late_start_on_laps_is_flagged_with_missing_distance():
     points = repeat_laps(build_circular_loop(1800), 2)
     from_300_m = points[12:]
