@@ -2,14 +2,12 @@
 
 import argparse
 import os
-from contextlib import suppress
 
-import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.application import create_app
-from app.core.settings import Settings
+from app.server import run_server
 from dev import test_users
 from dev.database import create_temporary_database, get_dev_database_url, prepare_database
 from dev.fake_gateways import create_fake_gateways
@@ -17,10 +15,13 @@ from dev.fake_mail import create_mail_router
 from dev.fake_payment import create_checkout_router
 from dev.settings import create_dev_settings
 
+HOST = os.environ.get("DEV_SERVER_HOST", "localhost")
+PORT = int(os.environ.get("DEV_SERVER_PORT", "8000"))
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 
-def create_dev_app(settings: Settings) -> FastAPI:
+def create_dev_app() -> FastAPI:
+    settings = create_dev_settings(get_dev_database_url(), f"http://{HOST}:{PORT}")
     gateways = create_fake_gateways(settings)
     app = create_app(settings, gateways)
     app.include_router(test_users.router)
@@ -37,23 +38,16 @@ def create_dev_app(settings: Settings) -> FastAPI:
     return app
 
 
-def run_server(database_url: str) -> None:
-    host = os.environ.get("DEV_SERVER_HOST", "localhost")
-    port = int(os.environ.get("DEV_SERVER_PORT", "8000"))
-    app = create_dev_app(create_dev_settings(database_url, f"http://{host}:{port}"))
-    with suppress(KeyboardInterrupt):
-        uvicorn.run(app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=1, timeout_keep_alive=75)
-
-
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--temporary", action="store_true", help="use an empty database that is dropped on exit")
     if parser.parse_args().temporary:
         with create_temporary_database() as database_url:
-            run_server(database_url)
+            os.environ["DATABASE_URL"] = database_url
+            run_server("dev.main:create_dev_app", HOST, PORT)
         return
     prepare_database(get_dev_database_url())
-    run_server(get_dev_database_url())
+    run_server("dev.main:create_dev_app", HOST, PORT)
 
 
 if __name__ == "__main__":

@@ -1,0 +1,37 @@
+"""Runs an application factory under uvicorn, with the options that a race in progress needs."""
+
+import gc
+
+import uvicorn
+
+# Longer than the 10 s upload interval, so that a phone keeps its connection.
+KEEP_ALIVE_TIMEOUT_S = 75
+SHUTDOWN_TIMEOUT_S = 5
+# Ranking sockets only push, so a client has nothing large to send.
+MAX_SOCKET_MESSAGE_BYTES = 1024
+GC_THRESHOLDS = (50_000, 20, 100)
+
+
+def run_server(factory_path: str, host: str, port: int, worker_count: int = 1) -> None:
+    """factory_path has the form "module:function". Each worker process imports it and calls it."""
+    uvicorn.run(
+        factory_path,
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
+        # Per-socket compression would compress each broadcast once for every spectator.
+        ws_per_message_deflate=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Request lines hold join codes and search text. uvicorn logs those of sockets at level INFO.
+        access_log=False,
+        log_level="warning",
+    )
+
+
+def tune_garbage_collector() -> None:
+    """Call once per worker after imports. With the default thresholds, collections dominate upload latency."""
+    gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)
