@@ -1,0 +1,116 @@
+"""Rules that hold for several kinds of edit."""
+
+import asyncio
+
+import pytest
+from sqlalchemy import select, text
+
+from app.models.race import Race, RaceMode
+from app.models.run import RunSource
+from app.services.course_editing import begin_course_change
+from app.services.race_entries import validate_entry
+from app.services.ranking_events import RANKING_CHANNEL
+from dev.synthetic_tracks import build_circular_loop
+
+TIMEOUT_S = 30
+COURSE_EDITS = {
+    "file": lambda editor: editor.upload_points(build_circular_loop(2000)),
+    "distance": lambda editor: editor.set_distance(3000),
+    "mode": lambda editor: editor.update_basics(mode="live"),
+    "added_checkpoint": lambda editor: editor.add_checkpoint(2500),
+    "checkpoint_radius": lambda editor: editor.update_checkpoint(1, radius_m=40),
+    "removed_checkpoint": lambda editor: editor.remove_checkpoint(1),
+}
+LOCKABLE_EDITS = COURSE_EDITS | {"laps": lambda editor: editor.set_lap_count(2)}
+RANKING_EDITS = COURSE_EDITS | {
+    "name": lambda editor: editor.update_basics(name="Park Run", mode="virtual"),
+    "categories": lambda editor: editor.set_categories([]),
+}
+OTHER_EDITS = {
+    "settings": lambda editor: editor.set_settings(),
+    "publish": lambda editor: editor.publish_race(),
+    "delete": lambda editor: editor.delete_race(),
+}
+
+
+def parametrize_edits(edits):
+    return pytest.mark.parametrize("send_edit", edits.values(), ids=edits.keys())
+
+
+@pytest.fixture
+async def editor(create_editor):
+    """A virtual race with a course file admits a distance as well as a file."""
+    return await create_editor(mode=RaceMode.VIRTUAL)
+
+
+@pytest.fixture
+async def ranking_events(context):
+    race_ids = asyncio.Queue()
+
+    def enqueue_race_id(connection, process_id, channel, payload):
+        race_ids.put_nowait(payload)
+
+    async with context.engine.connect() as connection:
+        listener = (await connection.get_raw_connection()).driver_connection
+        await listener.add_listener(RANKING_CHANNEL, enqueue_race_id)
+        yield race_ids
+        await listener.remove_listener(RANKING_CHANNEL, enqueue_race_id)
+
+
+async def wait_until_blocking(db):
+    """Return once another connection waits for a lock that db holds."""
+    statement = text(
+        "SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    async with asyncio.timeout(TIMEOUT_S):
+        while not await db.scalar(statement):
+            pass
+
+
+@parametrize_edits(LOCKABLE_EDITS | RANKING_EDITS | OTHER_EDITS)
+async def test_only_the_organizer_edits_a_race(create_editor, create_user, send_edit):
+    editor = await create_editor(user=await create_user())
+
+    assert (await send_edit(editor)).status_code == 403
+
+
+@parametrize_edits(LOCKABLE_EDITS)
+async def test_course_is_fixed_once_an_athlete_has_started(editor, create_registration, send_edit):
+    await create_registration(editor.race, passage_times_s=[])
+
+    assert (await send_edit(editor)).json()["code"] == "course_locked"
+
+
+async def test_course_of_a_closed_race_is_fixed(editor, clock):
+    clock.advance_time(days=2)
+
+    assert (await editor.add_checkpoint(2500)).json()["code"] == "race_closed"
+
+
+@parametrize_edits(COURSE_EDITS)
+async def test_course_edit_increments_course_version(editor, db, send_edit):
+    await send_edit(editor)
+
+    assert await db.scalar(select(Race.course_version)) == 1
+
+
+@parametrize_edits(RANKING_EDITS)
+async def test_edit_sends_a_ranking_event(editor, ranking_events, send_edit):
+    await send_edit(editor)
+
+    assert await asyncio.wait_for(ranking_events.get(), TIMEOUT_S) == str(editor.race.id)
+
+
+async def test_starting_run_waits_for_a_course_change_to_commit(editor, create_registration, context, db, clock):
+    registration = await create_registration(editor.race)
+    await begin_course_change(db, await db.get_one(Race, editor.race.id), clock.now)
+
+    async with context.engine.begin() as connection:
+        entry_task = asyncio.create_task(
+            validate_entry(connection, editor.race.id, registration.user_id, RunSource.PHONE, clock.now, clock.now)
+        )
+        await wait_until_blocking(db)
+        await db.commit()
+        entry = await entry_task
+
+    assert entry.course_version == 1
