@@ -12,8 +12,7 @@ from app.core.limits import MAX_RUN_POINT_COUNT
 from app.models.run import Run, RunState, TrackBatch
 from app.schemas.run_upload import PointBatch, RunPoint, UploadStatus
 from app.services.course_cache import get_prepared_course
-from app.services.race_entries import build_outcome, claim_registration
-from app.services.ranking_events import notify_ranking_changed
+from app.services.race_entries import build_outcome, claim_registration, notify_result_changed
 from app.services.run_access import LockedRun, lock_run
 from app.services.run_results import build_upload_status
 from app.services.track_analysis import replay_track
@@ -74,8 +73,8 @@ async def _append_points(connection: AsyncConnection, run: LockedRun, points: li
 
     if is_reopened or run.passage_times_s != previous_passage_times_s:
         run.is_counted = await claim_registration(connection, run, now)
-        if run.is_counted and run.race_id is not None:
-            await notify_ranking_changed(connection, run.race_id)
+        if run.is_counted:
+            await notify_result_changed(connection, run)
 
 
 async def _advance_run(connection: AsyncConnection, run: LockedRun, batch: PackedBatch, now: datetime) -> TimingState:

@@ -129,16 +129,19 @@ async def set_counted_run(
     await connection.execute(
         update(Registration).where(Registration.id == registration_id).values(run_id=run_id, accepted_run_id=None)
     )
-    await notify_ranking_changed(connection, race_id)
+    await notify_ranking_changed(connection, race_id, registration_id)
 
 
-async def withdraw_result(connection: AsyncConnection, run_id: UUID) -> None:
+async def withdraw_result(connection: AsyncConnection, run: RunRow) -> None:
     """Detach the run from its registration. A dq or a manual time stays."""
-    race_id = await connection.scalar(
-        update(Registration).where(Registration.run_id == run_id).values(run_id=None).returning(Registration.race_id)
-    )
-    if race_id is not None:
-        await notify_ranking_changed(connection, race_id)
+    await connection.execute(update(Registration).where(Registration.run_id == run.run_id).values(run_id=None))
+    await notify_result_changed(connection, run)
+
+
+async def notify_result_changed(connection: AsyncConnection, run: RunRow) -> None:
+    """run.is_counted is not checked: it can be stale when the run's lock was contended."""
+    if run.race_id is not None and run.registration_id is not None:
+        await notify_ranking_changed(connection, run.race_id, run.registration_id)
 
 
 async def claim_registration(connection: AsyncConnection, run: RunRow, now: datetime) -> bool:

@@ -18,13 +18,18 @@ ATHLETE_NAME = func.coalesce(User.display_name, Registration.guest_name).label("
 class ResultRow(Protocol):
     """The columns of select_result_rows that derive_result reads."""
 
-    run_id: UUID | None
     accepted_run_id: UUID | None
     dq_reason: str | None
     manual_time_s: int | None
     race_time_s: int | None
-    review_flags: list[JsonObject] | None
     ended_at: datetime | None
+
+    # Read-only members accept the narrower types of a row that always has a run.
+    @property
+    def run_id(self) -> UUID | None: ...
+
+    @property
+    def review_flags(self) -> list[JsonObject] | None: ...
 
 
 @dataclass(frozen=True, slots=True)

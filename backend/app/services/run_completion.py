@@ -9,8 +9,7 @@ from app.context import AppContext
 from app.core.errors import RuleViolationError
 from app.models.run import Run, RunKind, RunState
 from app.schemas.run_upload import RunEnd, UploadStatus
-from app.services.race_entries import EMPTY_OUTCOME, withdraw_result
-from app.services.ranking_events import notify_ranking_changed
+from app.services.race_entries import EMPTY_OUTCOME, notify_result_changed, withdraw_result
 from app.services.run_access import lock_run, lock_run_if_exists
 from app.services.run_results import build_upload_status
 from app.services.track_analysis import TrackSummary, summarize_track
@@ -62,8 +61,8 @@ async def complete_run(context: AppContext, session_id: UUID, run_id: UUID, end:
             await connection.execute(end_update.values(is_complete=True, timing_state=None))
             run.ended_at = end.ended_at
             run.is_complete = True
-            if run.race_id is not None and run.is_counted and run.race_time_s is None:
-                await notify_ranking_changed(connection, run.race_id)
+            if run.race_time_s is None:
+                await notify_result_changed(connection, run)
     return await build_upload_status(context, run, now)
 
 
@@ -82,6 +81,6 @@ async def discard_own_run(context: AppContext, session_id: UUID, run_id: UUID) -
         )
         # Only the organizer changes the results of a closed race.
         if not (run.is_counted and run.is_race_closed(now)):
-            await withdraw_result(connection, run_id)
+            await withdraw_result(connection, run)
             run_update = run_update.values(kind=RunKind.FREE, race_id=None, **EMPTY_OUTCOME._asdict())
         await connection.execute(run_update)

@@ -160,7 +160,7 @@ def _build_segments(run: HistoryRun, now: datetime) -> list[list[Coordinate]]:
 
 
 async def _build_race(context: AppContext, run: HistoryRun, now: datetime) -> RunRace | None:
-    result = await build_run_result(context, run, now)
+    result = await build_run_result(context.ranking_cache.get_fresh_encoder, run, now)
     if result is None or run.race is None:
         return None
     return RunRace(

@@ -18,7 +18,7 @@ ABANDONED_RUN_TIMEOUT = timedelta(hours=12)
 async def end_abandoned_runs(db: AsyncSession, now: datetime) -> None:
     """End each run without a recent point at its last point. Its timing state stays, for points that arrive later."""
     runs = await db.execute(
-        select(Run.id, Run.race_id, Run.started_at, Run.__table__.c.pauses)
+        select(Run.id, Run.race_id, Run.started_at, Run.pauses)
         .where(Run.ended_at.is_(None), func.coalesce(Run.last_upload_at, Run.started_at) <= now - ABANDONED_RUN_TIMEOUT)
         # A locked run is receiving points.
         .with_for_update(key_share=True, skip_locked=True)
