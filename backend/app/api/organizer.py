@@ -2,9 +2,13 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path
+from fastapi import APIRouter, Depends, Path, Request, Response
+from fastapi.responses import PlainTextResponse
+from pydantic import TypeAdapter
 
-from app.api.dependencies import CurrentUserId, Database, Now
+from app.api import awards
+from app.api.dependencies import CurrentUser, CurrentUserId, Database, Now
+from app.api.rankings import build_conditional_response
 from app.models.registration import Registration
 from app.schemas.roster import Disqualification, ManualTime, NewGuest, ResultAcceptance, RosterEntry
 from app.services.organizer_decisions import (
@@ -15,12 +19,21 @@ from app.services.organizer_decisions import (
     save_dq_reason,
     save_manual_time,
 )
+from app.services.ranking_encoder import EncodedBody
+from app.services.results_csv import export_results_csv
 from app.services.roster import load_roster, register_guest
 
 # The range of the integer column.
 MAX_BIB = 2**31 - 1
 
+ROSTER_ADAPTER = TypeAdapter(list[RosterEntry])
+
 router = APIRouter(tags=["organizer"])
+router.include_router(awards.router)
+
+
+class CsvResponse(PlainTextResponse):
+    media_type = "text/csv"
 
 
 async def get_organized_registration(
@@ -32,10 +45,14 @@ async def get_organized_registration(
 OrganizedRegistration = Annotated[Registration, Depends(get_organized_registration)]
 
 
-# Omitting nulls halves the response of a large race.
-@router.get("/races/{race_id}/registrations", response_model_exclude_none=True)
-async def list_registrations(race_id: UUID, user_id: CurrentUserId, db: Database, now: Now) -> list[RosterEntry]:
-    return await load_roster(db, race_id, user_id, now)
+@router.get("/races/{race_id}/registrations", response_model=list[RosterEntry])
+async def list_registrations(
+    race_id: UUID, user_id: CurrentUserId, db: Database, now: Now, request: Request
+) -> Response:
+    """The app polls the whole list, so it is compressed and omits null fields."""
+    roster = await load_roster(db, race_id, user_id, now)
+    json_text = ROSTER_ADAPTER.dump_json(roster, exclude_none=True).decode()
+    return build_conditional_response(request, EncodedBody(json_text))
 
 
 @router.post("/races/{race_id}/registrations", status_code=HTTPStatus.CREATED, response_model_exclude_none=True)
@@ -81,3 +98,8 @@ async def undo_acceptance(registration: OrganizedRegistration, db: Database) -> 
 @router.post("/races/{race_id}/close", status_code=HTTPStatus.NO_CONTENT)
 async def close_race(race_id: UUID, user_id: CurrentUserId, db: Database, now: Now) -> None:
     await close_organized_race(db, race_id, user_id, now)
+
+
+@router.get("/races/{race_id}/results.csv", response_class=CsvResponse)
+async def export_results(race_id: UUID, user: CurrentUser, db: Database, now: Now) -> str:
+    return await export_results_csv(db, race_id, user, now)

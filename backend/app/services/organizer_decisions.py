@@ -28,13 +28,13 @@ async def lock_organized_registration(db: AsyncSession, race_id: UUID, bib: int,
 
 async def delete_registration(db: AsyncSession, registration: Registration) -> None:
     await db.delete(registration)
-    await notify_ranking_changed(db, registration.race_id)
+    await notify_ranking_changed(db, registration.race_id, registration.id)
 
 
 async def save_dq_reason(db: AsyncSession, registration: Registration, reason: str | None) -> None:
     """None undoes the disqualification."""
     registration.dq_reason = reason
-    await notify_ranking_changed(db, registration.race_id)
+    await notify_ranking_changed(db, registration.race_id, registration.id)
 
 
 async def save_manual_time(db: AsyncSession, registration: Registration, manual_time: ManualTime | None) -> None:
@@ -43,7 +43,7 @@ async def save_manual_time(db: AsyncSession, registration: Registration, manual_
         _validate_speed(await db.get_one(Race, registration.race_id), manual_time.time_s)
     registration.manual_time_s = manual_time.time_s if manual_time else None
     registration.manual_time_reason = manual_time.reason if manual_time else None
-    await notify_ranking_changed(db, registration.race_id)
+    await notify_ranking_changed(db, registration.race_id, registration.id)
 
 
 async def save_accepted_run(db: AsyncSession, registration: Registration, run_id: UUID | None) -> None:
@@ -51,7 +51,7 @@ async def save_accepted_run(db: AsyncSession, registration: Registration, run_id
     if run_id is not None and run_id != registration.run_id:
         raise RuleViolationError("review_outdated", f"runId={run_id} is not the result of bib={registration.bib}")
     registration.accepted_run_id = run_id
-    await notify_ranking_changed(db, registration.race_id)
+    await notify_ranking_changed(db, registration.race_id, registration.id)
 
 
 async def close_organized_race(db: AsyncSession, race_id: UUID, user_id: UUID, now: datetime) -> None:
