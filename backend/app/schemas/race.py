@@ -32,6 +32,7 @@ class RaceCourse(Schema):
     file_name: str
     point_count: int
     lap_count: int
+    is_loop: bool
     outline: list[Coordinate]
 
 

@@ -24,7 +24,7 @@ from app.schemas.race import (
 )
 from app.services.results import derive_result, select_result_rows
 from app.timing import geo
-from app.timing.course import downsample_points
+from app.timing.course import downsample_points, is_loop
 
 MAX_THUMBNAIL_POINT_COUNT = 40
 THUMBNAIL_DECIMAL_COUNT = 5
@@ -114,12 +114,17 @@ def build_race_course(course: Course) -> RaceCourse:
         file_name=course.file_name,
         point_count=course.point_count,
         lap_count=course.lap_count,
+        is_loop=is_loop(_read_outline(course)),
         outline=[Coordinate(lat=lat, lon=lon) for lat, lon in course.outline],
     )
 
 
+def _read_outline(course: Course) -> list[geo.Coordinate]:
+    return [geo.Coordinate(lat, lon) for lat, lon in course.outline]
+
+
 def _build_thumbnail(course: Course) -> list[Coordinate]:
-    points = downsample_points([geo.Coordinate(lat, lon) for lat, lon in course.outline], MAX_THUMBNAIL_POINT_COUNT)
+    points = downsample_points(_read_outline(course), MAX_THUMBNAIL_POINT_COUNT)
     return [
         Coordinate(lat=round(lat, THUMBNAIL_DECIMAL_COUNT), lon=round(lon, THUMBNAIL_DECIMAL_COUNT))
         for lat, lon in points

@@ -1,12 +1,106 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, TabTitleBar } from '../../components/common';
+import {
+  ActionButton,
+  IconButton,
+  QueryContent,
+  Screen,
+  ScreenScroll,
+  TabTitleBar,
+  TextField,
+} from '../../components/common';
+import { JoinRacePanel } from '../../components/races/JoinRacePanel';
+import { RaceSearchResults } from '../../components/races/RaceSearchResults';
+import { RaceSections } from '../../components/races/RaceSections';
+import { RaceSectionSkeleton } from '../../components/races/RaceSectionSkeleton';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useRaceLists } from '../../hooks/useRaceLists';
 import { t } from '../../i18n';
+import type { TabScreenProps } from '../../navigation/stack';
+import { space } from '../../theme';
 
-export function RacesScreen(): ReactElement {
+const CLOCK_INTERVAL_MS = 15_000;
+// The length of the longest race name.
+const MAX_SEARCH_LENGTH = 80;
+
+const SKELETON = (
+  <>
+    <RaceSectionSkeleton rowCount={3} />
+    <RaceSectionSkeleton rowCount={2} />
+  </>
+);
+
+export function RacesScreen({ navigation }: TabScreenProps<'Races'>): ReactElement {
+  const listsQuery = useRaceLists();
+  const nowMs = useCurrentTimeMs(CLOCK_INTERVAL_MS);
+  const [inputText, setInputText] = useState('');
+  const searchText = inputText.trim();
+
   return (
     <Screen isTabRoot>
-      <TabTitleBar title={t('common.tabs.Races')} />
+      <TabTitleBar
+        title={t('common.tabs.Races')}
+        trailing={
+          <ActionButton
+            isCompact
+            variant="secondary"
+            icon="add"
+            label={t('common.create')}
+            onPress={() => navigation.navigate('RaceEditor')}
+          />
+        }
+      />
+      <View style={styles.search}>
+        <TextField
+          isLabelHidden
+          icon="search-outline"
+          label={t('races.list.searchLabel')}
+          placeholder={t('races.list.searchLabel')}
+          value={inputText}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="search"
+          onChangeText={setInputText}
+          trailing={
+            inputText !== '' && (
+              <IconButton
+                icon="close-circle"
+                iconSize={20}
+                color="textMuted"
+                label={t('races.list.clearSearch')}
+                onPress={() => setInputText('')}
+              />
+            )
+          }
+        />
+      </View>
+      {searchText ? (
+        <ScreenScroll key="search" keyboardDismissMode="on-drag">
+          <RaceSearchResults text={searchText} nowMs={nowMs} />
+        </ScreenScroll>
+      ) : (
+        <ScreenScroll key="lists" onRefresh={listsQuery.refetch}>
+          <QueryContent query={listsQuery} errorTitle={t('races.list.loadFailed')} skeleton={SKELETON}>
+            {(lists) =>
+              listsQuery.isEmpty ? (
+                <JoinRacePanel
+                  message={t('races.join.noRacesMessage')}
+                  onRaceFound={(raceId) => navigation.navigate('RaceDetail', { raceId })}
+                />
+              ) : (
+                <RaceSections lists={lists} pastPagination={listsQuery.pastPagination} nowMs={nowMs} />
+              )
+            }
+          </QueryContent>
+        </ScreenScroll>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: 8 },
+});

@@ -1,0 +1,52 @@
+import { isSameDay } from 'date-fns';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { RaceDetail } from '../../api/generated';
+import { formatDateTime, formatStartWindow, getForeignTimeZoneName, parseLocalDateTime } from '../../domain/dates';
+import { t } from '../../i18n';
+import { AppText, ListCard, type Metric, MetricRow } from '../common';
+
+function buildWindowMetrics(race: RaceDetail): Metric[] {
+  const start = parseLocalDateTime(race.windowStart);
+  const end = parseLocalDateTime(race.windowEnd);
+  if (isSameDay(start, end)) {
+    return [
+      { value: formatDateTime(start, 'dayMonth'), label: formatDateTime(start, 'weekday') },
+      { value: formatStartWindow(race), label: t('races.detail.startWindow') },
+    ];
+  }
+  return [
+    {
+      value: formatDateTime(start, 'dayMonth'),
+      label: t('races.detail.windowFrom', { time: formatDateTime(start, 'time') }),
+    },
+    {
+      value: formatDateTime(end, 'dayMonth'),
+      label: t('races.detail.windowUntil', { time: formatDateTime(end, 'time') }),
+    },
+  ];
+}
+
+/** The date, start window and athlete count. */
+export function RaceFacts({ race }: { race: RaceDetail }): ReactElement {
+  const city = getForeignTimeZoneName(race);
+  const athleteMetric = {
+    value: t('races.detail.athleteCount', { count: race.registrationCount, limit: race.effectiveAthleteLimit }),
+    label: t('races.detail.athletes'),
+  };
+  return (
+    <ListCard>
+      <MetricRow variant="metricSm" metrics={[...buildWindowMetrics(race), athleteMetric]} />
+      {city !== null && (
+        <AppText variant="caption" color="textMuted" align="center" style={styles.timeZone}>
+          {t('races.detail.timeZone', { city })}
+        </AppText>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeZone: { padding: 8 },
+});

@@ -1,0 +1,47 @@
+/** Decides which actions a race offers. The server enforces the same rules. */
+
+import type { OwnRegistration, RaceSummary } from '../api/generated';
+import type { RacePhase } from './raceWindow';
+
+type RaceEntryState = Pick<RaceSummary, 'effectiveAthleteLimit' | 'registrationCount' | 'registration' | 'windowEnd'>;
+
+export type RaceAction = 'resumeDraft' | 'register' | 'run' | 'liveRanking' | 'results';
+
+export function countOpenSlots(race: RaceEntryState): number {
+  return Math.max(0, race.effectiveAthleteLimit - race.registrationCount);
+}
+
+/** No run replaces a disqualification or a manual time. */
+function hasOrganizerDecision(registration: OwnRegistration): boolean {
+  return registration.status === 'dq' || registration.isManual;
+}
+
+export function canStartRun(registration: OwnRegistration, phase: RacePhase): boolean {
+  return phase === 'inWindow' && !hasOrganizerDecision(registration);
+}
+
+export function canImportWorkout(registration: OwnRegistration, phase: RacePhase): boolean {
+  return (phase === 'inWindow' || phase === 'afterWindow') && !hasOrganizerDecision(registration);
+}
+
+export function canWithdraw(registration: OwnRegistration, phase: RacePhase): boolean {
+  return registration.status === 'registered' && phase !== 'closed';
+}
+
+export function getPrimaryAction(race: RaceEntryState, phase: RacePhase): RaceAction {
+  const { registration } = race;
+  if (phase === 'draft') return 'resumeDraft';
+  if (phase === 'closed') return 'results';
+  if (registration)
+    return registration.status !== 'finished' && canStartRun(registration, phase) ? 'run' : 'liveRanking';
+  return phase !== 'afterWindow' && countOpenSlots(race) > 0 ? 'register' : 'liveRanking';
+}
+
+/** Returns the race without a result whose window ends next, or else the first of `races`. */
+export function selectFeaturedRace<Race extends RaceEntryState>(races: Race[], nowMs: number): Race | undefined {
+  const [nextRace] = races
+    .filter(({ registration }) => registration?.status !== 'finished' && registration?.status !== 'dq')
+    .filter(({ windowEnd }) => Date.parse(windowEnd) >= nowMs)
+    .sort((first, second) => Date.parse(first.windowEnd) - Date.parse(second.windowEnd));
+  return nextRace ?? races[0];
+}
