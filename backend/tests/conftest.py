@@ -53,7 +53,8 @@ async def app(settings, gateways, clock):
     async with app.state.context.engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             await connection.execute(table.delete())
-    async with app.router.lifespan_context(app):
+    async with app.router.lifespan_context(app) as lifespan_state:
+        app.state.lifespan_state = lifespan_state
         yield app
 
 
@@ -64,7 +65,11 @@ def context(app):
 
 @pytest.fixture
 async def client(app):
-    async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
+    async def call_app(scope, receive, send):
+        # An ASGI server copies the lifespan state into each request; ASGITransport does not.
+        await app(scope | {"state": dict(app.state.lifespan_state)}, receive, send)
+
+    async with AsyncClient(transport=ASGITransport(call_app), base_url="http://testserver") as client:
         yield client
 
 
