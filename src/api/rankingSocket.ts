@@ -1,6 +1,6 @@
 /** The client side of the ranking push. The app and the public page share it, so it imports no React Native. */
 import { client } from './generated/client.gen';
-import type { GetPublicRankingData, RankingView } from './generated/types.gen';
+import type { GetPublicRankingData, RankingPage, RankingRow, RankingView } from './generated/types.gen';
 
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -8,6 +8,19 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 const MESSAGE_TIMEOUT_MS = 25_000;
 
 export type RankingQuery = NonNullable<GetPublicRankingData['query']>;
+
+/** Every message after the first: the fields that changed. A number in `rows` is the bib of an unchanged row. */
+interface RankingChanges extends Partial<Omit<RankingView, 'page'>> {
+  page?: Omit<RankingPage, 'rows'> & { rows: (RankingRow | number)[] };
+}
+
+function applyChanges(view: RankingView, { page, ...fields }: RankingChanges): RankingView {
+  if (!page) return { ...view, ...fields };
+  const rows = page.rows.flatMap((row) =>
+    typeof row === 'number' ? view.page.rows.filter(({ bib }) => bib === row) : row,
+  );
+  return { ...view, ...fields, page: { ...page, rows } };
+}
 
 /** `apiUrl` is the server's absolute http or https address. */
 export function buildRankingSocketUrl(apiUrl: string, slug: string, query: RankingQuery): string {
@@ -32,12 +45,12 @@ export function subscribeToRanking(url: string, onView: (view: RankingView) => v
     socket = new WebSocket(url);
     socket.onclose = scheduleReconnection;
     socket.onmessage = (event) => {
-      // The first message of a connection holds every field, and later ones hold the fields that changed.
-      const mergedView: RankingView = { ...view, ...JSON.parse(event.data) };
-      view = mergedView;
+      const message = JSON.parse(event.data);
+      const nextView: RankingView = view ? applyChanges(view, message) : message;
+      view = nextView;
       failureCount = 0;
       restartMessageTimeout();
-      onView(mergedView);
+      onView(nextView);
     };
     restartMessageTimeout();
   }

@@ -1,17 +1,13 @@
 """Gives a signed-in user or a spectator access to a race's cached ranking."""
 
-from collections.abc import AsyncIterator
 from uuid import UUID
 
 from app.context import AppContext
 from app.core.errors import MissingResourceError
 from app.models.race import RaceStatus
-from app.schemas.ranking import RankingQuery
 from app.services.ranking_cache import RankingCache
-from app.services.ranking_encoder import RankingEncoder, ViewFields, join_fields
+from app.services.ranking_encoder import RankingEncoder
 from app.services.sessions import load_session_user_id
-
-HEARTBEAT_INTERVAL_S = 10
 
 
 async def load_visible_ranking(context: AppContext, session_id: UUID, race_id: UUID) -> RankingEncoder:
@@ -26,19 +22,3 @@ async def load_visible_ranking(context: AppContext, session_id: UUID, race_id: U
 
 async def load_public_ranking(cache: RankingCache, slug: str) -> RankingEncoder:
     return await cache.get_fresh_encoder(await cache.resolve_slug(slug))
-
-
-async def stream_view_messages(cache: RankingCache, slug: str, query: RankingQuery) -> AsyncIterator[str]:
-    """Yield the whole RankingView, then the fields that differ from the previous message. "{}" is a heartbeat.
-
-    Nothing is queued: a consumer that was slow gets the newest snapshot next.
-    """
-    encoder = await load_public_ranking(cache, slug)
-    race_id = encoder.snapshot.race.id
-    sent_fields: ViewFields = {}
-    while True:
-        fields = encoder.encode_view_fields(query)
-        yield join_fields({name: text for name, text in fields.items() if text != sent_fields.get(name)})
-        sent_fields = fields
-        await cache.wait_for_change(encoder, HEARTBEAT_INTERVAL_S)
-        encoder = await cache.get_encoder(race_id)

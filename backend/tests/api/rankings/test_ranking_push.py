@@ -11,7 +11,7 @@ from websockets import ConnectionClosed, connect
 
 from app.application import create_app
 from app.schemas.ranking import RankingQuery
-from app.services.ranking_access import stream_view_messages
+from app.services.ranking_stream import stream_view_messages
 from tests.run_client import RunClient
 
 RECEIVE_TIMEOUT_S = 30
@@ -70,6 +70,19 @@ async def test_message_omits_the_fields_that_did_not_change(race, create_registr
         await store_passages(registration, [0, 300])
 
         assert (await receive_change(websocket)).keys() == {"summary", "pinnedRow"}
+
+
+async def test_unchanged_row_is_sent_as_its_bib(race, create_registration, store_passages, open_socket):
+    await create_registration(race, passage_times_s=[0, 200])
+    registration = await create_registration(race, passage_times_s=[0])
+
+    async with open_socket(race) as websocket:
+        await receive_change(websocket)
+        await store_passages(registration, [0, 300])
+        unchanged_row, changed_row = (await receive_change(websocket))["page"]["rows"]
+
+    assert unchanged_row == 1
+    assert changed_row["timeS"] == 300
 
 
 async def test_push_resumes_after_every_database_connection_is_cut(
