@@ -10,6 +10,45 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
+        "email_verifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_up",
+                "sign_in",
+                "password_reset",
+                "google_link",
+                name="verificationpurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("google_subject", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_verifications")),
+    )
+    op.create_index(op.f("ix_email_verifications_email"), "email_verifications", ["email"], unique=False)
+    op.create_table(
+        "sign_in_nonces",
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("value", name=op.f("pk_sign_in_nonces")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
@@ -47,6 +86,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("join_code", name=op.f("uq_challenges_join_code")),
     )
     op.create_index(op.f("ix_challenges_owner_id"), "challenges", ["owner_id"], unique=False)
+    op.create_table(
+        "platform_identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="identityprovider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_platform_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_platform_identities")),
+    )
+    op.create_index(op.f("ix_platform_identities_user_id"), "platform_identities", ["user_id"], unique=False)
     op.create_table(
         "races",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -264,8 +319,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_races_window_end"), table_name="races")
     op.drop_index(op.f("ix_races_organizer_id"), table_name="races")
     op.drop_table("races")
+    op.drop_index(op.f("ix_platform_identities_user_id"), table_name="platform_identities")
+    op.drop_table("platform_identities")
     op.drop_index(op.f("ix_challenges_owner_id"), table_name="challenges")
     op.drop_table("challenges")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("sign_in_nonces")
+    op.drop_index(op.f("ix_email_verifications_email"), table_name="email_verifications")
+    op.drop_table("email_verifications")
+    op.drop_table("attempt_counters")

@@ -1,12 +1,107 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import asynccontextmanager
+from http import HTTPStatus
+from typing import Annotated
 
-from app.api.dependencies import Context, CurrentUser, Database, Now
+from fastapi import APIRouter, Depends, FastAPI, Request
+
+from app.api.dependencies import Context, CurrentSessionId, Database, Now
+from app.api.rate_limits import create_limiter, limit_auth_requests
+from app.schemas.auth import (
+    AppleSignIn,
+    CodeConfirmation,
+    CodeRequest,
+    ConfiguredProvider,
+    GoogleSignIn,
+    IssuedNonce,
+    PasswordReset,
+    PasswordSignIn,
+    PendingVerification,
+    SignUp,
+    VerificationReference,
+)
 from app.schemas.user import SignInResult
-from app.services.sessions import create_session
+from app.services import email_sign_in, platform_sign_in
+from app.services.email_codes import restart_verification
+from app.services.passwords import HASHING_THREAD_COUNT, PasswordHasher
+from app.services.sessions import revoke_session
 
-router = APIRouter(tags=["auth"])
+
+@asynccontextmanager
+async def manage_auth_state(app: FastAPI) -> AsyncIterator[None]:
+    app.state.limiter = create_limiter()
+    with ThreadPoolExecutor(HASHING_THREAD_COUNT, thread_name_prefix="password_hashing") as executor:
+        app.state.password_hasher = PasswordHasher(executor)
+        yield
 
 
-@router.post("/auth/refresh")
-async def refresh_session(user: CurrentUser, db: Database, context: Context, now: Now) -> SignInResult:
-    return await create_session(db, user, context.settings, now)
+async def get_password_hasher(request: Request) -> PasswordHasher:
+    hasher: PasswordHasher = request.app.state.password_hasher
+    return hasher
+
+
+Hasher = Annotated[PasswordHasher, Depends(get_password_hasher)]
+
+router = APIRouter(
+    prefix="/auth", tags=["auth"], dependencies=[Depends(limit_auth_requests)], lifespan=manage_auth_state
+)
+
+
+@router.post("/login")
+async def sign_in_with_password(body: PasswordSignIn, context: Context, hasher: Hasher) -> SignInResult:
+    return await email_sign_in.authenticate_password(context, hasher, body)
+
+
+@router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
+async def sign_out(session_id: CurrentSessionId, db: Database) -> None:
+    await revoke_session(db, session_id)
+
+
+@router.post("/sign-up")
+async def start_sign_up(body: SignUp, context: Context, hasher: Hasher) -> PendingVerification:
+    """Mail a code. The account is created when the code is confirmed."""
+    return await email_sign_in.send_sign_up_code(context, hasher, body)
+
+
+@router.post("/codes")
+async def request_code(body: CodeRequest, context: Context) -> PendingVerification:
+    """The response is the same whether or not the address has an account."""
+    return await email_sign_in.send_account_code(context, body)
+
+
+@router.post("/codes/resend")
+async def resend_code(body: VerificationReference, context: Context) -> PendingVerification:
+    return await restart_verification(context, body.verification_id)
+
+
+@router.post("/codes/confirm")
+async def confirm_code(body: CodeConfirmation, context: Context) -> SignInResult:
+    return await email_sign_in.authenticate_code(context, body)
+
+
+@router.post("/password-reset")
+async def reset_password(body: PasswordReset, context: Context, hasher: Hasher) -> SignInResult:
+    return await email_sign_in.replace_password(context, hasher, body)
+
+
+@router.get("/providers")
+async def list_identity_providers(context: Context) -> list[ConfiguredProvider]:
+    client_ids = context.gateways.identity.get_client_ids()
+    return [ConfiguredProvider(provider=provider, client_id=client_id) for provider, client_id in client_ids.items()]
+
+
+@router.post("/apple/nonce")
+async def create_apple_nonce(db: Database, now: Now) -> IssuedNonce:
+    return IssuedNonce(nonce=platform_sign_in.issue_nonce(db, now))
+
+
+@router.post("/apple")
+async def sign_in_with_apple(body: AppleSignIn, context: Context) -> SignInResult:
+    return await platform_sign_in.authenticate_apple_token(context, body)
+
+
+@router.post("/google")
+async def sign_in_with_google(body: GoogleSignIn, context: Context) -> SignInResult | PendingVerification:
+    """Answers with a PendingVerification if the address must first be confirmed by a code."""
+    return await platform_sign_in.authenticate_google_token(context, body)

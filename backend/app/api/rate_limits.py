@@ -47,11 +47,17 @@ class Quota:
         self.record_hit()
 
 
-async def create_limiter() -> FixedWindowRateLimiter:
+def create_limiter() -> FixedWindowRateLimiter:
     return FixedWindowRateLimiter(MemoryStorage())
 
 
-Limiter = Annotated[FixedWindowRateLimiter, Depends(create_limiter, scope="lifespan")]
+async def get_limiter(request: Request) -> FixedWindowRateLimiter:
+    """The lifespan of the auth router creates the limiter."""
+    limiter: FixedWindowRateLimiter = request.app.state.limiter
+    return limiter
+
+
+Limiter = Annotated[FixedWindowRateLimiter, Depends(get_limiter)]
 
 
 async def limit_gpx_uploads(user_id: CurrentUserId, limiter: Limiter) -> None:

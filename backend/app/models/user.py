@@ -19,6 +19,18 @@ class Units(StrEnum):
     MILES = "mi"
 
 
+class IdentityProvider(StrEnum):
+    APPLE = "apple"
+    GOOGLE = "google"
+
+
+class VerificationPurpose(StrEnum):
+    SIGN_UP = "sign_up"
+    SIGN_IN = "sign_in"
+    PASSWORD_RESET = "password_reset"
+    GOOGLE_LINK = "google_link"
+
+
 class User(Base):
     __tablename__ = "users"
 
@@ -44,4 +56,54 @@ class AuthSession(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class PlatformIdentity(Base):
+    """An Apple or Google account that signs in as a user."""
+
+    __tablename__ = "platform_identities"
+
+    provider: Mapped[IdentityProvider] = mapped_column(primary_key=True)
+    subject: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # Apple only. Account deletion revokes it.
+    encrypted_refresh_token: Mapped[str | None]
+
+
+class EmailVerification(Base):
+    """A code that was mailed. Only the client that requested it knows the id, and confirmation needs both."""
+
+    __tablename__ = "email_verifications"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(index=True)
+    purpose: Mapped[VerificationPurpose]
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]
+    # The account to create, if the address has none at confirmation.
+    display_name: Mapped[str | None]
+    password_hash: Mapped[str | None]
+    # The identity to link, for GOOGLE_LINK.
+    google_subject: Mapped[str | None]
+
+
+class SignInNonce(Base):
+    """Binds one Apple identity token to one sign-in."""
+
+    __tablename__ = "sign_in_nonces"
+
+    value: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
+class AttemptCounter(Base):
+    """The attempts at one action for one e-mail address, until expires_at."""
+
+    __tablename__ = "attempt_counters"
+
+    # A keyed hash of the limit's name and the address.
+    key: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from app.models.user import Sex, Units
-from app.schemas.base import Schema
+from app.schemas.base import Instant, Name, Schema
 
 
 class Profile(Schema):
@@ -16,6 +16,18 @@ class Profile(Schema):
     created_at: datetime
 
 
+class ProfileUpdate(Schema):
+    """An omitted or null field keeps its value."""
+
+    display_name: Name | None = None
+    units: Units | None = None
+
+
+class ConsentWithdrawal(Schema):
+    withdrawn_at: Instant
+
+
 class SignInResult(Schema):
     token: str
     user: Profile
+    is_new_account: bool = False

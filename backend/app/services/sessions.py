@@ -5,7 +5,7 @@ from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from app.core.errors import UnauthenticatedError
@@ -14,6 +14,7 @@ from app.models.user import AuthSession, User
 from app.schemas.user import Profile, SignInResult
 
 SESSION_LIFETIME = timedelta(days=180)
+RENEWAL_INTERVAL = timedelta(days=1)
 
 SELECT_SESSION_USER_ID = select(AuthSession.user_id).where(
     AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now")
@@ -25,13 +26,15 @@ def load_signing_key(secret_key: str) -> jwt.Key:
     return jwt.Key.load(secret_key, "HS256")
 
 
-async def create_session(db: AsyncSession, user: User, settings: Settings, now: datetime) -> SignInResult:
+async def create_session(
+    db: AsyncSession, user: User, settings: Settings, now: datetime, *, is_new_account: bool = False
+) -> SignInResult:
     session = AuthSession(user_id=user.id, expires_at=now + SESSION_LIFETIME)
     db.add(session)
     await db.flush()
     claims = {"sub": str(user.id), "sid": str(session.id)}
     token = jwt.encode(claims, load_signing_key(settings.secret_key.get_secret_value()))
-    return SignInResult(token=token, user=Profile.model_validate(user))
+    return SignInResult(token=token, user=Profile.model_validate(user), is_new_account=is_new_account)
 
 
 def decode_session_id(token: str, settings: Settings) -> UUID:
@@ -49,3 +52,21 @@ async def load_session_user_id(db: AsyncSession | AsyncConnection, session_id: U
     if user_id is None:
         raise UnauthenticatedError("unauthenticated", "The session is expired or revoked")
     return user_id
+
+
+async def renew_session(db: AsyncSession, session_id: UUID, now: datetime) -> None:
+    """Restart the lifetime of a valid session, at most once per RENEWAL_INTERVAL."""
+    expires_at = now + SESSION_LIFETIME
+    await db.execute(
+        update(AuthSession)
+        .where(AuthSession.id == session_id, AuthSession.expires_at.between(now, expires_at - RENEWAL_INTERVAL))
+        .values(expires_at=expires_at)
+    )
+
+
+async def revoke_session(db: AsyncSession, session_id: UUID) -> None:
+    await db.execute(delete(AuthSession).where(AuthSession.id == session_id))
+
+
+async def revoke_user_sessions(db: AsyncSession, user_id: UUID) -> None:
+    await db.execute(delete(AuthSession).where(AuthSession.user_id == user_id))

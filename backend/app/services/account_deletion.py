@@ -1,0 +1,62 @@
+"""Deletes an account at once. An unreachable outside service does not prevent it."""
+
+import logging
+from uuid import UUID
+
+from cryptography.fernet import InvalidToken
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.context import AppContext
+from app.gateways.identity import InvalidIdentityError, ProviderUnavailableError
+from app.gateways.payment import PaymentGateway, ProcessorUnavailableError
+from app.models.race import Race
+from app.models.run import Run
+from app.models.user import PlatformIdentity, User
+from app.services.accounts import notify_user_rankings
+from app.services.attempt_limits import CODE_LIMIT, DAILY_CODE_LIMIT, PASSWORD_LIMIT, clear_attempts
+from app.services.email_codes import delete_verifications
+from app.services.payments import expire_open_checkout
+from app.services.secret_hashing import create_token_cipher
+from app.services.sessions import load_session_user_id
+
+logger = logging.getLogger(__name__)
+
+
+async def delete_user(context: AppContext, session_id: UUID) -> None:
+    """Foreign keys delete the remaining rows, and leave published races and challenges without an owner."""
+    async with context.session_factory.begin() as db:
+        user_id = await load_session_user_id(db, session_id, context.get_time())
+        identities = list(await db.scalars(select(PlatformIdentity).where(PlatformIdentity.user_id == user_id)))
+        await _delete_drafts(db, context.gateways.payment, user_id)
+        await notify_user_rankings(db, user_id)
+        # An upload locks its run and then its registration. The same order here avoids a deadlock.
+        await db.execute(delete(Run).where(Run.user_id == user_id))
+        email = await db.scalar(delete(User).where(User.id == user_id).returning(User.email))
+        if email is not None:
+            await delete_verifications(db, email)
+            await clear_attempts(db, context.settings, email, PASSWORD_LIMIT, CODE_LIMIT, DAILY_CODE_LIMIT)
+
+    for identity in identities:
+        if identity.encrypted_refresh_token is not None:
+            await _revoke_apple_token(context, identity.encrypted_refresh_token)
+
+
+async def _delete_drafts(db: AsyncSession, payment_gateway: PaymentGateway, user_id: UUID) -> None:
+    drafts = await db.scalars(
+        select(Race).where(Race.organizer_id == user_id, Race.published_at.is_(None)).with_for_update()
+    )
+    for draft in drafts.all():
+        try:
+            await expire_open_checkout(db, payment_gateway, draft)
+        except ProcessorUnavailableError:
+            logger.error("The checkout of deleted race id=%s stays open until it expires", draft.id)
+        await db.execute(delete(Race).where(Race.id == draft.id))
+
+
+async def _revoke_apple_token(context: AppContext, encrypted_refresh_token: str) -> None:
+    try:
+        refresh_token = create_token_cipher(context.settings).decrypt(encrypted_refresh_token).decode()
+        await context.gateways.identity.revoke_apple_token(refresh_token)
+    except (InvalidToken, InvalidIdentityError, ProviderUnavailableError) as error:
+        logger.error("The Apple token of a deleted account was not revoked: %s", type(error).__name__)
