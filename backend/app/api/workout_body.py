@@ -1,12 +1,14 @@
 """Reads the body of a workout import. FastAPI would parse it on the event loop, and before authentication."""
 
 from functools import partial
+from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends, HTTPException, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.openapi.constants import REF_TEMPLATE
 from pydantic import ValidationError
+from starlette.requests import ClientDisconnect
 
 from app.api.dependencies import CurrentSessionId
 from app.core.limits import MAX_RUN_POINT_COUNT
@@ -40,7 +42,10 @@ def parse_workout(body: bytes) -> PackedWorkout:
 
 
 async def read_workout(request: Request, _session_id: CurrentSessionId) -> PackedWorkout:
-    body = await request.body()
+    try:
+        body = await request.body()
+    except ClientDisconnect as error:
+        raise HTTPException(HTTPStatus.BAD_REQUEST, "The connection closed before the body was complete") from error
     return await offload_computation(partial(parse_workout, body), point_count=len(body) // TYPICAL_POINT_BYTES)
 
 

@@ -62,8 +62,8 @@ class Run(Base):
     # [start_ms, end_ms] offsets from started_at.
     pauses: Mapped[list[list[int | None]]] = mapped_column(JSON, default=list)
     # Moving time at each whole kilometer and mile.
-    km_times_s: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
-    mile_times_s: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
+    km_times_s: Mapped[list[int]] = mapped_column(ARRAY(Integer, dimensions=1), default=list)
+    mile_times_s: Mapped[list[int]] = mapped_column(ARRAY(Integer, dimensions=1), default=list)
 
     # These three columns hold coordinates, so they are cleared with the track.
     timing_state: Mapped[JsonObject | None] = mapped_column(JSON(none_as_null=True), deferred=True)
@@ -74,7 +74,7 @@ class Run(Base):
     timed_course_version: Mapped[int | None]
     progress_m: Mapped[float] = mapped_column(default=0)
     # Race time at each checkpoint up to the last one passed; None for a missed checkpoint.
-    passage_times_s: Mapped[list[int | None]] = mapped_column(ARRAY(Integer), default=list)
+    passage_times_s: Mapped[list[int | None]] = mapped_column(ARRAY(Integer, dimensions=1), default=list)
     # Set by the finish passage.
     race_time_s: Mapped[int | None]
     review_flags: Mapped[list[JsonObject]] = mapped_column(JSONB, default=list)

@@ -68,7 +68,7 @@ async def validate_entry(
         .select_from(Race)
         .outerjoin(Registration, and_(Registration.race_id == Race.id, Registration.user_id == user_id))
         .where(Race.id == race_id, Race.published_at.is_not(None))
-        # FOR KEY SHARE prevents the race's deletion until the run references it.
+        # FOR KEY SHARE makes a deletion or a course edit wait until this entry is committed.
         .with_for_update(of=Race, read=True, key_share=True)
     )
     row = rows.one_or_none()
