@@ -13,3 +13,4 @@ class RacePayment(Schema):
     checkout_url: str | None
     price: float
     currency: str
+    free_athlete_limit: int

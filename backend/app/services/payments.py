@@ -136,4 +136,5 @@ def _build_race_payment(context: AppContext, payment: Payment | None) -> RacePay
         checkout_url=payment.checkout_url if payment else None,
         price=context.gateways.payment.convert_to_major_units(amount, currency),
         currency=currency,
+        free_athlete_limit=FREE_ATHLETE_LIMIT,
     )

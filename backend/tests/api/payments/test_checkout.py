@@ -12,6 +12,7 @@ async def test_price_is_quoted_before_any_checkout(get_payment):
         "checkoutUrl": None,
         "price": 29,
         "currency": "USD",
+        "freeAthleteLimit": 50,
     }
 
 

@@ -1,0 +1,45 @@
+import pytest
+
+from tests.run_client import get_error
+
+
+@pytest.fixture
+def publish_race(client):
+    return lambda race: client.post(f"/races/{race.id}/publish", headers=race.organizer.auth_headers)
+
+
+@pytest.fixture
+def submit_checkout(client, start_checkout):
+    async def submit_checkout(race, outcome):
+        await client.post((await start_checkout(race)).json()["checkoutUrl"], data={"outcome": outcome})
+
+    return submit_checkout
+
+
+async def test_limit_of_50_publishes_without_a_payment(create_race, publish_race):
+    draft = await create_race(athlete_limit=50, published_at=None)
+
+    assert (await publish_race(draft)).status_code == 200
+
+
+async def test_limit_of_51_is_blocked_while_the_payment_is_pending(race, checkout, publish_race):
+    assert get_error(await publish_race(race)) == (422, "payment_required")
+
+
+@pytest.mark.parametrize(("outcome", "expected_status_code"), [("pay", 200), ("decline", 422), ("expire", 422)])
+async def test_limit_of_51_publishes_only_when_paid(race, submit_checkout, publish_race, outcome, expected_status_code):
+    await submit_checkout(race, outcome)
+
+    assert (await publish_race(race)).status_code == expected_status_code
+
+
+@pytest.mark.parametrize(("outcome", "expected_limit"), [("pay", 120), ("decline", 50)])
+async def test_raised_limit_takes_effect_only_when_paid(client, create_race, submit_checkout, outcome, expected_limit):
+    race = await create_race(athlete_limit=50)
+    headers = race.organizer.auth_headers
+    settings = {"athleteLimit": 120, "isListed": True}
+    await client.put(f"/races/{race.id}/registration-settings", json=settings, headers=headers)
+
+    await submit_checkout(race, outcome)
+
+    assert (await client.get(f"/races/{race.id}", headers=headers)).json()["effectiveAthleteLimit"] == expected_limit
