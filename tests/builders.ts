@@ -59,7 +59,13 @@ export function buildRace(overrides: Partial<RaceDetail> = {}): RaceDetail {
     hasStartedAthlete: false,
     joinCode: 'CANA5K',
     publicSlug: 'canal-5k-x7k2m9qd',
-    course: { fileName: 'canal.gpx', pointCount: 2, lapCount: 1, outline: [locateOnCourse(0), locateOnCourse(5000)] },
+    course: {
+      fileName: 'canal.gpx',
+      pointCount: 2,
+      lapCount: 1,
+      isLoop: false,
+      outline: [locateOnCourse(0), locateOnCourse(5000)],
+    },
     checkpoints: [0, 1, 2, 3, 4, 5].map((order) => ({
       id: `checkpoint-${order}`,
       order,
