@@ -11,7 +11,8 @@ export function createSharingAdapter(): SharingAdapter {
     },
     shareImage: (pngUri) => shareAsync(pngUri, { mimeType: 'image/png', UTI: 'public.png' }),
     async shareTextFile({ fileName, mimeType, content }) {
-      const file = new File(Paths.cache, fileName);
+      // File reads a slash as a directory separator, and write creates no directories.
+      const file = new File(Paths.cache, fileName.replaceAll('/', '-'));
       file.write(content);
       await shareAsync(file.uri, { mimeType });
     },

@@ -4,7 +4,7 @@ export interface TextFile {
   content: string;
 }
 
-/** Each method resolves when the share sheet closes, whether or not anything was shared. */
+/** Each method resolves whether or not anything was shared, and rejects if the share sheet cannot open. */
 export interface SharingAdapter {
   shareMessage(message: string): Promise<void>;
   shareImage(pngUri: string): Promise<void>;

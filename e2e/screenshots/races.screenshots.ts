@@ -1,0 +1,169 @@
+import type { Page } from '@playwright/test';
+import { addDays, subDays } from 'date-fns';
+
+import type { OwnRegistration, RaceDetail } from '../../src/api/generated';
+import { API_URL } from '../support/addresses';
+import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { createUser, locateText, openApp, pickDateTime, pressButton, test } from '../support/fixtures';
+import { createDraftRace, createPublishedRace } from '../support/races';
+import { registerAthlete } from '../support/registrations';
+
+const LONG_NAME = 'The Fourteenth Annual Saint Bartholomew Parish and Neighborhood Charity Marathon';
+
+const RESULT_STATES: Record<string, Partial<OwnRegistration>> = {
+  finished: { status: 'finished', raceTimeS: 1452 },
+  review: { status: 'finished', raceTimeS: 1452, isUnderReview: true },
+  manual: { status: 'finished', raceTimeS: 1452, isManual: true },
+  started: { status: 'started' },
+  dnf: { status: 'dnf' },
+  dq: { status: 'dq', dqReason: 'Cut across the park on the second lap' },
+};
+
+const RACE_STATES: Record<string, Partial<RaceDetail>> = {
+  full: { registrationCount: 50 },
+  closed: { status: 'closed' },
+  draft: { status: 'draft', isOrganizer: true },
+  unpaid: { isOrganizer: true, athleteLimit: 120 },
+  'virtual-course': { mode: 'virtual' },
+  'registration-over': {
+    timeZone: 'America/New_York',
+    windowStart: '2026-10-10T08:00:00-04:00',
+    windowEnd: '2026-10-10T10:00:00-04:00',
+  },
+};
+
+async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await locateText(page, text).scrollIntoViewIfNeeded();
+  await captureScreen(page, `races-${name}`);
+}
+
+/** Answers the race's detail request with `race`, to show a state that takes days or many users to reach. */
+async function showRace(page: Page, race: RaceDetail) {
+  await page.route(`${API_URL}/races/${race.id}`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: race }),
+  );
+  await page.goto(`/races/${race.id}`);
+}
+
+test('list and search', async ({ page }) => {
+  const now = new Date();
+  const [user, organizer] = await Promise.all([createUser({ displayName: 'Nora Velde' }), createUser()]);
+  const liveRace = await createPublishedRace(organizer);
+  const virtualRace = await createPublishedRace(organizer, {
+    name: 'Coastline Virtual 10K',
+    mode: 'virtual',
+    distanceM: 10_000,
+    windowStart: subDays(now, 2),
+    windowEnd: addDays(now, 4),
+  });
+  await Promise.all([liveRace, virtualRace].map(({ id }) => registerAthlete(user, id)));
+  await createPublishedRace(organizer, {
+    name: 'St. Brendan’s Fun Run',
+    distanceM: 4010,
+    windowStart: addDays(now, 8),
+  });
+  await createDraftRace(user, { name: 'Riverside Turkey Trot', windowStart: addDays(now, 47) });
+
+  await openApp(page, user, '/races');
+  await locateText(page, 'Open races').waitFor();
+  await captureWithText(page, 'Registered', 'list');
+  await captureWithText(page, 'Riverside Turkey Trot', 'list-end');
+
+  await page.getByLabel('Search by name or race code').fill('brendan');
+  await captureWithText(page, 'Matching races', 'search');
+  await page.getByLabel('Search by name or race code').fill('Moonlight');
+  await captureWithText(page, 'No race found', 'search-empty');
+
+  await abortRequests(page, '/**');
+  await page.reload();
+  await captureWithText(page, 'You’re offline', 'list-offline');
+  await page.goto(`/races/${virtualRace.id}`);
+  await captureWithText(page, 'You’re offline', 'detail-virtual-offline');
+});
+
+test('list without data', async ({ page }) => {
+  await page.route(`${API_URL}/races`, async (route) => route.fulfill({ response: await route.fetch(), json: [] }));
+  await openApp(page, await createUser(), '/races');
+  await page.getByLabel('Race code', { exact: true }).fill('harb');
+  await captureScreen(page, 'races-list-empty');
+
+  await suspendRequests(page, '/me/races');
+  await openApp(page, await createUser(), '/races');
+  await captureWithText(page, 'Create', 'list-loading');
+
+  await abortRequests(page, '/me/races');
+  await page.reload();
+  await captureWithText(page, 'Couldn’t load your races', 'list-error');
+});
+
+test('join, register, withdraw and share', async ({ page }) => {
+  const race = await createPublishedRace(await createUser(), { windowStart: addDays(new Date(), 1) });
+  await registerAthlete(await createUser(), race.id);
+  await openApp(page, await createUser({ displayName: 'Nora Velde' }), '/join/ZZZZZZ');
+  await captureWithText(page, /^No race has this code/, 'join-error');
+
+  await page.goto(`/join/${race.joinCode}`);
+  await captureWithText(page, 'Register', 'detail');
+  await pressButton(page, 'Register');
+  await pressButton(page, 'Register and get my bib');
+  await captureWithText(page, 'Choose a birth date.', 'register-errors');
+  await pickDateTime(page, 'Birth date', '1999-10-11');
+  await page.getByRole('radio', { name: 'Female' }).click();
+  await captureWithText(page, /on race day$/, 'register');
+
+  await pressButton(page, 'Register and get my bib');
+  await locateText(page, 'Your entry').waitFor();
+  await page.reload();
+  await captureWithText(page, 'Nora Velde', 'detail-bib');
+  await pressButton(page, 'Share race');
+  await captureWithText(page, 'Share invitation', 'share');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Withdraw from race');
+  await captureWithText(page, 'Keep my place', 'withdraw');
+});
+
+test('detail states', async ({ page }) => {
+  const race = await createPublishedRace(await createUser(), { lapCount: 5 });
+  await openApp(page, await createUser());
+
+  for (const [name, fields] of Object.entries(RACE_STATES)) {
+    await showRace(page, { ...race, ...fields });
+    await captureWithText(page, /^(Live|Virtual) race/, `detail-${name}`);
+  }
+
+  await suspendRequests(page, `/races/${race.id}`);
+  await page.reload();
+  await captureWithText(page, 'Race', 'detail-loading');
+  await abortRequests(page, `/races/${race.id}`);
+  await page.reload();
+  await captureWithText(page, 'Couldn’t load the race', 'detail-error');
+});
+
+test('own results', async ({ page }) => {
+  const race = await createPublishedRace(await createUser());
+  const registration = await registerAthlete(await createUser(), race.id);
+  await openApp(page, await createUser({ displayName: 'Nora Velde' }));
+
+  for (const [name, fields] of Object.entries(RESULT_STATES)) {
+    await showRace(page, { ...race, registrationCount: 42, registration: { ...registration, bib: 27, ...fields } });
+    await captureWithText(page, 'Nora Velde', `result-${name}`);
+  }
+});
+
+test('long values', async ({ page }) => {
+  const race = await createPublishedRace(await createUser(), { name: LONG_NAME, distanceM: 42_100 });
+  const user = await createUser({ displayName: 'Maximiliana Featherstonehaugh-Cholmondeley', units: 'mi' });
+  const registration = await registerAthlete(user, race.id);
+  await openApp(page, user, '/races');
+  await captureWithText(page, 'Registered', 'long-list');
+
+  await showRace(page, {
+    ...race,
+    registrationCount: 9876,
+    effectiveAthleteLimit: 10_000,
+    registration: { ...registration, bib: 9876, status: 'finished', raceTimeS: 37_230 },
+  });
+  await captureWithText(page, 'Your result', 'long-detail');
+  await pressButton(page, 'Share race');
+  await captureWithText(page, 'Share invitation', 'long-share');
+});
