@@ -17,7 +17,7 @@ export interface CheckpointLocation {
 
 const MIN_MARKER_SPACING = 24;
 
-function getMarkerKind(order: number, finishOrder: number, passageTimesS?: PassageTimesS): MarkerKind {
+export function getMarkerKind(order: number, finishOrder: number, passageTimesS?: PassageTimesS): MarkerKind {
   if (order === 0) return 'start';
   if (order === finishOrder) return 'finish';
   const state = passageTimesS ? getCheckpointState(order, passageTimesS) : 'passed';
