@@ -1,1 +1,6 @@
-export type PhotoLibraryAdapter = object;
+export type PhotoSaveOutcome = 'saved' | 'permissionDenied';
+
+export interface PhotoLibraryAdapter {
+  /** Asks for add-only access where the system requires it, then saves the file unchanged. */
+  saveImage(uri: string): Promise<PhotoSaveOutcome>;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+
+import type { RunDetail, RunRaceDetail, Units } from '../../api/generated';
+import { formatDistanceValue, formatElapsedTime, formatPaceValue } from '../../domain/format';
+import { calculateSplitPaces, findBestSplitPace, getHeadlineFigures, getRaceOutcome } from '../../domain/runSummary';
+import { useUnits } from '../../hooks/useProfile';
+import { t } from '../../i18n';
+import { formatCheckpointName, formatDistanceMark } from '../../i18n/labels';
+import { AppText, ListCard, type Metric, MetricRow, SectionHeader } from '../common';
+import { FinishCard } from './FinishCard';
+import { PassageTable } from './PassageTable';
+import { ResultNotice } from './ResultNotice';
+import { RunRouteCard } from './RunRouteCard';
+import { SplitList } from './SplitList';
+
+/** The first metric is whichever of distance and time the finish card does not show. */
+function buildMetrics(run: RunDetail, units: Units): Metric[] {
+  const { distanceM, timeS, paceSPerKm } = getHeadlineFigures(run);
+  return [
+    run.race
+      ? { label: t('summary.metrics.distance'), value: formatDistanceValue(distanceM, units), unit: units }
+      : { label: t('summary.metrics.time'), value: formatElapsedTime(timeS) },
+    { label: t('summary.metrics.averagePace'), value: formatPaceValue(paceSPerKm, units), unit: `/${units}` },
+    { label: t(`summary.metrics.best.${units}`), value: formatPaceValue(findBestSplitPace(run, units), units) },
+  ];
+}
+
+function PassageSection({ race }: { race: RunRaceDetail }): ReactElement {
+  const units = useUnits();
+  const { checkpoints, passageTimesS } = race;
+  const missedNames = passageTimesS.flatMap((timeS, order) =>
+    timeS === null ? [formatCheckpointName(checkpoints, order, units)] : [],
+  );
+  const passedCount = passageTimesS.length - missedNames.length;
+  return (
+    <>
+      <SectionHeader
+        title={t('common.passages.title')}
+        caption={t('summary.passages.count', { count: passedCount, total: checkpoints.length })}
+      />
+      <PassageTable checkpoints={checkpoints} passageTimesS={passageTimesS} />
+      {missedNames.length > 0 && race.isCounted && getRaceOutcome(race) === 'finished' && (
+        <AppText variant="caption" color="textMuted">
+          {t('summary.passages.missed', { count: missedNames.length, checkpoints: missedNames.join(', ') })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function RunSummaryContent({ run }: { run: RunDetail }): ReactElement {
+  const units = useUnits();
+  const splits = calculateSplitPaces(run, units).map(({ endDistanceM, paceSPerKm }) => ({
+    label: formatDistanceMark(endDistanceM, units),
+    paceSPerKm,
+  }));
+  return (
+    <>
+      <FinishCard run={run} />
+      {run.race && <ResultNotice race={run.race} />}
+      <ListCard>
+        <MetricRow metrics={buildMetrics(run, units)} />
+      </ListCard>
+      <RunRouteCard run={run} />
+      <SplitList splits={splits} />
+      {run.race && getRaceOutcome(run.race) !== 'pending' && <PassageSection race={run.race} />}
+    </>
+  );
+}

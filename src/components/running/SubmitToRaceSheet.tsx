@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+
+import { parseApiFailure } from '../../api/apiFailure';
+import type { RaceSummary, RunDetail } from '../../api/generated';
+import { formatStartWindow } from '../../domain/dates';
+import { formatShortDistance, joinDetails } from '../../domain/format';
+import { listRacesForSubmission } from '../../domain/raceChoices';
+import { useMyRaces } from '../../hooks/useMyRaces';
+import { useUnits } from '../../hooks/useProfile';
+import { useRunSubmission } from '../../hooks/useRunSubmission';
+import { t } from '../../i18n';
+import {
+  ActionButton,
+  BibTag,
+  BottomSheet,
+  Column,
+  ErrorNotice,
+  InlineNotice,
+  QueryContent,
+  SkeletonBlock,
+} from '../common';
+import { ChoiceCard } from './ChoiceCard';
+import { ReplaceFinishSheet } from './ReplaceFinishSheet';
+
+interface SubmitToRaceSheetProps {
+  run: RunDetail;
+  onClose: () => void;
+}
+
+function SubmissionForm({ run, races, onClose }: SubmitToRaceSheetProps & { races: RaceSummary[] }): ReactElement {
+  const units = useUnits();
+  const submission = useRunSubmission(run.id, onClose);
+  const [chosenRaceId, setChosenRaceId] = useState(run.race?.id);
+  const selectedRace = races.find(({ id }) => id === chosenRaceId) ?? races[0];
+  const failure = parseApiFailure(submission.error);
+
+  if (!selectedRace) {
+    return (
+      <InlineNotice
+        tone="neutral"
+        icon="flag-outline"
+        title={t('summary.submit.emptyTitle')}
+        message={t('summary.submit.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <Column role="radiogroup" aria-label={t('summary.submit.list')} gap={8}>
+        {races.map((race) => (
+          <ChoiceCard
+            key={race.id}
+            title={race.name}
+            subtitle={joinDetails(formatShortDistance(race.courseDistanceM ?? 0, units), formatStartWindow(race))}
+            leading={race.registration && <BibTag bib={race.registration.bib} />}
+            isSelected={race === selectedRace}
+            onSelect={() => setChosenRaceId(race.id)}
+          />
+        ))}
+      </Column>
+      {submission.isError && failure.code === 'finish_exists' ? (
+        <ReplaceFinishSheet
+          details={failure.details}
+          onConfirm={() => submission.mutate({ ...submission.variables, replaceFinish: true })}
+          onClose={submission.reset}
+        />
+      ) : (
+        <ErrorNotice title={t('summary.submit.failed')} error={submission.error} />
+      )}
+      <ActionButton
+        icon="flag"
+        label={t('summary.submit.confirm')}
+        isBusy={submission.isPending}
+        onPress={() => submission.mutate({ raceId: selectedRace.id })}
+      />
+    </>
+  );
+}
+
+export function SubmitToRaceSheet({ run, onClose }: SubmitToRaceSheetProps): ReactElement {
+  return (
+    <BottomSheet title={t('summary.submit.title')} subtitle={t('summary.submit.subtitle')} onClose={onClose}>
+      <QueryContent query={useMyRaces()} errorTitle={t('run.setup.race.loadFailed')} skeleton={<SkeletonBlock height={70} />}>
+        {({ registered }) => (
+          <SubmissionForm run={run} races={listRacesForSubmission(registered, run)} onClose={onClose} />
+        )}
+      </QueryContent>
+    </BottomSheet>
+  );
+}
