@@ -1,7 +1,15 @@
+import { createStore, type StoreApi } from 'zustand';
+
 import type { SpeechAdapter } from '../../src/adapters/speech/types';
 
-export type FakeSpeechAdapter = SpeechAdapter;
+export interface FakeSpeechAdapter extends SpeechAdapter {
+  store: StoreApi<{ spokenTexts: string[] }>;
+}
 
 export function createFakeSpeechAdapter(): FakeSpeechAdapter {
-  return {};
+  const store = createStore<{ spokenTexts: string[] }>(() => ({ spokenTexts: [] }));
+  return {
+    store,
+    speakText: async (text) => store.setState(({ spokenTexts }) => ({ spokenTexts: [...spokenTexts, text] })),
+  };
 }

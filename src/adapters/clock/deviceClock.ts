@@ -1,5 +1,11 @@
 import type { ClockAdapter } from './types';
 
 export function createClockAdapter(): ClockAdapter {
-  return { getTimeMs: () => Date.now() };
+  return {
+    getTimeMs: () => Date.now(),
+    scheduleCallback(callback, delayMs) {
+      const timer = setTimeout(callback, delayMs);
+      return () => clearTimeout(timer);
+    },
+  };
 }

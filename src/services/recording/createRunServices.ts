@@ -1,10 +1,49 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Adapters } from '../../adapters/adapters';
+import { createRunStore, type RunStore } from '../../stores/runStore';
 import type { Session } from '../session';
+import { logFailure } from './asyncTasks';
+import { createGpsAcquisition, type GpsAcquisition } from './gpsAcquisition';
+import { createRecorder, type Recorder } from './recorder';
+import { createRunActions, type RunActions } from './runActions';
+import { createRunFeedback } from './runFeedback';
+import { createRunNotifier } from './runNotifier';
+import { createRunRepository } from './runRepository';
+import { createUploader } from './uploader';
 
-export type RunServices = object;
+export interface RunServices {
+  runStore: RunStore;
+  gpsAcquisition: GpsAcquisition;
+  recorder: Recorder;
+  runActions: RunActions;
+}
 
 export function createRunServices(adapters: Adapters, session: Session, queryClient: QueryClient): RunServices {
-  return {};
+  const runStore = createRunStore();
+  const repository = createRunRepository(runStore, session.store);
+  const feedback = createRunFeedback(adapters);
+  const notifier = createRunNotifier(adapters);
+  const gpsAcquisition = createGpsAcquisition(adapters, runStore);
+  const uploader = createUploader({ clock: adapters.clock, repository, queryClient, feedback }, session, runStore);
+  const recorder = createRecorder({ adapters, repository, uploader, gpsAcquisition, feedback, notifier });
+
+  function restoreRecording(): void {
+    void logFailure('restoreRecording', recorder.restoreRecording(session.store.getState().userId));
+  }
+
+  restoreRecording();
+  adapters.location.subscribeToForeground((isInForeground) => {
+    if (isInForeground) restoreRecording();
+  });
+  session.store.subscribe(({ status }) => {
+    if (status !== 'signedIn') return;
+    restoreRecording();
+    void uploader.uploadNow();
+  });
+  adapters.connectivity.subscribe((isOnline) => {
+    if (isOnline) void uploader.uploadNow();
+  });
+
+  return { runStore, gpsAcquisition, recorder, runActions: createRunActions(repository, recorder, uploader, session) };
 }
