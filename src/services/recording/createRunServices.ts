@@ -9,7 +9,7 @@ import { createRecorder, type Recorder } from './recorder';
 import { createRunActions, type RunActions } from './runActions';
 import { createRunFeedback } from './runFeedback';
 import { createRunNotifier } from './runNotifier';
-import { createRunRepository } from './runRepository';
+import { createRunRepository, STORAGE_RETRY_DELAY_MS } from './runRepository';
 import { createUploader } from './uploader';
 
 export interface RunServices {
@@ -21,24 +21,26 @@ export interface RunServices {
 
 export function createRunServices(adapters: Adapters, session: Session, queryClient: QueryClient): RunServices {
   const runStore = createRunStore();
-  const repository = createRunRepository(runStore, session.store);
+  const repository = createRunRepository(runStore, session.store, adapters.clock);
   const feedback = createRunFeedback(adapters);
   const notifier = createRunNotifier(adapters);
   const gpsAcquisition = createGpsAcquisition(adapters, runStore);
   const uploader = createUploader({ clock: adapters.clock, repository, queryClient, feedback }, session, runStore);
   const recorder = createRecorder({ adapters, repository, uploader, gpsAcquisition, feedback, notifier });
 
-  function restoreRecording(): void {
-    void logFailure('restoreRecording', recorder.restoreRecording(session.store.getState().userId));
+  async function restoreRecording(): Promise<void> {
+    await logFailure('restoreRecording', recorder.restoreRecording(session.store.getState().userId));
+    if (runStore.getState().isRestored) return;
+    adapters.clock.scheduleCallback(() => void restoreRecording(), STORAGE_RETRY_DELAY_MS);
   }
 
-  restoreRecording();
+  void restoreRecording();
   adapters.location.subscribeToForeground((isInForeground) => {
-    if (isInForeground) restoreRecording();
+    if (isInForeground) void restoreRecording();
   });
   session.store.subscribe(({ status }) => {
     if (status !== 'signedIn') return;
-    restoreRecording();
+    void restoreRecording();
     void uploader.uploadNow();
   });
   adapters.connectivity.subscribe((isOnline) => {

@@ -72,7 +72,8 @@ export function createRunFeedback({ location, speech }: Pick<Adapters, 'location
       const hasFinished = nextCheckpointOrder === null && raceTimeS !== null;
       playHaptic(hasFinished ? 'finish' : 'checkpoint');
       if (hasFinished) speakText(t('recording.speech.finish', { time: formatSpokenDuration(raceTimeS) }));
-      if (position !== null) speakText(t('recording.speech.rank', { position: formatOrdinal(position), athleteCount }));
+      if (position !== null && athleteCount !== null)
+        speakText(t('recording.speech.rank', { position: formatOrdinal(position), athleteCount }));
     },
   };
 }

@@ -1,9 +1,12 @@
+import type { ClockAdapter } from '../../adapters/clock/types';
 import type { QueuedAction, RunStore } from '../../stores/runStore';
 import type { SessionStore } from '../../stores/sessionStore';
 import { createTaskQueue } from './asyncTasks';
 import { buildLocalRun, isActiveRun, type LocalRun } from './localRun';
 import { deleteStoredRun, readActions, readRuns, writeActions, writeRunChanges } from './runStorage';
 import { publishRuns } from './runViews';
+
+export const STORAGE_RETRY_DELAY_MS = 5000;
 
 /** Holds the runs and queued actions of every account in memory, and mirrors them to storage and the run store. */
 export interface RunRepository {
@@ -20,17 +23,18 @@ export interface RunRepository {
   getActions(): QueuedAction[];
   /** A run has at most one queued action. Null removes it. */
   setAction(runId: string, action: QueuedAction | null): void;
-  /** Publishes and writes every change. A failed write sets `hasStorageError`, and the next call repeats it. */
+  /** Publishes and writes every change. A failed write sets `hasStorageError`, and is repeated until it succeeds. */
   saveChanges(): Promise<void>;
 }
 
-export function createRunRepository(store: RunStore, sessionStore: SessionStore): RunRepository {
+export function createRunRepository(store: RunStore, sessionStore: SessionStore, clock: ClockAdapter): RunRepository {
   const enqueueTask = createTaskQueue();
   const removedRuns = new Set<LocalRun>();
   let isLoaded = false;
   let runs: LocalRun[] = [];
   let actions: QueuedAction[] = [];
   let savedActions = actions;
+  let cancelRetry: (() => void) | undefined;
 
   function publishState(): void {
     if (isLoaded) publishRuns(store, sessionStore.getState().userId, runs, actions);
@@ -79,7 +83,10 @@ export function createRunRepository(store: RunStore, sessionStore: SessionStore)
       ...(await Promise.allSettled([writeChangedActions(), ...runs.map(writeRunChanges)])),
       ...(await Promise.allSettled([...removedRuns].map(deleteRemovedRun))),
     ];
-    setStorageError(results.some((result) => result.status === 'rejected'));
+    const hasFailure = results.some((result) => result.status === 'rejected');
+    setStorageError(hasFailure);
+    cancelRetry?.();
+    if (hasFailure) cancelRetry = clock.scheduleCallback(() => void enqueueTask(writeStorage), STORAGE_RETRY_DELAY_MS);
   }
 
   sessionStore.subscribe(publishState);

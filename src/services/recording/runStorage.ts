@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { RecordedPoint } from '../../domain/fix';
 import type { RunTarget } from '../../domain/runTarget';
+import { MAX_ACCURACY_M } from '../../domain/trackFilter';
 import type { QueuedAction } from '../../stores/runStore';
 import type { LocalRun, RunKey, RunRecord, StoredRun } from './localRun';
 
@@ -53,9 +54,9 @@ async function readPoints(runKey: RunKey): Promise<RecordedPoint[]> {
   const points: RecordedPoint[] = [];
   for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
     const tuples = await readValue<PointTuple[]>(buildStorageKey(runKey, `points:${chunkIndex}`));
-    // Later points must keep their indexes, so a corrupt chunk becomes points that the track filter rejects.
-    const chunk = tuples ?? Array<PointTuple>(CHUNK_POINT_COUNT).fill([-1, 0, 0, 0, 0]);
-    points.push(...chunk.map(decodePoint));
+    // Later points must keep their indexes, so a corrupt chunk becomes points that are too inaccurate to count.
+    const fillerTuple: PointTuple = [points.at(-1)?.timeMs ?? 0, 0, 0, MAX_ACCURACY_M + 1, 0];
+    points.push(...(tuples ?? Array<PointTuple>(CHUNK_POINT_COUNT).fill(fillerTuple)).map(decodePoint));
   }
   return points;
 }
