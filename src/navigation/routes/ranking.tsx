@@ -1,3 +1,5 @@
+import { AthleteSplitsScreen } from '../../screens/races/AthleteSplitsScreen';
+import { LiveRankingScreen, ResultsScreen } from '../../screens/races/RankingScreens';
 import { Stack } from '../stack';
 
 export type RankingRoutes = {
@@ -6,4 +8,10 @@ export type RankingRoutes = {
   AthleteSplits: { raceId: string; bib: number };
 };
 
-export const rankingScreens = <Stack.Group>{null}</Stack.Group>;
+export const rankingScreens = (
+  <Stack.Group>
+    <Stack.Screen name="LiveRanking" component={LiveRankingScreen} />
+    <Stack.Screen name="Results" component={ResultsScreen} />
+    <Stack.Screen name="AthleteSplits" component={AthleteSplitsScreen} />
+  </Stack.Group>
+);

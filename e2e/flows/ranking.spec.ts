@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import type { RaceDetail } from '../../src/api/generated';
+import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { createPublishedRace } from '../support/races';
+import { registerAthlete } from '../support/registrations';
+import { runRace } from '../support/runs';
+
+async function createAthlete(race: RaceDetail, displayName: string) {
+  const user = await createUser({ displayName });
+  await registerAthlete(user, race.id);
+  return user;
+}
+
+/** Both athletes are between Km 1 and Km 2, where Teo leads Nora. */
+async function startTwoAthletes() {
+  const race = await createPublishedRace(await createUser());
+  await runRace(await createAthlete(race, 'Teo Marlund'), race, { paceSPerKm: 280, distanceM: 1500 });
+  const nora = await createAthlete(race, 'Nora Velde');
+  const noraRun = await runRace(nora, race, { paceSPerKm: 300, distanceM: 1500 });
+  return { race, nora, noraRun };
+}
+
+function locateRow(page: Page, labelStart: string) {
+  return page.getByRole('button', { name: new RegExp(`^${labelStart}`) });
+}
+
+test('the athlete who passes checkpoint 2 first is ranked 1 within 15 seconds', async ({ page }) => {
+  const { race, nora, noraRun } = await startTwoAthletes();
+  await openApp(page, nora, `/races/${race.id}/ranking`);
+  await expect(locateRow(page, '2nd, bib 2, Nora Velde, Km 1')).toBeVisible();
+  // Without an answer to a poll, only the socket can deliver the passage.
+  await page.route('**/ranking?*', () => {});
+
+  await noraRun.advanceTo(2100);
+
+  await expect(locateRow(page, '1st, bib 2, Nora Velde, Km 2')).toBeVisible({ timeout: 15_000 });
+  await expect(locateRow(page, 'Your position: 1st')).toBeVisible();
+});
+
+test('polling updates the ranking when the socket is refused', async ({ page }) => {
+  const { race, nora, noraRun } = await startTwoAthletes();
+  await page.clock.install();
+  await page.routeWebSocket(/\/ranking\/live/, (socket) => socket.close());
+  await openApp(page, nora, `/races/${race.id}/ranking`);
+  await expect(locateRow(page, '2nd, bib 2, Nora Velde, Km 1')).toBeVisible();
+
+  await noraRun.advanceTo(2100);
+  await page.clock.fastForward(15_000);
+
+  await expect(locateRow(page, '1st, bib 2, Nora Velde, Km 2')).toBeVisible();
+});
+
+test('times of 20:00, 21:00, 21:00 and 22:00 give positions 1, 2, 2 and 4', async ({ page }) => {
+  const organizer = await createUser();
+  const race = await createPublishedRace(organizer);
+  for (const finishTimeS of [1200, 1260, 1260, 1320]) {
+    await runRace(await createAthlete(race, 'Ada Brandt'), race, { finishTimeS });
+  }
+
+  await openApp(page, organizer, `/races/${race.id}/results`);
+
+  for (const labelStart of ['1st, bib 1', '2nd, bib 2', '2nd, bib 3', '4th, bib 4']) {
+    await expect(locateRow(page, labelStart)).toBeVisible();
+  }
+});
+
+test('a search in a virtual race leads to the splits of the athlete', async ({ page }) => {
+  const organizer = await createUser();
+  const race = await createPublishedRace(organizer, { mode: 'virtual' });
+  await runRace(await createAthlete(race, 'Teo Marlund'), race, { finishTimeS: 1200 });
+  await runRace(await createAthlete(race, 'Zoë Álvarez'), race, { finishTimeS: 1258 });
+  await openApp(page, organizer, `/races/${race.id}/results`);
+
+  await pressButton(page, 'Search athletes');
+  await page.getByLabel('Search by name or bib').fill('alvarez');
+  await expect(locateRow(page, '1st')).toBeHidden();
+  await locateRow(page, '2nd, bib 2').click();
+
+  await expect(locateText(page, '+0:58 to the winner')).toBeVisible();
+});

@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RaceCategory } from '../../api/generated';
+import { t } from '../../i18n';
+import { space } from '../../theme';
+import { ChoiceChips, Column, IconButton, Row, TextField } from '../common';
+
+const MAX_SEARCH_LENGTH = 80;
+
+interface RankingFiltersProps {
+  categories: RaceCategory[];
+  categoryId: string | undefined;
+  searchText: string;
+  onCategoryChange: (categoryId: string | undefined) => void;
+  onSearchTextChange: (text: string) => void;
+}
+
+export function RankingFilters(props: RankingFiltersProps): ReactElement {
+  const { categories, categoryId, searchText, onCategoryChange, onSearchTextChange } = props;
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const options = [
+    { value: undefined, label: t('ranking.overall') },
+    ...categories.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  function toggleSearch(): void {
+    setIsSearchOpen(!isSearchOpen);
+    onSearchTextChange('');
+  }
+
+  return (
+    <Column gap={6} style={styles.filters}>
+      <Row gap={4} style={styles.chipRow}>
+        <Column flex={1}>
+          <ChoiceChips label={t('ranking.category')} options={options} value={categoryId} onChange={onCategoryChange} />
+        </Column>
+        <IconButton
+          icon={isSearchOpen ? 'close' : 'search'}
+          iconSize={22}
+          label={t(isSearchOpen ? 'ranking.search.close' : 'ranking.search.open')}
+          onPress={toggleSearch}
+        />
+      </Row>
+      {isSearchOpen && (
+        <View style={styles.search}>
+          <TextField
+            label={t('ranking.search.label')}
+            placeholder={t('ranking.search.label')}
+            isLabelHidden
+            icon="search"
+            value={searchText}
+            onChangeText={onSearchTextChange}
+            maxLength={MAX_SEARCH_LENGTH}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+          />
+        </View>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingVertical: 4 },
+  chipRow: { paddingRight: 8 },
+  search: { paddingHorizontal: space.gutter },
+});

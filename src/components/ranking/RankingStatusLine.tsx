@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { RankingSummary } from '../../api/generated';
+import { joinDetails } from '../../domain/format';
+import { t } from '../../i18n';
+import { formatDataAge } from '../../i18n/rankingLabels';
+import { space } from '../../theme';
+import { AppText, Row, StatusTag, type StatusTagProps, TextLink } from '../common';
+
+const AGE_INTERVAL_MS = 1000;
+const STATUS_TAGS = {
+  startList: { tone: 'neutral' },
+  live: { tone: 'solid', hasDot: true },
+  provisional: { tone: 'warning' },
+  final: { tone: 'success' },
+} satisfies Record<string, Omit<StatusTagProps, 'label'>>;
+const LIVE_STATUSES = { draft: 'startList', open: 'startList', running: 'live', closed: 'final' } as const;
+
+interface StatusLineProps {
+  status: keyof typeof STATUS_TAGS;
+  text: string;
+  children: ReactNode;
+}
+
+function StatusLine({ status, text, children }: StatusLineProps): ReactElement {
+  return (
+    <Row gap={8} style={styles.line}>
+      <StatusTag {...STATUS_TAGS[status]} label={t(`ranking.statuses.${status}`)} />
+      <AppText variant="captionStrong" style={styles.text}>
+        {text}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+/** TanStack Query stamps data with the system clock, so the clock adapter would give a wrong age. */
+function DataAge({ receivedAtMs }: { receivedAtMs: number }): ReactElement {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), AGE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return (
+    <AppText variant="caption" color="textMuted" style={styles.age}>
+      {formatDataAge(nowMs - receivedAtMs)}
+    </AppText>
+  );
+}
+
+function formatCounts({ status, athleteCount, sectionCounts }: RankingSummary): string {
+  if (status === 'closed') return t('ranking.counts.finishers', { count: sectionCounts.finished });
+  if (status !== 'running') return t('ranking.counts.athletes', { count: athleteCount });
+  return joinDetails(
+    t('ranking.counts.running', { count: sectionCounts.onCourse }),
+    t('ranking.counts.finished', { count: sectionCounts.finished }),
+  );
+}
+
+export function LiveStatusLine(props: { summary: RankingSummary; receivedAtMs: number }): ReactElement {
+  return (
+    <StatusLine status={LIVE_STATUSES[props.summary.status]} text={formatCounts(props.summary)}>
+      <DataAge receivedAtMs={props.receivedAtMs} />
+    </StatusLine>
+  );
+}
+
+export function ResultsStatusLine({ raceId, summary }: { raceId: string; summary: RankingSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { onCourse, finished } = summary.sectionCounts;
+  return (
+    <StatusLine
+      status={summary.status === 'closed' ? 'final' : 'provisional'}
+      text={onCourse > 0 ? t('ranking.counts.running', { count: onCourse }) : ''}
+    >
+      {finished > 0 && (
+        <TextLink
+          icon="trophy-outline"
+          label={t('ranking.awards')}
+          onPress={() => navigation.navigate('Awards', { raceId })}
+        />
+      )}
+    </StatusLine>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: space.gutter, paddingVertical: 4 },
+  text: { flex: 1 },
+  age: { fontVariant: ['tabular-nums'] },
+});

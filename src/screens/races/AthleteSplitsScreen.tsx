@@ -1,0 +1,52 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { getAthleteSplitsOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { RANKING_POLL_INTERVAL_MS } from '../../api/rankingPush';
+import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import { AthletePassages } from '../../components/ranking/AthletePassages';
+import { AthleteResultCard } from '../../components/ranking/AthleteResultCard';
+import { useRace } from '../../hooks/useRace';
+import { t } from '../../i18n';
+import type { StackScreenProps } from '../../navigation/stack';
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={146} />
+    <SkeletonBlock height={18} width="50%" />
+    <SkeletonBlock height={280} />
+    <SkeletonBlock height={18} width="20%" />
+    <SkeletonBlock height={162} />
+  </>
+);
+
+export function AthleteSplitsScreen({ route }: StackScreenProps<'AthleteSplits'>): ReactElement {
+  const { raceId, bib } = route.params;
+  const raceQuery = useRace(raceId);
+  const splitsQuery = useQuery({
+    ...getAthleteSplitsOptions({ path: { race_id: raceId, bib } }),
+    refetchInterval: RANKING_POLL_INTERVAL_MS,
+  });
+  const combinedQuery = {
+    data: raceQuery.data && splitsQuery.data && { race: raceQuery.data, splits: splitsQuery.data },
+    error: splitsQuery.error ?? raceQuery.error,
+    isFetching: splitsQuery.isFetching || raceQuery.isFetching,
+    refetch: () => Promise.all([splitsQuery.refetch(), raceQuery.refetch()]),
+  };
+
+  return (
+    <Screen>
+      <TopBar title={t('ranking.titles.splits')} subtitle={raceQuery.data?.name} />
+      <ScreenScroll onRefresh={combinedQuery.refetch}>
+        <QueryContent query={combinedQuery} skeleton={skeleton} errorTitle={t('ranking.splits.loadFailed')}>
+          {({ race, splits }) => (
+            <>
+              <AthleteResultCard splits={splits} checkpoints={race.checkpoints} />
+              <AthletePassages race={race} splits={splits} />
+            </>
+          )}
+        </QueryContent>
+      </ScreenScroll>
+    </Screen>
+  );
+}
