@@ -10,19 +10,17 @@ export const PHONE_WINDOW_TOLERANCE_MS = 2 * 60_000;
 // Runners acquire GPS before the gun, so a race can be chosen this long before its window opens.
 const PREPARATION_TIME_MS = 15 * 60_000;
 
+function canPrepareRun(race: RaceDetail, nowMs: number): boolean {
+  const earliestStartMs = Math.max(nowMs, Date.parse(race.windowStart));
+  if (!race.registration || earliestStartMs - nowMs > PREPARATION_TIME_MS) return false;
+  return canStartRun(race.registration, getRacePhase(race, earliestStartMs));
+}
+
 /** Returns the races that are open or about to open, the one whose window ends first at the top. */
 export function listRacesToRun(races: RaceDetail[], nowMs: number): RaceDetail[] {
   return races
-    .filter((race) => isStartableAt(race, nowMs) || isStartableAt(race, getPreparedStartMs(race, nowMs)))
+    .filter((race) => canPrepareRun(race, nowMs))
     .sort((first, second) => Date.parse(first.windowEnd) - Date.parse(second.windowEnd));
-}
-
-function getPreparedStartMs(race: RaceDetail, nowMs: number): number {
-  return Math.min(nowMs + PREPARATION_TIME_MS, Math.max(nowMs, Date.parse(race.windowStart)));
-}
-
-function isStartableAt(race: RaceDetail, instantMs: number): boolean {
-  return race.registration !== null && canStartRun(race.registration, getRacePhase(race, instantMs));
 }
 
 /** Tells whether the runner is expected at a start line, so that Run setup opens on Race. */

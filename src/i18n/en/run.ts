@@ -5,7 +5,6 @@ export const run = {
     weekDistance: '{{distance}} this week',
     startRun: 'Start run',
     import: 'Import',
-    importLabel: 'Import a watch workout',
     locationOff: 'Location stays off until you tap Start run.',
     permissionsFailed: 'Couldn’t check location access',
     free: {
@@ -15,6 +14,7 @@ export const run = {
     },
     race: {
       list: 'Race to run',
+      mapLabel: 'Map of the course',
       opensAt: 'Opens {{time}}',
       startBy: 'Start by {{time}}',
       until: 'until {{time}}',
@@ -26,7 +26,7 @@ export const run = {
       emptyMessage: 'Register for a race, then start it here on race day.',
       find: 'Find a race',
       laterTitle: 'No race is open now',
-      laterMessage: '{{name}} opens {{time}}.',
+      laterMessage: '{{name}} opens on {{date}} at {{time}}.',
       view: 'View race',
     },
     challenge: {

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { radius } from '../../theme';
+import { AppText, Card, Column, IconDisc, type IconName } from '../common';
+
+interface EmptyChoiceProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The action that leads out of the empty state. */
+  children: ReactNode;
+}
+
+/** An empty state that fits above the Start run button on a small phone, where a StatePanel does not. */
+export function EmptyChoice({ icon, title, message, children }: EmptyChoiceProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <IconDisc icon={icon} tone="brand" size={useIsShortScreen() ? 56 : 88} />
+      <Column gap={6}>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        <AppText color="textMuted" align="center">
+          {message}
+        </AppText>
+      </Column>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 16, alignItems: 'center', justifyContent: 'center', borderRadius: radius.panel },
+});
