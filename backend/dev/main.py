@@ -10,6 +10,7 @@ from app.application import create_app
 from app.server import run_server
 from dev import test_users
 from dev.database import create_temporary_database, get_dev_database_url, prepare_database
+from dev.demo.seed import start_demo
 from dev.fake_gateways import create_fake_gateways
 from dev.fake_mail import create_mail_router
 from dev.fake_payment import create_checkout_router
@@ -47,6 +48,10 @@ def main() -> None:
             run_server("dev.main:create_dev_app", HOST, PORT)
         return
     prepare_database(get_dev_database_url())
+    live_race = start_demo(get_dev_database_url())
+    print(f"Server:      http://{HOST}:{PORT}")
+    print(f"Public page: http://{HOST}:{PORT}/r/{live_race.public_slug}")
+    print("Test logins: dev/testLogins.json, or the dev panel in the app", flush=True)
     run_server("dev.main:create_dev_app", HOST, PORT)
 
 

@@ -3,10 +3,10 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from app.application import create_app
 from app.db.base import Base
+from dev.asgi_client import create_asgi_client
 from dev.database import create_temporary_database
 from dev.fake_gateways import create_fake_gateways
 from dev.settings import create_dev_settings
@@ -65,11 +65,7 @@ def context(app):
 
 @pytest.fixture
 async def client(app):
-    async def call_app(scope, receive, send):
-        # An ASGI server copies the lifespan state into each request; ASGITransport does not.
-        await app(scope | {"state": dict(app.state.lifespan_state)}, receive, send)
-
-    async with AsyncClient(transport=ASGITransport(call_app), base_url="http://testserver") as client:
+    async with create_asgi_client(app, app.state.lifespan_state) as client:
         yield client
 
 
