@@ -1,3 +1,6 @@
+import { AwardsScreen } from '../../screens/organizer/AwardsScreen';
+import { PaymentScreen } from '../../screens/organizer/PaymentScreen';
+import { RegistrationsScreen } from '../../screens/organizer/RegistrationsScreen';
 import { Stack } from '../stack';
 
 export type OrganizerRoutes = {
@@ -6,4 +9,10 @@ export type OrganizerRoutes = {
   Awards: { raceId: string };
 };
 
-export const organizerScreens = <Stack.Group>{null}</Stack.Group>;
+export const organizerScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Payment" component={PaymentScreen} />
+    <Stack.Screen name="Registrations" component={RegistrationsScreen} />
+    <Stack.Screen name="Awards" component={AwardsScreen} />
+  </Stack.Group>
+);

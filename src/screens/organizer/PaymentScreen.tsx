@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import { PaymentActions } from '../../components/payment/PaymentActions';
+import { PaymentOverview } from '../../components/payment/PaymentOverview';
+import { usePayment } from '../../hooks/usePayment';
+import { t } from '../../i18n';
+import type { StackScreenProps } from '../../navigation/stack';
+
+const skeleton = (
+  <>
+    <SkeletonBlock height={68} width="85%" />
+    <SkeletonBlock height={264} />
+    <SkeletonBlock height={124} />
+  </>
+);
+
+export function PaymentScreen({ route, navigation }: StackScreenProps<'Payment'>): ReactElement {
+  const { raceId } = route.params;
+  const query = usePayment(raceId);
+
+  function openRace(): void {
+    navigation.reset({
+      routes: [
+        { name: 'Home', params: { screen: 'Races' } },
+        { name: 'RaceDetail', params: { raceId } },
+      ],
+    });
+  }
+
+  return (
+    <Screen>
+      <TopBar title={t('organizer.payment.title')} />
+      <ScreenScroll onRefresh={query.refetch}>
+        <QueryContent query={query} skeleton={skeleton} errorTitle={t('organizer.payment.loadFailed')}>
+          {(data) => <PaymentOverview {...data} />}
+        </QueryContent>
+      </ScreenScroll>
+      {query.data && <PaymentActions {...query.data} onComplete={openRace} />}
+    </Screen>
+  );
+}
