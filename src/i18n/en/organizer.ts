@@ -176,7 +176,7 @@ const awards = {
   onePrize: 'One prize a person',
   onePrizeMessage: 'Overall winners pass their category prize to the next athlete.',
   saveFailed: 'Couldn’t save the setting',
-  overall: { F: 'Women overall', M: 'Men overall', X: 'Non-binary overall' },
+  overall: { F: 'Women overall', M: 'Men overall', X: 'Division X overall' },
   tie: 'Tie',
   emptyTitle: 'No winners yet',
   emptyMessage: 'The top three overall and in each category appear here as athletes finish.',

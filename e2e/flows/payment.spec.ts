@@ -1,0 +1,64 @@
+import { getRace, setRegistrationSettings } from '../../src/api/generated';
+import { completeCheckout, openCheckoutPage } from '../support/checkout';
+import { createUser, expect, locateText, openApp, pressButton, test, type TestUser } from '../support/fixtures';
+import { createDraftRace, createPublishedRace } from '../support/races';
+
+async function loadRace({ client }: TestUser, raceId: string) {
+  return (await getRace({ client, path: { race_id: raceId } })).data;
+}
+
+test('a limit of 51 blocks publishing until the payment is paid', async ({ page }) => {
+  const organizer = await createUser();
+  const race = await createDraftRace(organizer, { athleteLimit: 51 });
+  await openApp(page, organizer, `/races/${race.id}/payment`);
+  await expect(page.getByRole('button', { name: 'Publish race' })).toBeDisabled();
+
+  await completeCheckout(page, 'Pay');
+  await pressButton(page, 'Publish race');
+
+  await expect.poll(() => loadRace(organizer, race.id)).toMatchObject({ status: 'running', effectiveAthleteLimit: 51 });
+});
+
+for (const [choice, expectedNotice] of [
+  ['Decline the payment', 'The payment didn’t go through'],
+  ['Let the checkout expire', 'The checkout expired'],
+] as const) {
+  test(`a retry succeeds after "${expectedNotice}"`, async ({ page }) => {
+    const organizer = await createUser();
+    const race = await createDraftRace(organizer, { athleteLimit: 120 });
+    await openApp(page, organizer, `/races/${race.id}/payment`);
+    await completeCheckout(page, choice);
+    await expect(locateText(page, expectedNotice)).toBeVisible();
+
+    await completeCheckout(page, 'Pay');
+
+    await expect(locateText(page, 'Payment received')).toBeVisible();
+  });
+}
+
+test('lowering the limit publishes free and closes the open checkout', async ({ page }) => {
+  const organizer = await createUser();
+  const race = await createDraftRace(organizer, { athleteLimit: 120 });
+  await openApp(page, organizer, `/races/${race.id}/payment`);
+  const checkoutPage = await openCheckoutPage(page);
+  await expect(locateText(page, 'Waiting for your payment')).toBeVisible();
+
+  await pressButton(page, 'Lower the limit to 50 and publish free');
+
+  await expect.poll(() => loadRace(organizer, race.id)).toMatchObject({ status: 'running', athleteLimit: 50 });
+  await checkoutPage.reload();
+  await expect(checkoutPage.getByText('This checkout is no longer open')).toBeVisible();
+});
+
+test('the raised limit of a published race takes effect when paid', async ({ page }) => {
+  const organizer = await createUser();
+  const race = await createPublishedRace(organizer);
+  const body = { athleteLimit: 120, isListed: true };
+  await setRegistrationSettings({ client: organizer.client, path: { race_id: race.id }, body });
+  await openApp(page, organizer, `/races/${race.id}/payment`);
+
+  await completeCheckout(page, 'Pay');
+
+  await expect(locateText(page, 'Limit raised')).toBeVisible();
+  expect((await loadRace(organizer, race.id)).effectiveAthleteLimit).toBe(120);
+});
