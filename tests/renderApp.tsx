@@ -1,4 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Animated } from 'react-native';
 
 import { AppNavigator } from '../src/navigation/AppNavigator';
 import { AppProviders } from '../src/navigation/AppProviders';
@@ -15,6 +16,8 @@ export async function renderApp<Name extends keyof StackRoutes>(
   name?: Name,
   params?: StackRoutes[Name],
 ) {
+  // The tab navigator sets state from a timer when its transition ends, at an unpredictable point of a test.
+  jest.spyOn(Animated, 'parallel').mockReturnValue({ start: jest.fn(), stop: jest.fn(), reset: jest.fn() });
   render(
     <AppProviders services={services}>
       <AppNavigator initialState={name && buildInitialState(name, params)} />
