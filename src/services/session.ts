@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Credentials, TokenStorageAdapter } from '../adapters/tokenStorage/types';
 import type { SignInResult } from '../api/generated';
-import { buildProfileQuery } from '../api/profileQuery';
+import { applyPendingWithdrawal, buildProfileQuery } from '../api/profileQuery';
 import { type QueryPersistence, startQueryPersistence } from '../api/queryPersistence';
 import { createSessionStore, type SessionStore } from '../stores/sessionStore';
 
@@ -37,17 +37,21 @@ export function createSession(tokenStorage: TokenStorageAdapter, queryClient: Qu
   async function restoreSession(): Promise<void> {
     if (store.getState().status !== 'loading') return;
     const userId = (await getCredentials())?.userId ?? null;
-    if (userId) persistence = await startQueryPersistence(queryClient, userId);
+    if (userId) {
+      persistence = await startQueryPersistence(queryClient, userId);
+      await applyPendingWithdrawal(queryClient, userId);
+    }
     store.setState({ status: userId ? 'signedIn' : 'signedOut', userId });
   }
 
-  async function startSession({ token, user }: SignInResult): Promise<void> {
+  async function startSession({ token, user, isNewAccount = false }: SignInResult): Promise<void> {
     await tokenStorage.saveCredentials({ token, userId: user.id });
     credentials = { token, userId: user.id };
     queryClient.removeQueries();
     persistence = await startQueryPersistence(queryClient, user.id);
     await queryClient.prefetchQuery({ ...buildProfileQuery(), queryFn: () => user, staleTime: 0 });
-    store.setState({ status: 'signedIn', userId: user.id });
+    await applyPendingWithdrawal(queryClient, user.id);
+    store.setState({ status: 'signedIn', userId: user.id, isConsentPromptDue: isNewAccount });
   }
 
   async function endSession(): Promise<void> {

@@ -25,6 +25,7 @@ export * from './SegmentedControl';
 export * from './Skeleton';
 export * from './StatePanel';
 export * from './StatusTag';
+export * from './SwitchRow';
 export * from './TextField';
 export * from './TextLink';
 export * from './TopBar';

@@ -1,0 +1,34 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useProfile } from '../../hooks/useProfile';
+import { useProfileUpdate } from '../../hooks/useProfileUpdate';
+import { t } from '../../i18n';
+import { NameField } from '../auth/AccountFields';
+import { nameSchema } from '../auth/fieldSchemas';
+import { ActionButton, BottomSheet, ErrorNotice } from '../common';
+
+const formSchema = z.object({ displayName: nameSchema });
+
+export function EditNameSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { displayName } = useProfile();
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
+  const update = useProfileUpdate();
+  const submitForm = handleSubmit((values) => update.mutate(values, { onSuccess: onClose }));
+
+  return (
+    <BottomSheet title={t('profile.editName.title')} onClose={onClose}>
+      <NameField
+        autoFocus
+        control={control}
+        name="displayName"
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <ErrorNotice title={t('profile.editName.failed')} error={update.error} />
+      <ActionButton label={t('common.save')} isBusy={update.isPending} onPress={submitForm} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildRace } from '../../tests/builders';
+import { createRaceEnvironment } from '../../tests/raceEnvironment';
+import { renderApp } from '../../tests/renderApp';
+
+test('a pushed result shows a banner that opens the race', async () => {
+  const environment = await createRaceEnvironment([buildRace()]);
+  await renderApp(environment, 'Home', { screen: 'Profile' });
+  act(() => environment.adapters.push.emitMessage({ type: 'result', raceId: 'race-1', raceName: 'Canal 5K' }));
+
+  await userEvent.press(await screen.findByText('Your result is in'));
+
+  expect(await screen.findByText('Canal 5K')).toBeVisible();
+});

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+
+import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
+import { createAccountEnvironment, fillField } from '../../../tests/accountEnvironment';
+import { buildProfile } from '../../../tests/builders';
+import { pressButton, renderApp } from '../../../tests/renderApp';
+import type { TestEnvironment } from '../../../tests/testEnvironment';
+
+let environment: TestEnvironment;
+
+beforeEach(async () => {
+  environment = await createAccountEnvironment(buildProfile({ consentAt: null }));
+  await renderApp(environment);
+  await pressButton('Create an account');
+});
+
+async function submitSignUp(name = 'Ada Brandt') {
+  await fillField('Name', name);
+  await fillField('E-mail', 'ada@example.com');
+  await fillField('Password', 'correct horse');
+  await pressButton('Create account');
+}
+
+test('opens Consent after the code is confirmed', async () => {
+  await submitSignUp();
+
+  await fillField('Code', '123456');
+
+  expect(await screen.findByRole('button', { name: 'Accept and continue' })).toBeVisible();
+});
+
+test('refuses a blank name', async () => {
+  await submitSignUp('   ');
+
+  expect(await screen.findByText('Enter your name, in 80 characters or fewer.')).toBeVisible();
+});
+
+test('keeps the form after going back to correct the address', async () => {
+  await submitSignUp();
+  await screen.findByText('Check your e-mail');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada Brandt');
+});
+
+test('says when the e-mail could not be sent', async () => {
+  environment.api.addRoute('POST', '/auth/sign-up', () => {
+    throw new ApiRefusal(503, 'mail_unavailable');
+  });
+
+  await submitSignUp();
+
+  expect(await screen.findByText(/The e-mail didn’t go out/)).toBeVisible();
+});
