@@ -15,7 +15,7 @@ from app.timing.geo import Coordinate
 from app.timing.moving_time import Pause
 from app.timing.outline import MAX_OUTLINE_POINT_COUNT, simplify_outline
 from app.timing.prepared_course import PreparedCourse
-from app.timing.track_filter import build_route_segments
+from app.timing.track_filter import TrackState, build_route_segments
 
 MAX_THREAD_POINT_COUNT = 25_000
 MAX_THUMBNAIL_POINT_COUNT = 48
@@ -67,15 +67,14 @@ def _replay_track(batches: list[PackedBatch], pauses: list[Pause], course: Prepa
 
 
 def _summarize_track(batches: list[PackedBatch], pauses: list[Pause]) -> TrackSummary:
-    points = unpack_points(batches)
-    state = TimingState()
-    advance_timing(state, None, points, pauses)
-    lines = [[Coordinate(point.lat, point.lon) for point in line] for line in build_route_segments(points, pauses)]
+    state = TrackState()
+    segments = build_route_segments(unpack_points(batches), pauses, state)
+    lines = [[Coordinate(point.lat, point.lon) for point in segment] for segment in segments]
     route = _simplify_segments(lines, MAX_OUTLINE_POINT_COUNT)
     return TrackSummary(
-        distance_m=state.track.distance_m,
-        km_times_s=[time_ms // 1000 for time_ms in state.track.km_times_ms],
-        mile_times_s=[time_ms // 1000 for time_ms in state.track.mile_times_ms],
+        distance_m=state.distance_m,
+        km_times_s=[time_ms // 1000 for time_ms in state.km_times_ms],
+        mile_times_s=[time_ms // 1000 for time_ms in state.mile_times_ms],
         route=_round_segments(route),
         thumbnail=_round_segments(_simplify_segments(route, MAX_THUMBNAIL_POINT_COUNT)),
     )

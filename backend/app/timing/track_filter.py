@@ -75,9 +75,14 @@ def advance_track(state: TrackState, point: TrackPoint, clock: MovingClock) -> T
     return TrackStep("starts_segment", (point,))
 
 
-def build_route_segments(points: Iterable[TrackPoint], pauses: Iterable[Pause]) -> list[list[TrackPoint]]:
-    """Return the lines to draw for a whole track. Segments without length are left out."""
-    state = TrackState()
+def build_route_segments(
+    points: Iterable[TrackPoint], pauses: Iterable[Pause], state: TrackState | None = None
+) -> list[list[TrackPoint]]:
+    """Return the lines to draw for a whole track. Segments without length are left out.
+
+    A given state is advanced in place, which yields distance and splits from the same pass.
+    """
+    state = state or TrackState()
     clock = MovingClock(pauses)
     segments: list[list[TrackPoint]] = []
     for point in points:
