@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useConsentPrompt } from '../hooks/useConsentPrompt';
+import { usePushBanner } from '../hooks/usePushBanner';
 import { ChallengesScreen } from '../screens/challenges/ChallengesScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
@@ -12,6 +14,9 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs(): ReactElement {
+  useConsentPrompt();
+  usePushBanner();
+
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Run" component={RunSetupScreen} />
