@@ -42,7 +42,7 @@ export function NewMailToast(): ReactElement | null {
       <AppText variant="footnote" color="textMuted" numberOfLines={1}>
         Dev mail to {message.recipient}
       </AppText>
-      <AppText variant="heading">{CODE_PATTERN.exec(message.body)?.[0] ?? message.subject}</AppText>
+      <AppText variant="heading">{CODE_PATTERN.exec(message.subject)?.[0] ?? message.subject}</AppText>
     </Column>
   );
 }

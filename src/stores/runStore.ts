@@ -61,6 +61,8 @@ export interface RunStoreState {
   isRestored: boolean;
   acquisition: Acquisition | null;
   activeRun: ActiveRun | null;
+  /** A run is recording or paused. Unlike `activeRun`, this holds while its account is signed out. */
+  isRecording: boolean;
   /** Oldest first. */
   unsentRuns: UnsentRun[];
   queuedActions: QueuedAction[];
@@ -77,6 +79,7 @@ export function createRunStore(): RunStore {
     isRestored: false,
     acquisition: null,
     activeRun: null,
+    isRecording: false,
     unsentRuns: [],
     queuedActions: [],
     hasStorageError: false,

@@ -56,6 +56,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   // Batches wait here while storage cannot be read.
   const pendingBatches: { fixes: Fix[]; deviceTimeMs: number }[] = [];
   let cancelIdleTimeout: (() => void) | undefined;
+  let hasRequestedPermission = false;
 
   function enqueueAfterLoad<Result>(task: () => Promise<Result>): Promise<Result> {
     return enqueueTask(() => repository.loadRuns().then(task));
@@ -133,13 +134,24 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     }
   }
 
+  /** A registration that Android restored in the background has no foreground service until it is renewed. */
+  async function renewUpdates(): Promise<void> {
+    try {
+      await location.startUpdates();
+    } catch (error) {
+      // A one-time permission ends with the process. One request only: each dialog causes another return to the foreground.
+      if (hasRequestedPermission) throw error;
+      hasRequestedPermission = true;
+      await location.requestForegroundPermission();
+      await location.startUpdates();
+    }
+  }
+
   function restoreRecording(userId: string | null): Promise<void> {
     return enqueueAfterLoad(async () => {
       finishAbandonedRuns(userId);
       repository.getRuns().forEach((run) => expireTrackIfDue(run, clock.getTimeMs()));
-      // A registration that Android restored in the background has no foreground service until it is renewed.
-      if (repository.getActiveRun() && location.isInForeground())
-        await logFailure('startUpdates', location.startUpdates());
+      if (repository.getActiveRun() && location.isInForeground()) await logFailure('renewUpdates', renewUpdates());
       await commitChanges({ isUploadUrgent: location.isInForeground() });
     });
   }

@@ -84,6 +84,18 @@ describe('after the process is killed', () => {
     expect(phone.adapters.location.store.getState().isRegistered).toBe(true);
   });
 
+  test('a one-time location permission is requested again', async () => {
+    await startRun(phone);
+    phone.adapters.location.store.setState({ isInForeground: false, isRegistered: false });
+    await phone.relaunchApp(10);
+    jest.spyOn(phone.adapters.location, 'startUpdates').mockRejectedValueOnce(new Error('Not authorized'));
+
+    phone.adapters.location.store.setState({ isInForeground: true });
+    await flushPromises();
+
+    expect(phone.adapters.location.store.getState()).toMatchObject({ permissionRequestCount: 1, isRegistered: true });
+  });
+
   test('a launch without a run stops location updates and removes the notification', async () => {
     phone.adapters.location.store.setState({ isRegistered: true });
     phone.adapters.runNotification.store.setState({ content: { title: 'Recording your run', body: '0:10' } });

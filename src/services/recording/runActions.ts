@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { Credentials } from '../../adapters/tokenStorage/types';
 import { isRetryableError } from '../../api/apiFailure';
 import { type RunDetail, type RunSubmission, submitRun } from '../../api/generated';
-import type { Credentials } from '../../adapters/tokenStorage/types';
 import type { Session } from '../session';
 import { buildLocalRun, isActiveRun, type LocalRun, updateRecord } from './localRun';
 import type { Recorder } from './recorder';
@@ -79,6 +79,7 @@ export function createRunActions(
     async saveAsFreeRun(runId) {
       let run = repository.findRun(runId);
       if (!run) return runId;
+      repository.setAction(runId, null);
       // The server never changes the kind of a run that it has created.
       if (run.record.nextPointIndex !== null) {
         const copy = buildLocalRun({ ...run, id: randomUUID() });

@@ -79,6 +79,7 @@ export function publishRuns(store: RunStore, userId: string | null, runs: LocalR
   store.setState((previous) => ({
     isRestored: true,
     activeRun: activeRun ? buildActiveRun(activeRun) : null,
+    isRecording: runs.some(isActiveRun),
     unsentRuns: shallow(previous.unsentRuns, unsentRuns) ? previous.unsentRuns : unsentRuns,
     queuedActions: shallow(previous.queuedActions, queuedActions) ? previous.queuedActions : queuedActions,
   }));

@@ -39,6 +39,7 @@ function buildStanding(progress: RaceProgress, previous: RaceStanding | null, ru
 async function uploadRun(context: UploadContext, run: LocalRun, token: string): Promise<void> {
   const { clock, repository, queryClient, feedback } = context;
   const hasBacklog = hasUploadBacklog(run);
+  const isProgressExpected = hasBacklog || !isActiveRun(run);
   const { distanceM } = run.track.state;
   // Set before the request, so that a checkpoint that is reached meanwhile makes the next upload due again.
   updateRecord(run, { lastUploadAtMs: hasBacklog ? null : clock.getTimeMs() });
@@ -46,6 +47,11 @@ async function uploadRun(context: UploadContext, run: LocalRun, token: string): 
   const { data } = await sendNextRequest(run, token);
   // A captive portal can answer 200 with any body.
   const { nextPointIndex, isComplete } = zUploadCursor.parse(data);
+  const isConfirmed = isComplete && !isActiveRun(run) && nextPointIndex >= run.points.length;
+  // The error makes the uploader back off, where it would otherwise repeat the request in a tight loop.
+  if (isProgressExpected && !isConfirmed && nextPointIndex === run.record.nextPointIndex) {
+    throw new Error(`The server did not advance nextPointIndex=${nextPointIndex}`);
+  }
   updateRecord(run, { nextPointIndex });
   if (!hasBacklog) {
     const { standing } = run.record;
@@ -53,7 +59,7 @@ async function uploadRun(context: UploadContext, run: LocalRun, token: string): 
     updateRecord(run, { standing: data.race && buildStanding(data.race, standing, distanceM) });
   }
 
-  if (isComplete && !isActiveRun(run) && nextPointIndex >= run.points.length) {
+  if (isConfirmed) {
     // With the server's copy cached first, an open summary switches to it without a loading state.
     const runQuery = getRunOptions({ auth: token, path: { run_id: run.id } });
     await queryClient.prefetchQuery({ ...runQuery, retry: false });

@@ -194,6 +194,16 @@ describe('faults', () => {
     expect(phone.getState().unsentRuns).toEqual([]);
   });
 
+  test('backs off when the server accepts a batch without advancing', async () => {
+    await recordOfflineRun();
+    const answerBatch = jest.fn(() => ({ nextPointIndex: 0, isComplete: false, race: null }));
+    phone.api.addRoute<UploadPointsData, UploadStatus>('POST', '/runs/{run_id}/points', answerBatch);
+
+    await setOnline(true);
+
+    expect(answerBatch).toHaveBeenCalledTimes(1);
+  });
+
   test('a 500 for one run does not hold up the next', async () => {
     await recordOfflineRun();
     const laterRunId = await recordOfflineRun();
@@ -234,6 +244,7 @@ describe('accounts', () => {
     phone.faults.push({ type: 'status', status: 401 });
     await moveRunner(phone, 55, 3);
     expect(phone.services.session.store.getState().status).toBe('signedOut');
+    expect(phone.getState().isRecording).toBe(true);
   }
 
   test('after a 401 in mid-run, recording continues and the run uploads after sign-in', async () => {
