@@ -97,7 +97,8 @@ async def delete_draft(db: AsyncSession, payment_gateway: PaymentGateway, race: 
 
 
 def _change_window(race: Race, window: StartWindow, now: datetime) -> None:
-    if window == StartWindow(race.window_start, race.window_end):
+    # A published race stays editable after its window; a draft needs a window that it can be published with.
+    if race.published_at is not None and window == StartWindow(race.window_start, race.window_end):
         return
     # The closed status derives from window_end, so a later window would reopen the race.
     validate_not_closed(race, now)

@@ -6,6 +6,12 @@ import { useTheme } from '../../theme';
 import type { DatePickerAdapter, DatePickerProps } from './types';
 
 function InlinePicker({ label, mode, value, minimumDate, maximumDate, onChange }: DatePickerProps): ReactElement {
+  // For a value out of range, UIDatePicker shows the nearest limit but sends no change event.
+  useEffect(() => {
+    if (minimumDate && value < minimumDate) onChange(minimumDate);
+    else if (maximumDate && value > maximumDate) onChange(maximumDate);
+  }, [value, minimumDate, maximumDate, onChange]);
+
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -31,6 +37,8 @@ function DialogPicker({ mode, value, minimumDate, maximumDate, onChange, onClose
       maximumDate,
       is24Hour: true,
       onDismiss: onClose,
+      // Without this, a dialog that fails to open leaves its field open and unable to try again.
+      onError: onClose,
       onValueChange: (_event, date) => {
         onChange(date);
         onClose();

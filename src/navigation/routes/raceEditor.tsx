@@ -1,3 +1,4 @@
+import { RaceEditorScreen } from '../../screens/organizer/RaceEditorScreen';
 import { Stack } from '../stack';
 
 export type RaceEditorRoutes = {
@@ -5,4 +6,8 @@ export type RaceEditorRoutes = {
   RaceEditor: { raceId?: string } | undefined;
 };
 
-export const raceEditorScreens = <Stack.Group>{null}</Stack.Group>;
+export const raceEditorScreens = (
+  <Stack.Group>
+    <Stack.Screen name="RaceEditor" component={RaceEditorScreen} />
+  </Stack.Group>
+);

@@ -100,6 +100,12 @@ async def test_window_cannot_move_into_the_past(editor):
     assert response.json()["code"] == "window_in_past"
 
 
+async def test_draft_cannot_keep_a_window_that_is_over(draft_editor, clock):
+    clock.advance_time(days=1)
+
+    assert (await draft_editor.update_basics()).json()["code"] == "window_in_past"
+
+
 async def test_window_can_be_extended_after_an_athlete_has_started(editor, create_registration):
     await create_registration(editor.race, passage_times_s=[0])
 

@@ -1,0 +1,168 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import {
+  addCheckpoint,
+  type NewCheckpoint,
+  type RaceCheckpoint,
+  type RaceDetail,
+  updateCheckpoint,
+} from '../../api/generated';
+import { removeCheckpointMutation } from '../../api/generated/@tanstack/react-query.gen';
+import { zCheckpointUpdate, zNewCheckpoint } from '../../api/generated/zod.gen';
+import { formatDistanceValue, formatDistanceWithUnit } from '../../domain/format';
+import { buildCheckpointMarkers } from '../../domain/mapMarkers';
+import {
+  isMovableCheckpoint,
+  locateOnOutline,
+  parseDistanceM,
+  suggestCheckpointDistanceM,
+} from '../../domain/raceEditing';
+import { useUnits } from '../../hooks/useProfile';
+import { useRaceMutation } from '../../hooks/useRaceMutation';
+import { t } from '../../i18n';
+import { formatCheckpointName } from '../../i18n/labels';
+import { radius } from '../../theme';
+import { ActionButton, FormTextField } from '../common';
+import { CourseMap } from '../map/CourseMap';
+import { buildParsedField, buildWholeNumberField, splitSaveError } from './formFields';
+import { FormSheet } from './FormSheet';
+import { NumberStepper } from './NumberStepper';
+
+// In kilometers or miles.
+const DISTANCE_STEP = 0.05;
+const DISTANCE_ERROR_CODES = ['checkpoint_too_close', 'checkpoint_past_finish'];
+
+async function saveCheckpoint(
+  raceId: string,
+  checkpointId: string | undefined,
+  body: Required<NewCheckpoint>,
+): Promise<RaceDetail> {
+  const { data } = await (checkpointId
+    ? updateCheckpoint({ path: { race_id: raceId, checkpoint_id: checkpointId }, body })
+    : addCheckpoint({ path: { race_id: raceId }, body }));
+  return data;
+}
+
+interface CheckpointSheetProps {
+  race: RaceDetail;
+  courseDistanceM: number;
+  /** Undefined adds a checkpoint. */
+  checkpoint: RaceCheckpoint | undefined;
+  onClose: () => void;
+}
+
+/** Shows where `distanceM` falls on the course, among the other checkpoints. */
+function PositionPreview({
+  race,
+  courseDistanceM,
+  checkpoint,
+  distanceM,
+}: Omit<CheckpointSheetProps, 'onClose'> & { distanceM: number | undefined }): ReactElement | null {
+  if (!race.course) return null;
+  const { outline, lapCount } = race.course;
+  return (
+    <CourseMap
+      label={t('raceEditor.checkpoints.map')}
+      course={outline}
+      markers={buildCheckpointMarkers(race.checkpoints).filter(({ order }) => order !== checkpoint?.order)}
+      position={distanceM === undefined ? null : locateOnOutline(outline, (distanceM / courseDistanceM) * lapCount)}
+      style={styles.map}
+    />
+  );
+}
+
+export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: CheckpointSheetProps): ReactElement {
+  const units = useUnits();
+  const courseDistance = formatDistanceWithUnit(courseDistanceM, units);
+  const isMovable = !checkpoint || isMovableCheckpoint(race, checkpoint);
+  // Parsing fills in the server's default radius.
+  const initialValues =
+    checkpoint ?? zNewCheckpoint.parse({ distanceFromStartM: suggestCheckpointDistanceM(race.checkpoints) });
+  const distanceField = buildParsedField(
+    (text) => parseDistanceM(text, units, [initialValues.distanceFromStartM]),
+    z.number().max(courseDistanceM),
+    t('raceEditor.checkpoints.distanceInvalid', { distance: courseDistance }),
+  );
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(
+      z.object({ distanceFromStartM: distanceField, radiusM: buildWholeNumberField(zCheckpointUpdate.shape.radiusM) }),
+    ),
+    defaultValues: {
+      distanceFromStartM: formatDistanceValue(initialValues.distanceFromStartM, units),
+      radiusM: String(initialValues.radiusM),
+    },
+  });
+  const distanceM = distanceField.safeParse(useWatch({ control, name: 'distanceFromStartM' })).data;
+  const save = useRaceMutation({
+    mutationFn: (body: Required<NewCheckpoint>) => saveCheckpoint(race.id, checkpoint?.id, body),
+  });
+  const removal = useRaceMutation(removeCheckpointMutation());
+  const { fieldError, formError } = splitSaveError(save.error, DISTANCE_ERROR_CODES);
+
+  const removeButton = checkpoint && isMovable && (
+    <ActionButton
+      isCompact
+      variant="danger"
+      label={t('raceEditor.checkpoints.remove')}
+      isBusy={removal.isPending}
+      onPress={() =>
+        removal.mutate({ path: { race_id: race.id, checkpoint_id: checkpoint.id } }, { onSuccess: onClose })
+      }
+    />
+  );
+
+  return (
+    <FormSheet
+      title={
+        checkpoint
+          ? formatCheckpointName(race.checkpoints, checkpoint.order, units)
+          : t('raceEditor.checkpoints.newTitle')
+      }
+      subtitle={
+        isMovable
+          ? t('raceEditor.checkpoints.movable', { distance: courseDistance })
+          : t('raceEditor.checkpoints.fixed')
+      }
+      hasUnsavedChanges={formState.isDirty}
+      isSaving={save.isPending}
+      error={removal.error ?? formError}
+      secondaryAction={removeButton}
+      onSave={handleSubmit((body) => save.mutate(body, { onSuccess: onClose }))}
+      onClose={onClose}
+    >
+      {isMovable && (
+        <>
+          <PositionPreview {...{ race, courseDistanceM, checkpoint, distanceM }} />
+          <NumberStepper
+            control={control}
+            name="distanceFromStartM"
+            label={t('raceEditor.checkpoints.distance')}
+            unit={t('raceEditor.checkpoints.distanceUnit', { units })}
+            min={DISTANCE_STEP}
+            max={Number(formatDistanceValue(courseDistanceM, units)) - DISTANCE_STEP}
+            step={DISTANCE_STEP}
+            decimalCount={2}
+            error={fieldError}
+          />
+        </>
+      )}
+      {race.mode === 'live' && (
+        <FormTextField
+          control={control}
+          name="radiusM"
+          label={t('raceEditor.checkpoints.radius')}
+          hint={t('raceEditor.checkpoints.radiusHint')}
+          selectTextOnFocus
+          inputMode="numeric"
+          enterKeyHint="done"
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 150, borderRadius: radius.card } });

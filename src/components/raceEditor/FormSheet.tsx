@@ -1,0 +1,45 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { t } from '../../i18n';
+import { ActionButton, AppText, BottomSheet, Column, ErrorNotice } from '../common';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  /** A side effect of saving, shown above the buttons. */
+  saveHint?: string;
+  hasUnsavedChanges: boolean;
+  isSaving: boolean;
+  /** A failure that belongs to no field. */
+  error: unknown;
+  secondaryAction?: ReactNode;
+  onSave: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet with fields and a Save button, which asks before it closes with unsaved changes. */
+export function FormSheet(props: FormSheetProps): ReactElement {
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = props.hasUnsavedChanges ? () => setIsConfirmingClose(true) : props.onClose;
+
+  return (
+    <BottomSheet title={props.title} subtitle={props.subtitle} onClose={requestClose}>
+      {props.children}
+      {props.saveHint ? (
+        <AppText variant="caption" color="textMuted">
+          {props.saveHint}
+        </AppText>
+      ) : null}
+      <ErrorNotice title={t('raceEditor.saveFailed')} error={props.error} />
+      <Column gap={8}>
+        <ActionButton label={t('common.save')} isBusy={props.isSaving} onPress={props.onSave} />
+        {props.secondaryAction}
+      </Column>
+      {isConfirmingClose && (
+        <DiscardChangesSheet onConfirm={props.onClose} onClose={() => setIsConfirmingClose(false)} />
+      )}
+    </BottomSheet>
+  );
+}
