@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { getMyRaces, type SignInResult } from '../../src/api/generated';
-import { client } from '../../src/api/generated/client.gen';
+import { getMyRaces, signInWithPassword } from '../../src/api/generated';
 import { ActionButton, AppText, Column, Row } from '../../src/components/common';
 import testLogins from '../testLogins.json';
 import { PanelSection } from './PanelSection';
@@ -15,10 +14,7 @@ export function AccountControls({ adapters, services, onDone }: DevEnvironment &
 
   const signIn = useMutation({
     async mutationFn(role: keyof typeof testLogins) {
-      const { data } = await client.post<{ 200: SignInResult }, unknown, true>({
-        url: '/auth/login',
-        body: testLogins[role],
-      });
+      const { data } = await signInWithPassword({ body: testLogins[role] });
       await session.endSession();
       await session.startSession(data);
     },
