@@ -9,7 +9,6 @@ const NOTIFICATION_ICON = './assets/notification-icon.png';
 const applicationId = process.env.APPLICATION_ID || 'com.example.chipless';
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY || undefined;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
-const googleWebClientId = process.env.GOOGLE_WEB_CLIENT_ID || undefined;
 const easProjectId = process.env.EAS_PROJECT_ID || undefined;
 
 const config: ExpoConfig = {
@@ -102,7 +101,6 @@ const config: ExpoConfig = {
   extra: {
     // Mounting a Google map without a key crashes Android.
     hasMapKey: { ios: iosGoogleMapsApiKey !== undefined, android: androidGoogleMapsApiKey !== undefined },
-    googleWebClientId,
     eas: { projectId: easProjectId },
   },
 };

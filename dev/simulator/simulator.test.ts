@@ -32,7 +32,7 @@ test('fast-forward covers a 5 km race in a minute, at a pace near 5:00', async (
 
 test('the runner covers every lap and stops at the finish line', async () => {
   const outline = [locateOnCourse(0), locateOnCourse(500), locateOnCourse(0)];
-  const race = buildRace({ course: { fileName: 'laps.gpx', pointCount: 3, lapCount: 5, outline } });
+  const race = buildRace({ course: { fileName: 'laps.gpx', pointCount: 3, lapCount: 5, isLoop: true, outline } });
   const { simulator, getRun } = await startSimulation(buildRaceTarget(race, 27), 'still');
 
   await simulator.runDistance(9000, 300);
