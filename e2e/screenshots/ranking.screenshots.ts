@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { addDays, subDays } from 'date-fns';
 
 import { closeRace, disqualifyAthlete, type RaceDetail, setManualTime, type Sex } from '../../src/api/generated';
+import { buildRankingRow, buildRankingView } from '../../tests/rankingBuilders';
 import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
 import { createPublishedRace } from '../support/races';
@@ -23,7 +24,7 @@ const ENTRANTS: { name: string; sex: Sex; finishTimeS: number; distanceM?: numbe
 async function addAthlete(race: RaceDetail, displayName: string, sex: Sex = 'F') {
   const user = await createUser({ displayName });
   const registration = await registerAthlete(user, race.id, { sex });
-  return { user, path: { race_id: race.id, registration_id: registration.id } };
+  return { user, path: { race_id: race.id, bib: registration.bib } };
 }
 
 async function captureWithText(page: Page, text: string, name: string) {
@@ -96,6 +97,35 @@ test('a virtual marathon with long values, in miles', async ({ page }) => {
   await openApp(page, user, `/races/${race.id}/results`);
   await captureWithText(page, 'Nora Velde', 'results-long');
   await captureSplits(page, LONG_NAME, 'splits-long');
+});
+
+test('the end of a ranking of 10,000 athletes', async ({ page }) => {
+  const user = await createUser();
+  const race = await createPublishedRace(user);
+  const rows = Array.from({ length: 10_000 }, (_, index) =>
+    buildRankingRow({
+      bib: index + 1,
+      position: index + 1,
+      name: `Runner ${index + 1}`,
+      section: 'onCourse',
+      lastCheckpointOrder: 4,
+      positionChange: 12 * ((index % 3) - 1),
+      missedCheckpointOrders: index % 2 === 0 ? [2] : [],
+    }),
+  );
+  const view = buildRankingView(rows);
+  // Registering 10,000 athletes through the API would take minutes, so the test serves the pages.
+  await page.routeWebSocket(/\/ranking\/live/, () => {});
+  await page.route('**/ranking?*', (route) => {
+    const offset = Number(new URL(route.request().url()).searchParams.get('offset'));
+    return route.fulfill({ json: { ...view, page: { ...view.page, offset, rows: rows.slice(offset, offset + 60) } } });
+  });
+  await openApp(page, user, `/races/${race.id}/ranking`);
+
+  await locateText(page, 'Runner 1').hover();
+  await page.mouse.wheel(0, 600_000);
+
+  await captureWithText(page, 'Runner 10000', 'large');
 });
 
 test('a race before its start', async ({ page }) => {

@@ -9,7 +9,8 @@ export function formatGap(gapS: number): string {
 }
 
 export function formatDataAge(ageMs: number): string {
-  const ageS = Math.max(0, Math.floor(ageMs / 1000));
+  const ageS = Math.floor(ageMs / 1000);
+  if (ageS < 1) return t('ranking.age.now');
   if (ageS < 60) return t('ranking.age.seconds', { count: ageS });
   if (ageS < 3600) return t('ranking.age.minutes', { count: Math.floor(ageS / 60) });
   return t('ranking.age.hours', { count: Math.floor(ageS / 3600) });

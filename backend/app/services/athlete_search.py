@@ -1,7 +1,10 @@
 """Finds athletes by name or bib."""
 
 import unicodedata
-from functools import lru_cache, partial
+from collections.abc import Iterable
+from functools import cached_property
+
+from app.services.ranking import Athlete
 
 MAX_CACHED_SEARCH_COUNT = 1024
 
@@ -9,24 +12,38 @@ MAX_CACHED_SEARCH_COUNT = 1024
 def fold_text(text: str) -> str:
     """Remove case and accents, so that "jose" finds "José". Phones type a curly apostrophe."""
     characters = unicodedata.normalize("NFKD", text.casefold().replace("’", "'"))
+    if characters.isascii():
+        return characters
     return "".join(character for character in characters if not unicodedata.combining(character))
 
 
-def _match_bibs(folded_names_by_bib: dict[int, str], search: str) -> list[int]:
-    bibs = list(folded_names_by_bib)
-    for term in set(fold_text(search).split()):
-        bib_text = term.lstrip("#0")
-        bibs = [bib for bib in bibs if term in folded_names_by_bib[bib] or str(bib) == bib_text]
-    return bibs
+def map_names_by_bib(athletes: Iterable[Athlete]) -> dict[int, str]:
+    return {athlete.bib: athlete.name for athlete in athletes}
 
 
 class SearchIndex:
-    """Every word of a search must be part of the name or equal the bib.
-
-    A passage changes no name, so snapshots share one index and its cached matches.
-    """
+    """A passage changes no name, so consecutive snapshots share one index and its cached matches."""
 
     def __init__(self, names_by_bib: dict[int, str]) -> None:
-        self.names_by_bib = names_by_bib
-        folded_names_by_bib = {bib: fold_text(name) for bib, name in names_by_bib.items()}
-        self.find_bibs = lru_cache(MAX_CACHED_SEARCH_COUNT)(partial(_match_bibs, folded_names_by_bib))
+        self._names_by_bib = names_by_bib
+        self._bibs_by_search: dict[str, list[int]] = {}
+
+    @cached_property
+    def _folded_names_by_bib(self) -> dict[int, str]:
+        return {bib: fold_text(name) for bib, name in self._names_by_bib.items()}
+
+    def find_bibs(self, search: str) -> list[int]:
+        """Every word of `search` must be part of the name or equal the bib."""
+        if search not in self._bibs_by_search:
+            if len(self._bibs_by_search) >= MAX_CACHED_SEARCH_COUNT:
+                self._bibs_by_search.clear()
+            self._bibs_by_search[search] = self._match_bibs(search)
+        return self._bibs_by_search[search]
+
+    def _match_bibs(self, search: str) -> list[int]:
+        matches = self._folded_names_by_bib
+        for term in set(fold_text(search).split()):
+            digits = term.removeprefix("#")
+            searched_bib = int(digits) if digits.isdecimal() else None
+            matches = {bib: name for bib, name in matches.items() if term in name or bib == searched_bib}
+        return list(matches)

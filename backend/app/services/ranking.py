@@ -1,8 +1,7 @@
 """The order and positions of a race. The app, the public page, awards and the CSV export all use rank_athletes."""
 
-from bisect import bisect_left
-from collections import Counter
-from collections.abc import Iterable, Sequence
+from bisect import bisect_left, bisect_right, insort
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from operator import attrgetter
@@ -14,6 +13,7 @@ from app.models.user import Sex
 from app.schemas.ranking import RankingSection, ResultSource
 from app.services.results import Result
 
+DISPLAY_ORDER = attrgetter("rank_key", "bib")
 SECTION_INDEXES = {section: index for index, section in enumerate(RankingSection)}
 SECTIONS_WITH_POSITION = (RankingSection.FINISHED, RankingSection.ON_COURSE)
 SECTIONS_BY_STATUS = {
@@ -78,8 +78,17 @@ class Ranking:
         self._category_rankings: dict[UUID, Ranking] = {}
 
     @cached_property
-    def section_counts(self) -> Counter[RankingSection]:
-        return Counter(athlete.section for athlete in self.athletes)
+    def section_counts(self) -> dict[RankingSection, int]:
+        key = attrgetter("rank_key.section_index")
+        return {
+            section: bisect_right(self.athletes, index, key=key) - bisect_left(self.athletes, index, key=key)
+            for section, index in SECTION_INDEXES.items()
+        }
+
+    @property
+    def ranked_count(self) -> int:
+        """The number of athletes who have a position. They come first."""
+        return sum(self.section_counts[section] for section in SECTIONS_WITH_POSITION)
 
     def count_athletes_ahead(self, rank_key: RankKey) -> int:
         return bisect_left(self.athletes, rank_key, key=attrgetter("rank_key"))
@@ -94,10 +103,27 @@ class Ranking:
 
     def filter_by_category(self, category_id: UUID) -> "Ranking":
         if category_id not in self._category_rankings:
-            members = [athlete for athlete in self.athletes if athlete.category_id == category_id]
-            self._category_rankings[category_id] = Ranking(members)
+            self._category_rankings[category_id] = Ranking(_list_members(self.athletes, category_id))
         return self._category_rankings[category_id]
+
+    def replace_athletes(self, removed: Collection[Athlete], added: Collection[Athlete]) -> "Ranking":
+        """Return the ranking after a change, without sorting or filtering the other athletes again."""
+        athletes = self.athletes.copy()
+        for athlete in removed:
+            del athletes[bisect_left(athletes, DISPLAY_ORDER(athlete), key=DISPLAY_ORDER)]
+        for athlete in added:
+            insort(athletes, athlete, key=DISPLAY_ORDER)
+        ranking = Ranking(athletes)
+        for category_id, category_ranking in self._category_rankings.items():
+            ranking._category_rankings[category_id] = category_ranking.replace_athletes(
+                _list_members(removed, category_id), _list_members(added, category_id)
+            )
+        return ranking
 
 
 def rank_athletes(athletes: Iterable[Athlete]) -> Ranking:
-    return Ranking(sorted(athletes, key=attrgetter("rank_key", "bib")))
+    return Ranking(sorted(athletes, key=DISPLAY_ORDER))
+
+
+def _list_members(athletes: Iterable[Athlete], category_id: UUID) -> list[Athlete]:
+    return [athlete for athlete in athletes if athlete.category_id == category_id]

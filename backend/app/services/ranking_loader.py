@@ -16,6 +16,9 @@ from app.schemas.ranking import ResultSource
 from app.services.ranking import Athlete, Ranking, rank_athletes
 from app.services.results import Result, derive_result, select_result_rows
 
+# Other requests run between partitions, so loading a large race does not stall uploads.
+PARTITION_ROW_COUNT = 250
+
 
 async def load_ranking(db: AsyncSession, race: Race, now: datetime) -> Ranking:
     """Return the ranking as `db` sees it, without the cache. `race` must come from select_races."""
@@ -33,7 +36,11 @@ async def load_athletes(
         statement = statement.where(Registration.id == any_(id_array))
     is_race_closed = race.get_status(now) is RaceStatus.CLOSED
     checkpoint_count = len(race.checkpoints)
-    return [_build_athlete(row, is_race_closed, checkpoint_count) for row in await db.execute(statement)]
+    rows = await db.stream(statement.execution_options(yield_per=PARTITION_ROW_COUNT))
+    athletes: list[Athlete] = []
+    async for partition in rows.partitions():
+        athletes += [_build_athlete(row, is_race_closed, checkpoint_count) for row in partition]
+    return athletes
 
 
 def _build_athlete(row: Row[*tuple[Any, ...]], is_race_closed: bool, checkpoint_count: int) -> Athlete:

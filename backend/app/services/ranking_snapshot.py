@@ -7,7 +7,7 @@ from uuid import UUID
 
 from app.core.errors import MissingResourceError
 from app.models.race import Race, RaceStatus
-from app.services.athlete_search import SearchIndex
+from app.services.athlete_search import SearchIndex, map_names_by_bib
 from app.services.checkpoint_ranking import CheckpointRanking
 from app.services.ranking import (
     SECTIONS_WITH_POSITION,
@@ -25,13 +25,10 @@ class RankingSnapshot:
     # Detached from its session, with the relationships of select_races.
     race: Race
     status: RaceStatus
+    ranking: Ranking
     athletes_by_id: dict[UUID, Athlete]
     search_index: SearchIndex
     _checkpoint_rankings: dict[UUID | None, CheckpointRanking] = field(default_factory=dict, init=False)
-
-    @cached_property
-    def ranking(self) -> Ranking:
-        return rank_athletes(self.athletes_by_id.values())
 
     @cached_property
     def athletes_by_bib(self) -> dict[int, Athlete]:
@@ -74,25 +71,22 @@ class RankingSnapshot:
             ahead_count -= 1
         return ahead_count + 1
 
-    def replace_athletes(self, registration_ids: Collection[UUID], athletes: Iterable[Athlete]) -> "RankingSnapshot":
+    def replace_athletes(self, registration_ids: Iterable[UUID], athletes: Collection[Athlete]) -> "RankingSnapshot":
         """Return a snapshot with `athletes` in place of registration_ids. An id without an athlete is removed."""
         athletes_by_id = self.athletes_by_id.copy()
-        for registration_id in registration_ids:
-            athletes_by_id.pop(registration_id, None)
+        known_ids = [registration_id for registration_id in registration_ids if registration_id in athletes_by_id]
+        removed_athletes = [athletes_by_id.pop(registration_id) for registration_id in known_ids]
         athletes_by_id |= _index_by_id(athletes)
-        names_by_bib = _list_names(athletes_by_id.values())
-        has_same_names = names_by_bib == self.search_index.names_by_bib
-        search_index = self.search_index if has_same_names else SearchIndex(names_by_bib)
-        return RankingSnapshot(self.race, self.status, athletes_by_id, search_index)
+        ranking = self.ranking.replace_athletes(removed_athletes, athletes)
+        has_same_names = map_names_by_bib(removed_athletes) == map_names_by_bib(athletes)
+        search_index = self.search_index if has_same_names else SearchIndex(map_names_by_bib(ranking.athletes))
+        return RankingSnapshot(self.race, self.status, ranking, athletes_by_id, search_index)
 
 
 def build_snapshot(race: Race, status: RaceStatus, athletes: Collection[Athlete]) -> RankingSnapshot:
-    return RankingSnapshot(race, status, _index_by_id(athletes), SearchIndex(_list_names(athletes)))
+    search_index = SearchIndex(map_names_by_bib(athletes))
+    return RankingSnapshot(race, status, rank_athletes(athletes), _index_by_id(athletes), search_index)
 
 
 def _index_by_id(athletes: Iterable[Athlete]) -> dict[UUID, Athlete]:
     return {athlete.registration_id: athlete for athlete in athletes}
-
-
-def _list_names(athletes: Iterable[Athlete]) -> dict[int, str]:
-    return {athlete.bib: athlete.name for athlete in athletes}

@@ -11,12 +11,11 @@ from app.schemas.ranking import (
     PublicRace,
     RankingPage,
     RankingRow,
-    RankingSection,
     RankingSummary,
     SectionCounts,
 )
 from app.services.race_details import build_race_course
-from app.services.ranking import SECTIONS_WITH_POSITION, Athlete, Ranking, rank_athletes
+from app.services.ranking import Athlete, rank_athletes
 from app.services.ranking_snapshot import RankingSnapshot
 from app.timing.track_filter import METERS_PER_KM
 
@@ -24,13 +23,12 @@ PACE_DECIMAL_COUNT = 2
 
 
 def build_summary(snapshot: RankingSnapshot) -> RankingSummary:
-    last_order_counts = Counter(
-        len(athlete.passage_times_s) - 1 for athlete in snapshot.ranking.athletes if athlete.has_position
-    )
+    ranked_athletes = snapshot.ranking.athletes[: snapshot.ranking.ranked_count]
+    last_order_counts = Counter([len(athlete.passage_times_s) - 1 for athlete in ranked_athletes])
     return RankingSummary(
         status=snapshot.status,
         athlete_count=snapshot.athlete_count,
-        section_counts=_build_section_counts(snapshot.ranking),
+        section_counts=SectionCounts.model_validate(snapshot.ranking.section_counts),
         last_checkpoint_counts=[last_order_counts[checkpoint.order] for checkpoint in snapshot.race.checkpoints],
     )
 
@@ -45,7 +43,7 @@ def build_page(
     return RankingPage(
         offset=offset,
         total_count=len(matches.athletes),
-        section_counts=_build_section_counts(matches),
+        section_counts=SectionCounts.model_validate(matches.section_counts),
         rows=[_build_row(snapshot, category_id, athlete) for athlete in matches.athletes[offset : offset + limit]],
     )
 
@@ -66,7 +64,7 @@ def build_athlete_splits(snapshot: RankingSnapshot, bib: int) -> AthleteSplits:
     return AthleteSplits(
         row=_build_row(snapshot, None, athlete),
         category_position=snapshot.ranking.find_category_position(athlete),
-        ranked_count=sum(snapshot.ranking.section_counts[section] for section in SECTIONS_WITH_POSITION),
+        ranked_count=snapshot.ranking.ranked_count,
         source=athlete.source,
         passage_times_s=list(athlete.passage_times_s),
         passage_positions=[checkpoint_ranking.find_position(athlete, order) for order in passed_orders],
@@ -95,10 +93,6 @@ def build_public_race(snapshot: RankingSnapshot) -> PublicRace:
 
 def _is_in_category(athlete: Athlete, category_id: UUID | None) -> bool:
     return category_id is None or athlete.category_id == category_id
-
-
-def _build_section_counts(ranking: Ranking) -> SectionCounts:
-    return SectionCounts.model_validate({section.value: ranking.section_counts[section] for section in RankingSection})
 
 
 def _build_row(snapshot: RankingSnapshot, category_id: UUID | None, athlete: Athlete) -> RankingRow:

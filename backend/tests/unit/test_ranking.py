@@ -119,6 +119,28 @@ def test_position_of_a_newer_result_equals_its_position_after_the_rebuild(stored
     assert position == snapshot.replace_athletes([athlete.registration_id], [athlete]).ranking.find_position(athlete)
 
 
+CATEGORY_IDS = [UUID(int=1), UUID(int=2)]
+ATHLETES = st.lists(
+    st.builds(build_athlete, st.integers(1, 6), PASSAGE_TIMES_S, category_id=st.sampled_from(CATEGORY_IDS)),
+    unique_by=lambda athlete: athlete.bib,
+    max_size=5,
+)
+
+
+@settings(deadline=None, derandomize=True)
+@given(stored_athletes=ATHLETES, changed_athletes=ATHLETES)
+def test_incremental_rebuild_equals_a_full_rebuild(stored_athletes, changed_athletes):
+    snapshot = build_snapshot(Race(), RaceStatus.RUNNING, stored_athletes)
+    snapshot.ranking.filter_by_category(CATEGORY_IDS[0])
+    expected = rank_athletes({athlete.bib: athlete for athlete in stored_athletes + changed_athletes}.values())
+
+    changed_ids = [athlete.registration_id for athlete in changed_athletes]
+    ranking = snapshot.replace_athletes(changed_ids, changed_athletes).ranking
+
+    assert ranking.athletes == expected.athletes
+    assert ranking.filter_by_category(CATEGORY_IDS[0]).athletes == expected.filter_by_category(CATEGORY_IDS[0]).athletes
+
+
 @pytest.mark.parametrize(
     ("search", "expected_bibs"),
     [("jose", [7]), ("ÁLV jos", [7]), ("o'neil", [27]), ("27", [27]), ("#007", [7]), ("2", []), ("e", [7, 27])],

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { RaceCategory } from '../../api/generated';
 import { t } from '../../i18n';
-import { space } from '../../theme';
+import { createThemedStyles, space } from '../../theme';
 import { ChoiceChips, Column, IconButton, Row, TextField } from '../common';
 
 const MAX_SEARCH_LENGTH = 80;
@@ -18,6 +18,7 @@ interface RankingFiltersProps {
 
 export function RankingFilters(props: RankingFiltersProps): ReactElement {
   const { categories, categoryId, searchText, onCategoryChange, onSearchTextChange } = props;
+  const styles = useStyles();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const options = [
     { value: undefined, label: t('ranking.overall') },
@@ -31,10 +32,11 @@ export function RankingFilters(props: RankingFiltersProps): ReactElement {
 
   return (
     <Column gap={6} style={styles.filters}>
-      <Row gap={4} style={styles.chipRow}>
+      <Row style={styles.chipRow}>
         <Column flex={1}>
           <ChoiceChips label={t('ranking.category')} options={options} value={categoryId} onChange={onCategoryChange} />
         </Column>
+        <View style={styles.divider} />
         <IconButton
           icon={isSearchOpen ? 'close' : 'search'}
           iconSize={22}
@@ -63,8 +65,9 @@ export function RankingFilters(props: RankingFiltersProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   filters: { paddingVertical: 4 },
   chipRow: { paddingRight: 8 },
+  divider: { width: 1, height: 40, marginRight: 4, backgroundColor: colors.borderSubtle },
   search: { paddingHorizontal: space.gutter },
-});
+}));

@@ -43,11 +43,19 @@ function ChequeredBand(): ReactElement {
   );
 }
 
-function PodiumStep({ race, row }: { race: RaceDetail; row: RankingRow | undefined }): ReactElement {
+interface PodiumStepProps {
+  race: RaceDetail;
+  row: RankingRow | undefined;
+  rowIndex: number;
+}
+
+function PodiumStep({ race, row, rowIndex }: PodiumStepProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
-  if (!row?.position || row.timeS === null) return <View style={styles.step} />;
+  if (!row?.position || row.timeS === null) {
+    return <View style={[styles.step, styles.block, { height: BLOCK_HEIGHTS[rowIndex] }]} />;
+  }
   const isWinner = row.position === 1;
   const detailText = row.isManual ? t('ranking.manual') : formatPaceWithUnit(row.paceSPerKm, units);
 
@@ -100,7 +108,7 @@ export function ResultsPodium({ race, rows }: { race: RaceDetail; rows: RankingR
   return (
     <Row gap={8} align="flex-end" style={useStyles().podium}>
       {STEP_ROW_INDEXES.map((rowIndex) => (
-        <PodiumStep key={rowIndex} race={race} row={rows[rowIndex]} />
+        <PodiumStep key={rowIndex} race={race} row={rows[rowIndex]} rowIndex={rowIndex} />
       ))}
     </Row>
   );

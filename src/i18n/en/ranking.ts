@@ -16,7 +16,7 @@ export const ranking = {
     running: '{{count}} running',
     finished: '{{count}} finished',
   },
-  age: { seconds: '{{count}} s ago', minutes: '{{count}} min ago', hours: '{{count}} h ago' },
+  age: { now: 'just now', seconds: '{{count}} s ago', minutes: '{{count}} min ago', hours: '{{count}} h ago' },
   columns: { position: 'Pos', bib: 'Bib', athlete: 'Athlete', time: 'Time' },
   sections: {
     finished: 'Finished',

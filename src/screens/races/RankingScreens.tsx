@@ -3,11 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { RaceDetail } from '../../api/generated';
-import { IconButton, Screen, TopBar } from '../../components/common';
+import { ErrorPanel, IconButton, Screen, ScreenScroll, TopBar } from '../../components/common';
 import { RankingBody, type RankingMode } from '../../components/ranking/RankingBody';
 import { RankingFilters } from '../../components/ranking/RankingFilters';
 import { SkeletonChips, SkeletonRows, SkeletonStatusLine } from '../../components/ranking/RankingSkeleton';
-import { RankingError } from '../../components/ranking/RankingStates';
 import { LiveStatusLine, ResultsStatusLine } from '../../components/ranking/RankingStatusLine';
 import { joinDetails } from '../../domain/format';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -29,6 +28,7 @@ function RaceRanking({ race, mode }: { race: RaceDetail; mode: RankingMode }): R
   };
   const ranking = useRankingView(race, filter);
   const { summary } = ranking;
+  const hasLoadFailed = !summary && ranking.error !== null;
   const finishersText = summary && t('ranking.counts.finishers', { count: summary.sectionCounts.finished });
 
   return (
@@ -44,16 +44,18 @@ function RaceRanking({ race, mode }: { race: RaceDetail; mode: RankingMode }): R
           />
         }
       />
-      {!summary && !ranking.error && <SkeletonStatusLine />}
+      {!summary && !hasLoadFailed && <SkeletonStatusLine />}
       {summary && mode === 'live' && <LiveStatusLine summary={summary} receivedAtMs={ranking.receivedAtMs} />}
       {summary && mode === 'results' && <ResultsStatusLine summary={summary} raceId={race.id} />}
-      <RankingFilters
-        categories={race.categories}
-        categoryId={filter.categoryId}
-        searchText={searchText}
-        onCategoryChange={setSelectedCategoryId}
-        onSearchTextChange={setSearchText}
-      />
+      {!hasLoadFailed && (
+        <RankingFilters
+          categories={race.categories}
+          categoryId={filter.categoryId}
+          searchText={searchText}
+          onCategoryChange={setSelectedCategoryId}
+          onSearchTextChange={setSearchText}
+        />
+      )}
       <RankingBody
         race={race}
         mode={mode}
@@ -72,7 +74,9 @@ function RankingScreen({ raceId, mode }: { raceId: string; mode: RankingMode }):
     <Screen>
       <TopBar title={t(`ranking.titles.${mode}`)} />
       {error ? (
-        <RankingError error={error} isFetching={isFetching} refetch={refetch} />
+        <ScreenScroll>
+          <ErrorPanel title={t('ranking.loadFailed')} error={error} isRetrying={isFetching} onRetry={refetch} />
+        </ScreenScroll>
       ) : (
         <>
           <SkeletonStatusLine />
