@@ -15,6 +15,7 @@ import { createPlatformSignInAdapter } from './src/adapters/platformSignIn/devic
 import { createRunNotificationAdapter } from './src/adapters/runNotification/deviceRunNotification';
 import { createSharingAdapter } from './src/adapters/sharing/deviceSharing';
 import { createSpeechAdapter } from './src/adapters/speech/deviceSpeech';
+import { createSystemSettingsAdapter } from './src/adapters/systemSettings/deviceSystemSettings';
 import { createTokenStorageAdapter } from './src/adapters/tokenStorage/deviceTokenStorage';
 import { createServices } from './src/services/createServices';
 
@@ -37,6 +38,7 @@ const services = createServices(
     runNotification: createRunNotificationAdapter(),
     sharing: createSharingAdapter(),
     speech: createSpeechAdapter(),
+    systemSettings: createSystemSettingsAdapter(),
     tokenStorage: createTokenStorageAdapter(),
   },
   { baseUrl: apiUrl.replace(/\/$/, '') },

@@ -12,6 +12,7 @@ import { createFakePushGateway, type FakePushGateway } from './fakes/fakePush';
 import { createFakeRunNotificationAdapter, type FakeRunNotificationAdapter } from './fakes/fakeRunNotification';
 import { createFakeSharingAdapter, type FakeSharingAdapter } from './fakes/fakeSharing';
 import { createFakeSpeechAdapter, type FakeSpeechAdapter } from './fakes/fakeSpeech';
+import { createFakeSystemSettingsAdapter, type FakeSystemSettingsAdapter } from './fakes/fakeSystemSettings';
 import { createFakeTokenStorageAdapter } from './fakes/fakeTokenStorage';
 
 export interface FakeAdapters extends Adapters {
@@ -26,6 +27,7 @@ export interface FakeAdapters extends Adapters {
   runNotification: FakeRunNotificationAdapter;
   sharing: FakeSharingAdapter;
   speech: FakeSpeechAdapter;
+  systemSettings: FakeSystemSettingsAdapter;
   push: FakePushGateway;
 }
 
@@ -45,6 +47,7 @@ export function createFakeAdapters(initialTimeMs: number): FakeAdapters {
     runNotification: createFakeRunNotificationAdapter(),
     sharing: createFakeSharingAdapter(),
     speech: createFakeSpeechAdapter(),
+    systemSettings: createFakeSystemSettingsAdapter(),
     tokenStorage: createFakeTokenStorageAdapter(),
     push: createFakePushGateway(),
   };

@@ -12,6 +12,7 @@ import type { PushGateway } from './push/types';
 import type { RunNotificationAdapter } from './runNotification/types';
 import type { SharingAdapter } from './sharing/types';
 import type { SpeechAdapter } from './speech/types';
+import type { SystemSettingsAdapter } from './systemSettings/types';
 import type { TokenStorageAdapter } from './tokenStorage/types';
 
 /** The device capabilities that an entry point passes to createServices. */
@@ -29,6 +30,7 @@ export interface Adapters {
   runNotification: RunNotificationAdapter;
   sharing: SharingAdapter;
   speech: SpeechAdapter;
+  systemSettings: SystemSettingsAdapter;
   tokenStorage: TokenStorageAdapter;
   /** Absent in production, which has no push vendor. */
   push?: PushGateway;

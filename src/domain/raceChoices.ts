@@ -28,7 +28,10 @@ export function hasLiveRaceToRun(racesToRun: RaceDetail[]): boolean {
   return racesToRun.some(({ mode, registration }) => mode === 'live' && registration?.status !== 'finished');
 }
 
-export function listRacesForSubmission(races: RaceSummary[], run: Pick<RunDetail, 'source' | 'startedAt'>): RaceSummary[] {
+export function listRacesForSubmission(
+  races: RaceSummary[],
+  run: Pick<RunDetail, 'source' | 'startedAt'>,
+): RaceSummary[] {
   const toleranceMs = run.source === 'phone' ? PHONE_WINDOW_TOLERANCE_MS : 0;
   return races.filter((race) => isInStartWindow(race, Date.parse(run.startedAt), toleranceMs));
 }

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { type RunDetail, type RunSubmission, submitRun } from '../api/generated';
+import type { RunDetail, RunSubmission } from '../api/generated';
+import { useServices } from './useServices';
 
-/** Submits the run with `runId` to a race, then opens its result. */
-export function useRunSubmission(
-  runId: string,
-  onSubmitted?: () => void,
-): UseMutationResult<RunDetail, Error, RunSubmission> {
+/** Its data is null when the submission was queued. */
+export type SubmissionMutation = UseMutationResult<RunDetail | null, Error, RunSubmission>;
+
+/** Submits the run with `runId` to a race, then opens its result. Offline, it queues the submission. */
+export function useRunSubmission(runId: string, onSubmitted?: () => void): SubmissionMutation {
   const navigation = useNavigation();
+  const { runActions } = useServices();
   return useMutation({
-    mutationFn: async (body) => (await submitRun({ path: { run_id: runId }, body })).data,
-    onSuccess: ({ race }) => {
+    mutationFn: (submission) => runActions.submitRun(runId, submission),
+    onSuccess: (run) => {
       onSubmitted?.();
-      if (race && navigation.isFocused()) navigation.navigate('AthleteSplits', { raceId: race.id, bib: race.bib });
+      if (run?.race && navigation.isFocused()) {
+        navigation.navigate('AthleteSplits', { raceId: run.race.id, bib: run.race.bib });
+      }
     },
   });
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useActiveRunNavigation } from '../hooks/useActiveRunNavigation';
 import { useConsentPrompt } from '../hooks/useConsentPrompt';
 import { usePushBanner } from '../hooks/usePushBanner';
 import { ChallengesScreen } from '../screens/challenges/ChallengesScreen';
@@ -14,6 +15,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs(): ReactElement {
+  useActiveRunNavigation();
   useConsentPrompt();
   usePushBanner();
 

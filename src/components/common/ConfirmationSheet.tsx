@@ -23,6 +23,8 @@ interface ConfirmationSheetProps {
   /** The failure of the confirmed action. */
   error?: unknown;
   onConfirm: () => void;
+  /** The action of the cancel button. Defaults to `onClose`. */
+  onCancel?: () => void;
   onClose: () => void;
   /** Fields or notices, shown above the buttons. */
   children?: ReactNode;
@@ -48,7 +50,11 @@ export function ConfirmationSheet(props: ConfirmationSheetProps): ReactElement {
           isBusy={props.isBusy}
           onPress={props.onConfirm}
         />
-        <ActionButton variant="text" label={props.cancelLabel ?? t('common.cancel')} onPress={props.onClose} />
+        <ActionButton
+          variant="text"
+          label={props.cancelLabel ?? t('common.cancel')}
+          onPress={props.onCancel ?? props.onClose}
+        />
       </Column>
     </BottomSheet>
   );

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import type { NextCheckpoint } from '../../domain/checkpointEstimate';
 import { getCheckpointState, type PassageTimesS } from '../../domain/checkpoints';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useUnits } from '../../hooks/useProfile';
@@ -17,23 +18,24 @@ interface CheckpointStripProps {
   checkpoints: CheckpointDistance[];
   /** Omit it to show a course that has not been run. */
   passageTimesS?: PassageTimesS;
-  /** During a run: the covered share of the leg to the next checkpoint, from 0 to 1. */
-  legFraction?: number;
+  /** Set during a run. While the phone is offline, it can lie beyond checkpoints that have no passage yet. */
+  nextCheckpoint?: NextCheckpoint;
 }
 
 function getIconKind(
-  { checkpoints, passageTimesS, legFraction }: CheckpointStripProps,
+  { checkpoints, passageTimesS, nextCheckpoint }: CheckpointStripProps,
   order: number,
 ): CheckpointIconKind {
   if (order === checkpoints.length - 1) return 'finish';
   if (!passageTimesS) return order === 0 ? 'start' : 'later';
+  if (order === nextCheckpoint?.order) return 'next';
   const state = getCheckpointState(order, passageTimesS);
-  return state === 'next' && legFraction === undefined ? 'later' : state;
+  return state === 'next' ? 'later' : state;
 }
 
 /** The checkpoints on a line. A long course scrolls, and follows the next checkpoint during a run. */
 export function CheckpointStrip(props: CheckpointStripProps): ReactElement {
-  const { checkpoints, passageTimesS, legFraction } = props;
+  const { checkpoints, passageTimesS, nextCheckpoint } = props;
   const styles = useStyles();
   const units = useUnits();
   const { width, onLayout } = useLayoutSize();
@@ -42,9 +44,9 @@ export function CheckpointStrip(props: CheckpointStripProps): ReactElement {
   // Half a cell at the edge shows that the strip scrolls.
   const cellWidth = width / (checkpoints.length > MAX_VISIBLE_COUNT ? MAX_VISIBLE_COUNT - 0.5 : checkpoints.length);
   const legCount = checkpoints.length - 1;
-  const nextOrder = passageTimesS?.length ?? 0;
-  const coveredLegCount = Math.min(legCount, Math.max(0, nextOrder - 1 + (legFraction ?? 0)));
-  const scrollOffset = legFraction === undefined ? 0 : Math.max(0, (nextOrder + 0.5) * cellWidth - width / 2);
+  const nextOrder = nextCheckpoint?.order ?? passageTimesS?.length ?? 0;
+  const coveredLegCount = Math.min(legCount, Math.max(0, nextOrder - 1 + (nextCheckpoint?.legFraction ?? 0)));
+  const scrollOffset = nextCheckpoint ? Math.max(0, (nextOrder + 0.5) * cellWidth - width / 2) : 0;
 
   useEffect(() => {
     scrollView.current?.scrollTo({ x: scrollOffset, animated: false });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { RunDetail, RunRaceDetail, Units } from '../../api/generated';
+import type { Units } from '../../api/generated';
 import { formatDistanceValue, formatElapsedTime, joinDetails } from '../../domain/format';
-import { getRaceOutcome, type RaceOutcome } from '../../domain/runSummary';
+import { getRaceOutcome, type RaceOutcome, type SummaryRace, type SummaryRun } from '../../domain/runSummary';
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatOrdinal } from '../../i18n/labels';
@@ -37,12 +37,12 @@ interface CardText {
   caption: string;
 }
 
-function describeTime({ raceTimeS, isManual }: RunRaceDetail): string {
+function describeTime({ raceTimeS, isManual }: SummaryRace): string {
   if (raceTimeS === null) return t('summary.card.movingTime');
   return t(isManual ? 'summary.card.manualTime' : 'summary.card.raceTime');
 }
 
-function describeRaceRun(race: RunRaceDetail, movingTimeS: number): CardText {
+function describeRaceRun(race: SummaryRace, movingTimeS: number): CardText {
   const { position, athleteCount: count } = race;
   return {
     label: joinDetails(t(`summary.outcomes.${getRaceOutcome(race)}`), race.name),
@@ -55,7 +55,7 @@ function describeRaceRun(race: RunRaceDetail, movingTimeS: number): CardText {
   };
 }
 
-function describeOtherRun(run: RunDetail, displayName: string, units: Units): CardText {
+function describeOtherRun(run: SummaryRun, displayName: string, units: Units): CardText {
   const kindText = run.source === 'import' ? t('summary.card.workout') : t(`run.kinds.${run.kind}`);
   return {
     label: joinDetails(kindText, run.challengeName),
@@ -66,7 +66,7 @@ function describeOtherRun(run: RunDetail, displayName: string, units: Units): Ca
 }
 
 /** The headline of a run: its time in a race, and otherwise its distance. */
-export function FinishCard({ run }: { run: RunDetail }): ReactElement {
+export function FinishCard({ run }: { run: SummaryRun }): ReactElement {
   const { colors } = useTheme();
   const { displayName, units } = useProfile();
   const fitLength = (useWindowDimensions().width - RESERVED_WIDTH) / NUMERAL_CHARACTER_WIDTH;

@@ -86,7 +86,11 @@ export function NoRaceToRun({ nextRace }: { nextRace: RaceDetail | undefined }):
   const navigation = useNavigation();
   if (!nextRace) {
     return (
-      <EmptyChoice icon="flag-outline" title={t('run.setup.race.emptyTitle')} message={t('run.setup.race.emptyMessage')}>
+      <EmptyChoice
+        icon="flag-outline"
+        title={t('run.setup.race.emptyTitle')}
+        message={t('run.setup.race.emptyMessage')}
+      >
         <ActionButton
           isCompact
           label={t('run.setup.race.find')}

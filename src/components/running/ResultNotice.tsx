@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import type { RunRaceDetail, Units } from '../../api/generated';
+import type { Units } from '../../api/generated';
 import { formatDistanceWithUnit } from '../../domain/format';
 import { formatNearDistance } from '../../domain/nearDistance';
-import { calculateShortfallM, getRaceOutcome } from '../../domain/runSummary';
+import { calculateShortfallM, getRaceOutcome, type SummaryRace } from '../../domain/runSummary';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatCheckpointName } from '../../i18n/labels';
 import { InlineNotice } from '../common';
 
-function describeShortfall(race: RunRaceDetail, units: Units): string {
+function describeShortfall(race: SummaryRace, units: Units): string {
   if (race.mode === 'virtual') {
     return t('summary.notices.virtualShortfall', { distance: formatDistanceWithUnit(race.courseDistanceM, units) });
   }
@@ -19,13 +19,15 @@ function describeShortfall(race: RunRaceDetail, units: Units): string {
 }
 
 /** Explains why a race run has no position. It renders nothing for a ranked or pending result. */
-export function ResultNotice({ race }: { race: RunRaceDetail }): ReactElement | null {
+export function ResultNotice({ race }: { race: SummaryRace }): ReactElement | null {
   const units = useUnits();
   const outcome = getRaceOutcome(race);
 
   if (outcome === 'pending') return null;
   if (outcome === 'dq') {
-    return <InlineNotice tone="danger" icon="ban-outline" title={t('summary.notices.dq')} message={race.dqReason ?? ''} />;
+    return (
+      <InlineNotice tone="danger" icon="ban-outline" title={t('summary.notices.dq')} message={race.dqReason ?? ''} />
+    );
   }
   if (outcome === 'dnf') {
     const title = t('summary.notices.shortfall', { distance: formatNearDistance(calculateShortfallM(race), units) });
@@ -44,6 +46,11 @@ export function ResultNotice({ race }: { race: RunRaceDetail }): ReactElement | 
   if (outcome === 'finished') return null;
   const reasons = race.reviewFlags.map(({ kind }) => t(`summary.notices.reviewFlags.${kind}`));
   return (
-    <InlineNotice tone="neutral" icon="eye-outline" title={t('summary.notices.underReview')} message={reasons.join(' ')} />
+    <InlineNotice
+      tone="neutral"
+      icon="eye-outline"
+      title={t('summary.notices.underReview')}
+      message={reasons.join(' ')}
+    />
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RunDetail } from '../../api/generated';
 import { formatDistanceWithUnit } from '../../domain/format';
-import { buildSummaryMarkers } from '../../domain/runSummary';
+import { buildSummaryMarkers, type SummaryRun } from '../../domain/runSummary';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { radius } from '../../theme';
@@ -30,7 +29,7 @@ function BlankMap({ cause }: { cause: keyof typeof BLANK_MAP_ICONS }): ReactElem
   );
 }
 
-export function RunRouteCard({ run }: { run: RunDetail }): ReactElement {
+export function RunRouteCard({ run }: { run: SummaryRun }): ReactElement {
   const units = useUnits();
   return (
     <ListCard style={styles.card}>

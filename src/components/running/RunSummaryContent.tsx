@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 
-import type { RunDetail, RunRaceDetail, Units } from '../../api/generated';
+import type { Units } from '../../api/generated';
 import { formatDistanceValue, formatElapsedTime, formatPaceValue } from '../../domain/format';
-import { calculateSplitPaces, findBestSplitPace, getHeadlineFigures, getRaceOutcome } from '../../domain/runSummary';
+import {
+  calculateSplitPaces,
+  findBestSplitPace,
+  getHeadlineFigures,
+  getRaceOutcome,
+  type SummaryRace,
+  type SummaryRun,
+} from '../../domain/runSummary';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatCheckpointName, formatDistanceMark } from '../../i18n/labels';
@@ -14,7 +21,7 @@ import { RunRouteCard } from './RunRouteCard';
 import { SplitList } from './SplitList';
 
 /** The first metric is whichever of distance and time the finish card does not show. */
-function buildMetrics(run: RunDetail, units: Units): Metric[] {
+function buildMetrics(run: SummaryRun, units: Units): Metric[] {
   const { distanceM, timeS, paceSPerKm } = getHeadlineFigures(run);
   return [
     run.race
@@ -25,7 +32,7 @@ function buildMetrics(run: RunDetail, units: Units): Metric[] {
   ];
 }
 
-function PassageSection({ race }: { race: RunRaceDetail }): ReactElement {
+function PassageSection({ race }: { race: SummaryRace }): ReactElement {
   const units = useUnits();
   const { checkpoints, passageTimesS } = race;
   const missedNames = passageTimesS.flatMap((timeS, order) =>
@@ -48,7 +55,7 @@ function PassageSection({ race }: { race: RunRaceDetail }): ReactElement {
   );
 }
 
-export function RunSummaryContent({ run }: { run: RunDetail }): ReactElement {
+export function RunSummaryContent({ run }: { run: SummaryRun }): ReactElement {
   const units = useUnits();
   const splits = calculateSplitPaces(run, units).map(({ endDistanceM, paceSPerKm }) => ({
     label: formatDistanceMark(endDistanceM, units),

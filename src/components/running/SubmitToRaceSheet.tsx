@@ -1,29 +1,20 @@
 import { type ReactElement, useState } from 'react';
 
-import { parseApiFailure } from '../../api/apiFailure';
-import type { RaceSummary, RunDetail } from '../../api/generated';
+import type { RaceSummary } from '../../api/generated';
 import { formatStartWindow } from '../../domain/dates';
 import { formatShortDistance, joinDetails } from '../../domain/format';
 import { listRacesForSubmission } from '../../domain/raceChoices';
+import type { SummaryRun } from '../../domain/runSummary';
 import { useMyRaces } from '../../hooks/useMyRaces';
 import { useUnits } from '../../hooks/useProfile';
 import { useRunSubmission } from '../../hooks/useRunSubmission';
 import { t } from '../../i18n';
-import {
-  ActionButton,
-  BibTag,
-  BottomSheet,
-  Column,
-  ErrorNotice,
-  InlineNotice,
-  QueryContent,
-  SkeletonBlock,
-} from '../common';
+import { ActionButton, BibTag, BottomSheet, Column, InlineNotice, QueryContent, SkeletonBlock } from '../common';
 import { ChoiceCard } from './ChoiceCard';
-import { ReplaceFinishSheet } from './ReplaceFinishSheet';
+import { SubmissionFailure } from './SubmissionFailure';
 
 interface SubmitToRaceSheetProps {
-  run: RunDetail;
+  run: SummaryRun;
   onClose: () => void;
 }
 
@@ -32,7 +23,6 @@ function SubmissionForm({ run, races, onClose }: SubmitToRaceSheetProps & { race
   const submission = useRunSubmission(run.id, onClose);
   const [chosenRaceId, setChosenRaceId] = useState(run.race?.id);
   const selectedRace = races.find(({ id }) => id === chosenRaceId) ?? races[0];
-  const failure = parseApiFailure(submission.error);
 
   if (!selectedRace) {
     return (
@@ -58,15 +48,7 @@ function SubmissionForm({ run, races, onClose }: SubmitToRaceSheetProps & { race
           />
         ))}
       </Column>
-      {submission.isError && failure.code === 'finish_exists' ? (
-        <ReplaceFinishSheet
-          details={failure.details}
-          onConfirm={() => submission.mutate({ ...submission.variables, replaceFinish: true })}
-          onClose={submission.reset}
-        />
-      ) : (
-        <ErrorNotice title={t('summary.submit.failed')} error={submission.error} />
-      )}
+      <SubmissionFailure submission={submission} />
       <ActionButton
         icon="flag"
         label={t('summary.submit.confirm')}
@@ -80,7 +62,11 @@ function SubmissionForm({ run, races, onClose }: SubmitToRaceSheetProps & { race
 export function SubmitToRaceSheet({ run, onClose }: SubmitToRaceSheetProps): ReactElement {
   return (
     <BottomSheet title={t('summary.submit.title')} subtitle={t('summary.submit.subtitle')} onClose={onClose}>
-      <QueryContent query={useMyRaces()} errorTitle={t('run.setup.race.loadFailed')} skeleton={<SkeletonBlock height={70} />}>
+      <QueryContent
+        query={useMyRaces()}
+        errorTitle={t('run.setup.race.loadFailed')}
+        skeleton={<SkeletonBlock height={70} />}
+      >
         {({ registered }) => (
           <SubmissionForm run={run} races={listRacesForSubmission(registered, run)} onClose={onClose} />
         )}

@@ -46,7 +46,14 @@ export function TrackArtwork({ distanceM }: { distanceM: number }): ReactElement
             />
           ))}
           <Path d={coveredPath} fill="none" stroke={colors.brandStroke} strokeWidth={5} />
-          <Circle cx={-bendX} cy={bendRadius} r={7} fill={colors.surfaceRaised} stroke={colors.success} strokeWidth={4} />
+          <Circle
+            cx={-bendX}
+            cy={bendRadius}
+            r={7}
+            fill={colors.surfaceRaised}
+            stroke={colors.success}
+            strokeWidth={4}
+          />
           <Circle cy={-bendRadius} r={18} fill={colors.brand} opacity={0.28} />
           <Circle cy={-bendRadius} r={8} fill={colors.brand} stroke={colors.bibPaper} strokeWidth={3} />
         </Svg>

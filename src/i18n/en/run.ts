@@ -62,6 +62,10 @@ export const run = {
       title: 'Allow notifications',
       message: 'Without them, your time and distance won’t show on the lock screen. The run is still recorded.',
     },
+    photos: {
+      title: 'Allow saving to photos',
+      message: 'Chipless only adds the sticker and never sees your photos. You can also use Share.',
+    },
     continue: 'Continue without it',
   },
   gps: {
@@ -82,11 +86,9 @@ export const run = {
       },
       ready: {
         title: 'GPS is ready',
-        message: 'Your time begins when you tap Start. You can lock the screen once you’re off.',
-      },
-      readyForLiveRace: {
-        title: 'GPS is ready',
-        message: 'Tap Start at the gun. If you tap earlier, your wait at the line counts as race time.',
+        canLock: 'Your time begins when you tap Start. You can lock the screen once you’re off.',
+        cannotLock: 'Your time begins when you tap Start. Keep Chipless open while you run.',
+        liveRace: 'Tap Start at the gun. If you tap earlier, your wait at the line counts as race time.',
       },
       beforeWindow: {
         title: 'The start opens at {{time}}',
@@ -104,7 +106,10 @@ export const run = {
     startLineDistance: '{{distance}} to the start line',
     backgroundAllowed: 'Location allowed all the time',
     backgroundRefused: 'Timing can stop if you lock the screen',
-    startFailed: { title: 'Couldn’t start the run', message: 'Nothing is being recorded. Check location access and try again.' },
+    startFailed: {
+      title: 'Couldn’t start the run',
+      message: 'Nothing is being recorded. Check location access and try again.',
+    },
   },
   live: {
     gpsAccuracy: 'GPS ±{{meters}} m',
@@ -118,6 +123,7 @@ export const run = {
     minutesUnit: 'min:s',
     hoursUnit: 'h:min:s',
     rank: 'Rank',
+    ofCount: 'of {{count}}',
     rankLabel: 'Rank {{position}} of {{count}}',
     rankOfflineLabel: 'Rank offline',
     noRankLabel: 'No rank yet',
@@ -128,6 +134,7 @@ export const run = {
     resume: 'Resume',
     finish: 'Finish',
     holdToFinish: 'Hold to finish',
+    cannotLeave: 'Your run is still recording. Hold to finish it.',
     keepHolding: 'Keep holding…',
     confirmFinish: {
       title: 'Finish this run?',
@@ -140,11 +147,12 @@ export const run = {
       title: 'Can’t save to this phone',
       message: 'Still recording. Keep Chipless open and free up space.',
     },
+    refused: 'Recording on this phone only',
     raceFinished: {
       title: 'You finished',
-      counted: 'Your result counts. Hold to finish when you’re ready.',
+      counted: 'Your result already counts.',
       underReview: 'The organizer will check this result.',
-      notCounted: 'Submit this run to replace your earlier time.',
+      notCounted: 'Submit it to replace your earlier time.',
     },
     announcements: {
       paused: 'Run paused',
@@ -158,9 +166,9 @@ export const run = {
     waitingTitle_other: '{{count}} runs are waiting to upload',
     waitingMessage_one: 'It is safe on this phone and will sync.',
     waitingMessage_other: 'They are safe on this phone and will sync.',
-    refusedTitle_one: '1 run couldn’t be uploaded',
-    refusedTitle_other: '{{count}} runs couldn’t be uploaded',
-    refusedMessage: 'Nothing is lost. Tap to see why.',
+    refusedTitle_one: '1 run needs your attention',
+    refusedTitle_other: '{{count}} runs need your attention',
+    refusedMessage: 'Saved, but not accepted. Tap to see why.',
   },
 } as const;
 

@@ -45,7 +45,9 @@ export const summary = {
   upload: {
     waitingTitle: 'Waiting to upload',
     waitingMessage: 'This run is safe on this phone and will sync.',
-    refusedTitle: 'Run saved, but not submitted',
+    refusedTitle: 'Run saved on this phone only',
+    queuedTitle: 'Waiting to submit',
+    queuedMessage: 'This run goes to the race as soon as you’re back online.',
     retry: 'Retry',
     saveAsFreeRun: 'Save as a free run',
   },
@@ -75,7 +77,8 @@ export const summary = {
     confirm: 'Submit',
     failed: 'Run saved, but not submitted',
     emptyTitle: 'No race fits this run',
-    emptyMessage: 'A run counts only for a race that you’re registered for, and it must start inside that race’s window.',
+    emptyMessage:
+      'A run counts only for a race that you’re registered for, and it must start inside that race’s window.',
   },
   replace: {
     title: 'Replace your result?',
@@ -97,22 +100,7 @@ export const summary = {
     saved: 'Saved to photos',
     shareFailed: 'Couldn’t share the sticker',
     saveFailed: 'Couldn’t save the sticker',
-    permissionTitle: 'Allow saving to photos',
-    permissionMessage: 'Chipless only adds the sticker and never sees your photos. You can also use Share.',
   },
 } as const;
 
-export const summaryErrors = {
-  consent_required: 'It started while your location consent was withdrawn.',
-  not_registered: 'You aren’t registered for this race.',
-  outside_window: 'It started outside the race window.',
-  start_in_future: 'It starts in the future. Check the date and time on your phone.',
-  run_not_found: 'We couldn’t find that run. It may have been discarded.',
-  race_closed: 'This race is closed. Only the organizer can change its results.',
-  result_decided: 'The organizer has decided your result, so no run can replace it.',
-  finish_exists: 'You already have a result in this race.',
-  run_does_not_finish: 'It doesn’t reach the finish, so it can’t replace your result.',
-  run_incomplete: 'It hasn’t finished uploading. Try again in a moment.',
-  run_in_another_race: 'It already counts for another race.',
-  track_expired: 'Its route has expired, so it can no longer be timed.',
-} as const;
+export const summaryErrors = {} as const;

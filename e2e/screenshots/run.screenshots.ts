@@ -1,0 +1,166 @@
+import { addDays, addMinutes } from 'date-fns';
+
+import { withdrawFromRace } from '../../src/api/generated';
+import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { createPublishedRace } from '../support/races';
+import { registerAthlete } from '../support/registrations';
+import { createFreeRun, runRace } from '../support/runs';
+import { createRaceEntry, holdFinish, selectOption, startRun } from '../support/runScreens';
+import { advanceTime, runDistance, setConditions } from '../support/simulator';
+
+const LONG_NAME = 'The Twenty-Fifth Annual Saint Bartholomew Parish and Riverside Charity Marathons';
+
+test('setup without races, permissions and a free run', async ({ page }) => {
+  await openApp(page, await createUser());
+  await expect(locateText(page, 'Any day. Any route.')).toBeVisible();
+  await captureScreen(page, 'run-setup-free');
+  await selectOption(page, 'Race');
+  await expect(locateText(page, 'No race to run yet')).toBeVisible();
+  await captureScreen(page, 'run-setup-no-race');
+
+  await selectOption(page, 'Free run');
+  for (const permission of ['servicesOff', 'denied', 'approximate'] as const) {
+    await setConditions(page, { permission });
+    await pressButton(page, 'Start run');
+    await expect(locateText(page, 'Open settings')).toBeVisible();
+    await captureScreen(page, `run-permission-${permission}`);
+    await pressButton(page, 'Not now');
+  }
+  await setConditions(page, { permission: 'whileInUse', areNotificationsAllowed: false, gpsQuality: 'none' });
+  await pressButton(page, 'Start run');
+  for (const refusal of ['background', 'notifications']) {
+    await expect(locateText(page, 'Open settings')).toBeVisible();
+    await captureScreen(page, `run-permission-${refusal}`);
+    await pressButton(page, 'Continue without it');
+  }
+  await expect(locateText(page, 'Finding your position')).toBeVisible();
+  await captureScreen(page, 'run-gps-no-signal');
+
+  await setConditions(page, { gpsQuality: 'good' });
+  await pressButton(page, 'Start');
+  await expect(locateText(page, 'Hold to finish')).toBeVisible();
+  await runDistance(page, 30);
+  await captureScreen(page, 'run-live-free');
+});
+
+test('setup while loading and after a failure', async ({ page }) => {
+  await suspendRequests(page, '/me/races');
+  await openApp(page, await createUser());
+  await selectOption(page, 'Race');
+  await captureScreen(page, 'run-setup-loading');
+
+  await abortRequests(page, '/me/races');
+  await page.reload();
+  await selectOption(page, 'Race');
+  await expect(locateText(page, 'Couldn’t load your races')).toBeVisible();
+  await captureScreen(page, 'run-setup-error');
+});
+
+test('a live race from setup to the finish line', async ({ page }) => {
+  test.slow();
+  const { runner, race } = await createRaceEntry();
+  const windowEnd = addDays(new Date(), 3);
+  const virtualRace = await createPublishedRace(runner, {
+    name: 'Coastline Virtual 10K',
+    mode: 'virtual',
+    distanceM: 10_000,
+    windowEnd,
+    isListed: false,
+  });
+  await registerAthlete(runner, virtualRace.id);
+  await createFreeRun(runner, { distanceM: 19_600 });
+  const rival = await createUser();
+  await registerAthlete(rival, race.id);
+  await runRace(rival, race, { distanceM: 2500 });
+  await openApp(page, runner);
+  await selectOption(page, /Coastline/);
+  await captureScreen(page, 'run-setup-virtual-race');
+  await selectOption(page, /Harbor Lights/);
+  await captureScreen(page, 'run-setup-race');
+
+  await setConditions(page, { gpsQuality: 'weak' });
+  await pressButton(page, 'Start run');
+  await expect(locateText(page, '±64')).toBeVisible();
+  await advanceTime(page, 18);
+  await captureScreen(page, 'run-gps-waiting');
+  await advanceTime(page, 60);
+  await captureScreen(page, 'run-gps-weak');
+  await setConditions(page, { gpsQuality: 'good' });
+  await expect(locateText(page, 'GPS is ready')).toBeVisible();
+  await captureScreen(page, 'run-gps-ready');
+
+  await pressButton(page, 'Start');
+  await expect(locateText(page, 'Hold to finish')).toBeVisible();
+  await runDistance(page, 1950, 293);
+  await setConditions(page, { gpsQuality: 'none' });
+  await runDistance(page, 90, 293);
+  await setConditions(page, { gpsQuality: 'good' });
+  await runDistance(page, 1380, 285);
+  await expect(page.getByLabel('Rank 1 of 2')).toBeVisible();
+  await captureScreen(page, 'run-live-race');
+
+  await pressButton(page, 'Pause');
+  await setConditions(page, { gpsQuality: 'none', isOnline: false });
+  await advanceTime(page, 35);
+  await expect(locateText(page, 'GPS signal lost')).toBeVisible();
+  await captureScreen(page, 'run-live-paused-offline');
+
+  await setConditions(page, { gpsQuality: 'good', isOnline: true });
+  await pressButton(page, 'Resume');
+  await runDistance(page, 2000, 279);
+  await expect(locateText(page, 'You finished')).toBeVisible();
+  await captureScreen(page, 'run-live-finished');
+
+  await holdFinish(page);
+  await captureScreen(page, 'summary-race');
+  await locateText(page, /has no passage/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'summary-race-scrolled');
+  await pressButton(page, 'Discard');
+  await captureScreen(page, 'summary-discard');
+});
+
+test('a race that is about to open', async ({ page }) => {
+  const { runner } = await createRaceEntry({ windowStart: addMinutes(new Date(), 10) });
+  await openApp(page, runner);
+  await expect(locateText(page, /^Opens/)).toBeVisible();
+  await pressButton(page, 'Start run');
+  await expect(locateText(page, /The start opens at/)).toBeVisible();
+  await captureScreen(page, 'run-gps-before-window');
+});
+
+test('a five-lap marathon with a long name, in miles', async ({ page }) => {
+  test.slow();
+  const { runner } = await createRaceEntry({ name: LONG_NAME, distanceM: 42_195, lapCount: 5 }, 'mi');
+  await openApp(page, runner);
+  await selectOption(page, /Charity/);
+  await captureScreen(page, 'run-setup-marathon');
+  await startRun(page);
+  await runDistance(page, 17_400, 240);
+  await expect(page.getByLabel('Mi 10.56, passed')).toBeVisible();
+  await captureScreen(page, 'run-live-marathon');
+  await holdFinish(page);
+  await expect(locateText(page, /short of the finish/)).toBeVisible();
+  await captureScreen(page, 'summary-dnf-marathon');
+});
+
+test('a virtual race without a network', async ({ page }) => {
+  const { runner, race } = await createRaceEntry({ name: 'Coastline Virtual 5K', mode: 'virtual' });
+  await openApp(page, runner, `/run?raceId=${race.id}`);
+  await expect(locateText(page, 'Open now')).toBeVisible();
+  await setConditions(page, { isOnline: false });
+  await startRun(page);
+  await runDistance(page, 2400);
+  await captureScreen(page, 'run-live-virtual-offline');
+  await holdFinish(page);
+  await captureScreen(page, 'summary-waiting');
+  await pressButton(page, 'Save');
+  await locateText(page, 'Run saved').click();
+  await captureScreen(page, 'run-setup-offline');
+
+  await withdrawFromRace({ client: runner.client, path: { race_id: race.id } });
+  await setConditions(page, { isOnline: true });
+  await pressButton(page, '1 run needs your attention');
+  await expect(locateText(page, 'Save as a free run')).toBeVisible();
+  await captureScreen(page, 'summary-refused');
+});

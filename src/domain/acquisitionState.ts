@@ -1,0 +1,29 @@
+import { PHONE_WINDOW_TOLERANCE_MS } from './raceChoices';
+import { isInStartWindow } from './raceWindow';
+import type { RunTarget } from './runTarget';
+
+export const START_ANYWAY_DELAY_S = 60;
+
+/** `ready` enables Start, and `weak` offers Start anyway. */
+export type AcquisitionState = 'searching' | 'weak' | 'ready' | 'beforeWindow' | 'afterWindow';
+
+interface AcquisitionProgress {
+  target: RunTarget;
+  startedAtMs: number;
+  isReady: boolean;
+}
+
+/** Returns the seconds until Start anyway is offered. */
+export function calculateCountdownS({ startedAtMs }: AcquisitionProgress, nowMs: number): number {
+  return Math.max(0, START_ANYWAY_DELAY_S - Math.floor((nowMs - startedAtMs) / 1000));
+}
+
+/** The window comes first, so that nobody runs a race that the server will refuse. */
+export function getAcquisitionState(progress: AcquisitionProgress, nowMs: number): AcquisitionState {
+  const { target, isReady } = progress;
+  if (target.kind === 'race' && !isInStartWindow(target.race, nowMs, PHONE_WINDOW_TOLERANCE_MS)) {
+    return nowMs < Date.parse(target.race.windowStart) ? 'beforeWindow' : 'afterWindow';
+  }
+  if (isReady) return 'ready';
+  return calculateCountdownS(progress, nowMs) > 0 ? 'searching' : 'weak';
+}

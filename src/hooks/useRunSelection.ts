@@ -1,0 +1,74 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { MyRaces, RaceDetail, RunKind } from '../api/generated';
+import { hasLiveRaceToRun, listRacesToRun } from '../domain/raceChoices';
+import { buildRaceTarget } from '../domain/runTarget';
+import type { TabRoutes } from '../navigation/stack';
+import { useCurrentTimeMs } from './useCurrentTimeMs';
+import { useMyRaces } from './useMyRaces';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+import type { RunPlan } from './useRunPreparation';
+
+const WINDOW_REFRESH_INTERVAL_MS = 30_000;
+
+interface Choice {
+  kind?: RunKind;
+  raceId?: string;
+  challengeId?: string;
+}
+
+interface RunSelection {
+  kind: RunKind;
+  /** Null while the chosen kind has nothing to run. */
+  plan: RunPlan | null;
+  nowMs: number;
+  racesQuery: UseQueryResult<MyRaces>;
+  races: RaceDetail[];
+  selectedRace: RaceDetail | undefined;
+  select: (changes: Choice) => void;
+  refetchChoices: () => Promise<unknown>;
+}
+
+function parsePreselection(preselection: TabRoutes['Run']): Choice {
+  if (preselection?.raceId) return { kind: 'race', raceId: preselection.raceId };
+  return preselection?.challengeId ? { kind: 'challenge', challengeId: preselection.challengeId } : {};
+}
+
+function buildRacePlan(race: RaceDetail | undefined): RunPlan | null {
+  if (!race?.registration) return null;
+  const { bib, categoryId } = race.registration;
+  return {
+    target: buildRaceTarget(race, bib),
+    categoryName: race.categories.find(({ id }) => id === categoryId)?.name,
+  };
+}
+
+/** Holds what the runner is about to run. Each new `preselection` replaces their earlier choice. */
+export function useRunSelection(preselection: TabRoutes['Run']): RunSelection {
+  const nowMs = useCurrentTimeMs(WINDOW_REFRESH_INTERVAL_MS);
+  const racesQuery = useMyRaces();
+  useRefetchOnFocus(racesQuery.refetch);
+  const [state, setState] = useState({ preselection, choice: parsePreselection(preselection) });
+  const choice = state.preselection === preselection ? state.choice : parsePreselection(preselection);
+
+  const races = listRacesToRun(racesQuery.data?.details ?? [], nowMs);
+  const selectedRace = races.find(({ id }) => id === choice.raceId) ?? races[0];
+  const kind = choice.kind ?? (hasLiveRaceToRun(races) ? 'race' : 'free');
+  const plans: Record<RunKind, RunPlan | null> = {
+    free: { target: { kind: 'free' } },
+    race: buildRacePlan(selectedRace),
+    challenge: null,
+  };
+
+  return {
+    kind,
+    plan: plans[kind],
+    nowMs,
+    racesQuery,
+    races,
+    selectedRace,
+    select: (changes) => setState({ preselection, choice: { ...choice, ...changes } }),
+    refetchChoices: racesQuery.refetch,
+  };
+}

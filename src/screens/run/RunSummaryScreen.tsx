@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Units } from '../../api/generated';
+import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import { RunSummaryContent } from '../../components/running/RunSummaryContent';
+import { SummaryFooter } from '../../components/running/SummaryFooter';
+import { UploadNotice } from '../../components/running/UploadNotice';
+import { formatDateTime } from '../../domain/dates';
+import { formatDistanceWithUnit, formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../domain/format';
+import { getHeadlineFigures, getLocalStart, listSummaryActions, type SummaryRun } from '../../domain/runSummary';
+import { useUnits } from '../../hooks/useProfile';
+import { useRunStore } from '../../hooks/useRunStore';
+import { useSummaryRun } from '../../hooks/useSummaryRun';
+import { t } from '../../i18n';
+import type { StackScreenProps } from '../../navigation/stack';
+import { radius } from '../../theme';
+
+// Past this offset the finish card is out of view, and the top bar shows its figures.
+const FINISH_CARD_HEIGHT = 176;
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={FINISH_CARD_HEIGHT} borderRadius={radius.panel} />
+    <SkeletonBlock height={72} />
+    <SkeletonBlock height={224} borderRadius={radius.panel} />
+  </>
+);
+
+function formatStart(run: SummaryRun): string {
+  const start = getLocalStart(run);
+  return joinDetails(formatDateTime(start, 'weekdayDayMonthYear'), formatDateTime(start, 'time'));
+}
+
+function formatFigures(run: SummaryRun, units: Units): string {
+  const { timeS, distanceM, paceSPerKm } = getHeadlineFigures(run);
+  return joinDetails(
+    formatElapsedTime(timeS),
+    formatDistanceWithUnit(distanceM, units),
+    formatPaceWithUnit(paceSPerKm, units),
+  );
+}
+
+export function RunSummaryScreen({ navigation, route }: StackScreenProps<'RunSummary'>): ReactElement {
+  const { runId, isJustFinished = false } = route.params;
+  const units = useUnits();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const query = useSummaryRun(runId);
+  const { data: run, unsentRun } = query;
+  const queuedSubmission = useRunStore(({ queuedActions }) =>
+    queuedActions.find((action) => action.runId === runId && action.type === 'submit'),
+  );
+  const isSubmissionWaiting = queuedSubmission?.refusal === null;
+  const canSubmit = !isSubmissionWaiting && !unsentRun?.refusal;
+
+  return (
+    <Screen>
+      <TopBar
+        leading={isJustFinished && run ? 'none' : 'back'}
+        title={t('summary.title')}
+        subtitle={run && (isScrolled ? formatFigures(run, units) : formatStart(run))}
+      />
+      <ScreenScroll
+        scrollEventThrottle={100}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > FINISH_CARD_HEIGHT)}
+      >
+        <UploadNotice
+          unsentRun={unsentRun}
+          queuedSubmission={queuedSubmission}
+          onRunIdChange={(newRunId) => navigation.setParams({ runId: newRunId })}
+        />
+        <QueryContent query={query} errorTitle={t('summary.loadFailed')} skeleton={SKELETON}>
+          {(loadedRun) => <RunSummaryContent run={loadedRun} />}
+        </QueryContent>
+      </ScreenScroll>
+      {run && <SummaryFooter run={run} actions={listSummaryActions(run, { isJustFinished, canSubmit })} />}
+    </Screen>
+  );
+}
