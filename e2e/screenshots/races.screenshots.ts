@@ -37,10 +37,11 @@ async function captureWithText(page: Page, text: string | RegExp, name: string) 
   await captureScreen(page, `races-${name}`);
 }
 
-/** Answers the race's detail request with `race`, to show a state that takes days or many users to reach. */
-async function showRace(page: Page, race: RaceDetail) {
+/** Overrides `fields` in the race's response, to show a state that takes days or many users to reach. */
+async function showRace(page: Page, race: RaceDetail, fields: Partial<RaceDetail>) {
+  const json = { ...race, isOrganizer: false, ...fields };
   await page.route(`${API_URL}/races/${race.id}`, async (route) =>
-    route.fulfill({ response: await route.fetch(), json: race }),
+    route.fulfill({ response: await route.fetch(), json }),
   );
   await page.goto(`/races/${race.id}`);
 }
@@ -127,7 +128,7 @@ test('detail states', async ({ page }) => {
   await openApp(page, await createUser());
 
   for (const [name, fields] of Object.entries(RACE_STATES)) {
-    await showRace(page, { ...race, ...fields });
+    await showRace(page, race, fields);
     await captureWithText(page, /^(Live|Virtual) race/, `detail-${name}`);
   }
 
@@ -145,7 +146,7 @@ test('own results', async ({ page }) => {
   await openApp(page, await createUser({ displayName: 'Nora Velde' }));
 
   for (const [name, fields] of Object.entries(RESULT_STATES)) {
-    await showRace(page, { ...race, registrationCount: 42, registration: { ...registration, bib: 27, ...fields } });
+    await showRace(page, race, { registrationCount: 42, registration: { ...registration, bib: 27, ...fields } });
     await captureWithText(page, 'Nora Velde', `result-${name}`);
   }
 });
@@ -157,8 +158,7 @@ test('long values', async ({ page }) => {
   await openApp(page, user, '/races');
   await captureWithText(page, 'Registered', 'long-list');
 
-  await showRace(page, {
-    ...race,
+  await showRace(page, race, {
     registrationCount: 9876,
     effectiveAthleteLimit: 10_000,
     registration: { ...registration, bib: 9876, status: 'finished', raceTimeS: 37_230 },

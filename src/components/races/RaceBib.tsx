@@ -8,13 +8,21 @@ import { AppText, Column, Row } from '../common';
 
 // The bib has three columns, which larger text would not fit.
 const MAX_FONT_SCALE = 1.2;
-const DIGIT_COUNT_AT_FULL_SIZE = 2.4;
+const FIELD_LINE_COUNT = 2;
+// Above these limits, the fields move under the numeral.
+const MAX_BIB_BETWEEN_FIELDS = 99;
+const MAX_SIDE_FIELD_WORD_LENGTH = 7;
 
 interface RaceBibProps {
   raceName: string;
   bib: number;
   athleteName: string;
   categoryName: string;
+}
+
+function fitsBesideNumeral(text: string): boolean {
+  const words = text.split(' ');
+  return words.length <= FIELD_LINE_COUNT && words.every((word) => word.length <= MAX_SIDE_FIELD_WORD_LENGTH);
 }
 
 function PinnedStrip({ style, children }: { style: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
@@ -29,13 +37,42 @@ function PinnedStrip({ style, children }: { style: StyleProp<ViewStyle>; childre
 
 function BibField({ label, value, align }: { label: string; value: string; align: 'left' | 'right' }): ReactElement {
   return (
-    <Column flex={1} gap={2}>
+    <Column gap={2}>
       <AppText variant="label" color="textMuted" align={align} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </AppText>
-      <AppText variant="metricSm" align={align} numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="metricSm" align={align} numberOfLines={FIELD_LINE_COUNT} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {value}
       </AppText>
+    </Column>
+  );
+}
+
+function BibBody({ bib, athleteName, categoryName }: Omit<RaceBibProps, 'raceName'>): ReactElement {
+  const athlete = <BibField label={t('races.bib.athlete')} value={athleteName} align="left" />;
+  const category = <BibField label={t('races.bib.category')} value={categoryName} align="right" />;
+  const numeral = (
+    <AppText variant="numeralXl" align="center" allowFontScaling={false} style={styles.numeral}>
+      {bib}
+    </AppText>
+  );
+
+  if (bib <= MAX_BIB_BETWEEN_FIELDS && fitsBesideNumeral(athleteName) && fitsBesideNumeral(categoryName)) {
+    return (
+      <Row gap={6} style={styles.body}>
+        <Column flex={1}>{athlete}</Column>
+        {numeral}
+        <Column flex={1}>{category}</Column>
+      </Row>
+    );
+  }
+  return (
+    <Column style={[styles.body, styles.stackedBody]}>
+      {numeral}
+      <Row gap={12} align="flex-start">
+        <Column flex={2}>{athlete}</Column>
+        <Column flex={1}>{category}</Column>
+      </Row>
     </Column>
   );
 }
@@ -62,13 +99,7 @@ export function RaceBib({ raceName, bib, athleteName, categoryName }: RaceBibPro
             {raceName}
           </AppText>
         </PinnedStrip>
-        <Row gap={6} style={styles.body}>
-          <BibField label={t('races.bib.athlete')} value={athleteName} align="left" />
-          <AppText variant="numeralXl" fitLength={DIGIT_COUNT_AT_FULL_SIZE} allowFontScaling={false}>
-            {bib}
-          </AppText>
-          <BibField label={t('races.bib.category')} value={categoryName} align="right" />
-        </Row>
+        <BibBody bib={bib} athleteName={athleteName} categoryName={categoryName} />
         {/* iOS draws a dashed border only when all four sides have one. */}
         <Svg width="100%" height={1}>
           <Line x2="100%" y1={0.5} y2={0.5} stroke={lightColors.borderControl} strokeDasharray="4 4" />
@@ -93,7 +124,10 @@ const styles = StyleSheet.create({
   },
   strip: { paddingHorizontal: 14 },
   header: { minHeight: 38, backgroundColor: lightColors.brand },
-  body: { paddingHorizontal: 18, marginVertical: -3 },
+  body: { paddingHorizontal: 18 },
+  stackedBody: { paddingTop: 4, paddingBottom: 12 },
+  // The font leaves more space above its digits than below them.
+  numeral: { marginTop: -8, marginBottom: 2 },
   footer: { minHeight: 34 },
   hole: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: lightColors.onBrand },
 });

@@ -17,8 +17,8 @@ import { GridMap } from '../map/GridMap';
 import type { RaceItemProps } from './RaceRow';
 import { PhaseTag } from './RaceTags';
 
-const ARTWORK_PADDING = 20;
-const FADE_WIDTH = 28;
+const ARTWORK_PADDING = 22;
+const FADE_WIDTH = 16;
 
 /** Uses the grid and no tiles, because the faded edge would cover the map provider's attribution. */
 function CourseArtwork({ outline }: { outline: Coordinate[] }): ReactElement {
@@ -85,7 +85,7 @@ export function RaceFeatureCard({ race, nowMs }: RaceItemProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { minHeight: 148, flexDirection: 'row' },
-  text: { paddingVertical: 14, paddingLeft: space.cardPadding },
+  text: { paddingVertical: 14, paddingLeft: space.cardPadding, paddingRight: 8 },
   tags: { flexWrap: 'wrap' },
   name: { lineHeight: 29 },
   artwork: { width: '50%' },
