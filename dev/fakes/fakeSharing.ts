@@ -27,6 +27,9 @@ export function createFakeSharingAdapter(): FakeSharingAdapter {
       adapter.textFiles.push(file);
       downloadFile(`data:${file.mimeType};charset=utf-8,${encodeURIComponent(file.content)}`, file.fileName);
     },
+    deleteSharedFiles() {
+      adapter.textFiles = [];
+    },
   };
   return adapter;
 }
