@@ -50,7 +50,7 @@ async def add_registration(
     race.next_bib += 1
     db.add(registration)
     await db.flush()
-    await notify_ranking_changed(db, race.id)
+    await notify_ranking_changed(db, race.id, registration.id)
     return registration
 
 
@@ -81,7 +81,7 @@ async def withdraw_user(db: AsyncSession, race_id: UUID, user_id: UUID, now: dat
     if race.get_status(now) is RaceStatus.CLOSED:
         raise RuleViolationError("withdrawal_after_close", f"Race id={race_id} is closed")
     await db.delete(registration)
-    await notify_ranking_changed(db, race_id)
+    await notify_ranking_changed(db, race_id, registration.id)
 
 
 async def build_category_preview(

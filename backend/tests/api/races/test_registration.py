@@ -4,6 +4,7 @@ from datetime import date, timedelta
 
 import pytest
 
+from app.services.ranking_events import RANKING_CHANNEL, parse_ranking_event
 from tests.factories import WINDOW_END
 
 ATHLETE = {"birthDate": "1996-10-11", "sex": "F"}
@@ -32,13 +33,13 @@ async def ranking_events(context):
     events = asyncio.Queue()
 
     def enqueue_event(connection, process_id, channel, payload):
-        events.put_nowait(payload)
+        events.put_nowait(parse_ranking_event(payload).race_id)
 
     async with context.engine.connect() as connection:
         listener = (await connection.get_raw_connection()).driver_connection
-        await listener.add_listener("ranking_changed", enqueue_event)
+        await listener.add_listener(RANKING_CHANNEL, enqueue_event)
         yield events
-        await listener.remove_listener("ranking_changed", enqueue_event)
+        await listener.remove_listener(RANKING_CHANNEL, enqueue_event)
 
 
 async def test_athlete_who_turns_30_the_day_after_the_race_is_in_18_to_29(create_race, register_athlete):
@@ -175,7 +176,7 @@ async def test_registration_publishes_a_ranking_event(create_race, register_athl
 
     await register_athlete(race)
 
-    assert await asyncio.wait_for(ranking_events.get(), timeout=30) == str(race.id)
+    assert await asyncio.wait_for(ranking_events.get(), timeout=30) == race.id
 
 
 async def test_withdrawal_publishes_a_ranking_event(create_race, create_registration, withdraw_athlete, ranking_events):
@@ -184,7 +185,7 @@ async def test_withdrawal_publishes_a_ranking_event(create_race, create_registra
 
     await withdraw_athlete(race, registration.user)
 
-    assert await asyncio.wait_for(ranking_events.get(), timeout=30) == str(race.id)
+    assert await asyncio.wait_for(ranking_events.get(), timeout=30) == race.id
 
 
 async def test_withdrawal_frees_the_slot_but_not_the_bib(create_race, create_user, register_athlete, withdraw_athlete):
