@@ -20,6 +20,7 @@ import { rankingScreens } from './routes/ranking';
 import { runScreens } from './routes/run';
 import { workoutImportScreens } from './routes/workoutImport';
 import { Stack, type StackRoutes } from './stack';
+import { useDeferredLinking } from './useDeferredLinking';
 
 interface AppNavigatorProps {
   linking?: LinkingOptions<StackRoutes>;
@@ -40,19 +41,20 @@ const signedInScreens = (
   </>
 );
 
-export function AppNavigator(containerProps: AppNavigatorProps): ReactElement {
+export function AppNavigator({ linking, initialState }: AppNavigatorProps): ReactElement {
   const { scheme, colors } = useTheme();
   const isSignedIn = useContext(ProfileContext) !== null;
+  const linkingProps = useDeferredLinking(linking, isSignedIn);
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
-      {...containerProps}
+      {...linkingProps}
+      initialState={initialState}
       documentTitle={{ enabled: false }}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      {/* lastUnhandled opens a link that arrived while signed out, once the user has signed in. */}
-      <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedIn ? signedInScreens : authScreens}
       </Stack.Navigator>
     </NavigationContainer>
