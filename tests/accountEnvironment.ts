@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addAuthRoutes, addProfileRoutes } from '../dev/inMemoryApi/accountRoutes';
 import type { Profile } from '../src/api/generated';
@@ -24,8 +24,10 @@ export function getRequestBodies({ api }: TestEnvironment, path: string) {
   return api.requests.filter((request) => request.path === path).map((request) => request.body);
 }
 
+/** userEvent is not used, because it fails when the change itself closes the screen. */
 export async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 export async function submitSignIn(email = 'ada@example.com', password = 'correct horse') {

@@ -19,7 +19,10 @@ export async function giveLocationConsent({ queryClient }: Services, userId: str
 
 /** Takes effect on the phone without waiting for the server. */
 export async function withdrawLocationConsent(services: Services, userId: string): Promise<void> {
-  await savePendingWithdrawal(userId, services.adapters.clock.getTimeMs());
+  await Promise.all([
+    services.recorder.finishRun(),
+    savePendingWithdrawal(userId, services.adapters.clock.getTimeMs()),
+  ]);
   await applyPendingWithdrawal(services.queryClient, userId);
 }
 
@@ -34,6 +37,7 @@ export async function shareAccountData({ adapters }: Services): Promise<void> {
 
 /** Also works offline: the phone then deletes the only copy of a token that the server has not revoked. */
 export async function signOutUser(services: Services): Promise<void> {
+  await services.recorder.finishRun();
   await signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch((error: unknown) => {
     console.warn(`The session was not revoked: code=${parseApiFailure(error).code}`);
   });
@@ -42,6 +46,7 @@ export async function signOutUser(services: Services): Promise<void> {
 
 export async function deleteUserAccount(services: Services, userId: string): Promise<void> {
   await deleteAccount();
+  await services.runActions.deleteUserRuns(userId);
   await deletePendingWithdrawal(userId);
   await services.session.endSession();
 }

@@ -1,13 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { signOutUser } from '../../services/account';
-import { ConfirmationSheet } from '../common';
+import { ConfirmationSheet, InlineNotice } from '../common';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const services = useServices();
+  const hasActiveRun = useStore(services.runStore, (state) => state.activeRun !== null);
+  const unsentRunCount = useStore(services.runStore, (state) => state.unsentRuns.length);
   const signOut = useMutation({ mutationFn: () => signOutUser(services) });
 
   return (
@@ -22,6 +25,23 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       error={signOut.error}
       onConfirm={signOut.mutate}
       onClose={onClose}
-    />
+    >
+      {hasActiveRun && (
+        <InlineNotice
+          tone="warning"
+          icon="stopwatch-outline"
+          title={t('profile.signOut.recordingTitle')}
+          message={t('profile.signOut.recordingMessage')}
+        />
+      )}
+      {unsentRunCount > 0 && (
+        <InlineNotice
+          tone="warning"
+          icon="cloud-upload-outline"
+          title={t('profile.signOut.unsentTitle', { count: unsentRunCount })}
+          message={t('profile.signOut.unsentMessage', { count: unsentRunCount })}
+        />
+      )}
+    </ConfirmationSheet>
   );
 }

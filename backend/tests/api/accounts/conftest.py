@@ -62,11 +62,6 @@ class AuthClient:
         return await self.client.post("/auth/google", json={"identityToken": json.dumps(claims)})
 
 
-@pytest.fixture(autouse=True)
-def use_minimum_bcrypt_rounds(monkeypatch):
-    monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
-
-
 @pytest.fixture
 def auth(client, gateways):
     return AuthClient(client, gateways.mail)

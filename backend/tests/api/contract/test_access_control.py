@@ -1,13 +1,11 @@
 """Each test covers every matching route of the OpenAPI file, so a new route is checked without a new test."""
 
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import text
 
 from app.db.base import Base
 from dev.synthetic_tracks import build_circular_loop, build_gpx
-from tests.openapi_document import UNKNOWN_RESOURCES, parametrize_operations
+from tests.openapi_document import UNKNOWN_RESOURCES, VALID_BODY, parametrize_operations
 from tests.run_client import get_error
 
 PUBLIC_OPERATION_IDS = {
@@ -26,39 +24,6 @@ PUBLIC_OPERATION_IDS = {
     "create_apple_nonce",
     "sign_in_with_apple",
     "sign_in_with_google",
-}
-# Schemas ignore unknown fields, so this one body passes the validation of every route under a race or a run.
-VALID_BODY = {
-    "name": "Changed name",
-    "mode": "live",
-    "date": "2026-10-11",
-    "startTime": "08:00",
-    "endDate": "2026-10-11",
-    "endTime": "10:00",
-    "timeZone": "UTC",
-    "lapCount": 1,
-    "courseDistanceM": 3000,
-    "distanceFromStartM": 2500,
-    "radiusM": 40,
-    "categories": [],
-    "athleteLimit": 20,
-    "isListed": False,
-    "hasOnePrizePerAthlete": True,
-    "birthDate": "2000-01-01",
-    "sex": "F",
-    "reason": "Changed reason",
-    "timeS": 1500,
-    "runId": str(uuid4()),
-    "raceId": str(uuid4()),
-    "firstPointIndex": 0,
-    "points": [],
-    "pauseIntervals": [],
-    "endedAt": "2026-10-10T08:20:00Z",
-    "pointCount": 0,
-    "id": str(uuid4()),
-    "kind": "free",
-    "startedAt": "2026-10-10T08:00:00Z",
-    "utcOffsetMinutes": 0,
 }
 # What create_resources stores: e-mail addresses and a track longitude.
 OWNER_ONLY_VALUES = ["@example.com", "5.0001"]

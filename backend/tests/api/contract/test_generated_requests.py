@@ -5,7 +5,6 @@ import schemathesis
 from hypothesis import HealthCheck, Phase, given, seed, settings
 from schemathesis import GenerationMode
 
-from app.services import passwords
 from tests.openapi_document import DOCUMENT, parametrize_operations
 
 SEED = 1
@@ -43,9 +42,8 @@ async def send_case(client, case, headers):
 
 
 @parametrize_operations()
-async def test_generated_requests_get_no_server_error(client, organizer, create_resources, monkeypatch, operation):
+async def test_generated_requests_get_no_server_error(client, organizer, create_resources, operation):
     """Each case is sent with its generated path parameters, and with those of a published race and of a draft."""
-    monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
     stored_resources = [await create_resources(organizer, is_draft=is_draft) for is_draft in (False, True)]
 
     for case in generate_cases(operation):

@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, signUp, submitSignIn } from '../support/accounts';
+import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { createUser, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { setConditions } from '../support/simulator';
+
+const LONG_NAME = 'Maria Wilhelmina Constantia van der Meulen-Oosterhuis de Albuquerque e Vasconcel';
+
+async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await locateText(page, text).scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
+
+test('sign in', async ({ page }) => {
+  await page.goto('/');
+  await captureWithText(page, 'Continue with Apple', 'auth-sign-in');
+  await submitSignIn(page, 'nora.velde@example', '');
+  await captureWithText(page, 'Enter a full e-mail address.', 'auth-sign-in-invalid');
+  await submitSignIn(page, 'nora.velde@example.com', 'wrong password');
+  await captureWithText(page, 'Forgot your password?', 'auth-sign-in-refused');
+  await setConditions(page, { isOnline: false });
+  await pressButton(page, 'Sign in');
+  await captureWithText(page, 'Couldn’t sign you in', 'auth-sign-in-offline');
+});
+
+test('codes', async ({ page }) => {
+  await page.goto('/');
+  await fillField(page, 'E-mail', 'nora.velde@example.com');
+  await pressButton(page, 'E-mail me a code');
+  await captureWithText(page, 'Sign in with a code', 'auth-request-code');
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', '4820');
+  await captureWithText(page, 'Check your e-mail', 'auth-enter-code');
+  await fillField(page, 'Code', '482017');
+  await captureWithText(page, /That code isn’t right/, 'auth-enter-code-refused');
+  await pressButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Reset password' }).click();
+  await pressButton(page, 'Send code');
+  await captureWithText(page, 'New password', 'auth-reset-password');
+});
+
+test('create account and consent', async ({ page }) => {
+  await page.goto('/');
+  await pressButton(page, 'Create an account');
+  await captureWithText(page, 'Create your account', 'auth-create-account');
+  await pressButton(page, 'Create account');
+  await captureWithText(page, 'Use 8 to 128 characters.', 'auth-create-account-invalid');
+  await pressButton(page, 'Back');
+  await signUp(page, 'Nora Velde');
+  await captureWithText(page, 'Accept and continue', 'auth-consent');
+  await abortRequests(page, '/me/consent');
+  await pressButton(page, 'Accept and continue');
+  await captureWithText(page, 'Couldn’t save your consent', 'auth-consent-offline');
+});
+
+test('profile', async ({ page }) => {
+  await openApp(page, await createUser({ displayName: 'Nora Velde' }), '/profile');
+  await captureWithText(page, 'Nora Velde', 'profile');
+  await pressButton(page, 'Edit name');
+  await captureWithText(page, 'Your name', 'profile-edit-name');
+  await pressButton(page, 'Close');
+  await pressButton(page, /Withdraw consent/);
+  await captureWithText(page, 'Withdraw consent?', 'profile-withdraw');
+  await pressButton(page, 'Keep consent');
+  await pressButton(page, 'Sign out');
+  await captureWithText(page, 'Sign out?', 'profile-sign-out');
+  await pressButton(page, 'Stay signed in');
+  await pressButton(page, 'Delete account');
+  await fillField(page, 'Type DELETE to confirm', 'DELETE');
+  await captureWithText(page, 'Delete your account?', 'profile-delete');
+  await pressButton(page, 'Keep my account');
+  await suspendRequests(page, '/me/export');
+  await pressButton(page, /Export my data/);
+  await captureWithText(page, 'Preparing your file…', 'profile-exporting');
+});
+
+test('profile with a long name and no consent', async ({ page }) => {
+  await openApp(page, await createUser({ displayName: LONG_NAME, hasConsent: false, units: 'mi' }), '/profile');
+  await captureWithText(page, LONG_NAME, 'profile-no-consent');
+});
