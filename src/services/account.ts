@@ -41,6 +41,7 @@ export async function signOutUser(services: Services): Promise<void> {
   await signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch((error: unknown) => {
     console.warn(`The session was not revoked: code=${parseApiFailure(error).code}`);
   });
+  services.adapters.sharing.deleteSharedFiles();
   await services.session.endSession();
 }
 
@@ -48,5 +49,6 @@ export async function deleteUserAccount(services: Services, userId: string): Pro
   await deleteAccount();
   await services.runActions.deleteUserRuns(userId);
   await deletePendingWithdrawal(userId);
+  services.adapters.sharing.deleteSharedFiles();
   await services.session.endSession();
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
+import { useRunStore } from '../../hooks/useRunStore';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { signOutUser } from '../../services/account';
@@ -9,8 +9,8 @@ import { ConfirmationSheet, InlineNotice } from '../common';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const services = useServices();
-  const hasActiveRun = useStore(services.runStore, (state) => state.activeRun !== null);
-  const unsentRunCount = useStore(services.runStore, (state) => state.unsentRuns.length);
+  const hasActiveRun = useRunStore((state) => state.activeRun !== null);
+  const unsentRunCount = useRunStore((state) => state.unsentRuns.length);
   const signOut = useMutation({ mutationFn: () => signOutUser(services) });
 
   return (

@@ -53,7 +53,7 @@ export const auth = {
   },
   enterCode: {
     title: 'Check your e-mail',
-    message: 'Enter the 6-digit code from our e-mail to {{email}}. It works for 10 minutes.',
+    message: 'Enter the 6-digit code from our e-mail to {{email}} within 10 minutes.',
     submit: 'Continue',
     submitPassword: 'Save password and sign in',
     failed: 'Couldn’t check the code',
@@ -89,7 +89,7 @@ export const auth = {
 
 export const authErrors = {
   invalid_credentials: 'That e-mail and password don’t match.',
-  code_incorrect: 'That code isn’t right. Use the one in the newest e-mail.',
+  code_incorrect: 'That code isn’t right. Use the newest one.',
   code_expired: 'That code no longer works. Send yourself a new one.',
   verification_not_found: 'This request has expired. Go back and start again.',
   too_many_passwords: 'Too many tries. Wait 15 minutes, or sign in with an e-mailed code.',

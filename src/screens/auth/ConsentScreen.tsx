@@ -59,30 +59,31 @@ export function ConsentScreen({ navigation }: StackScreenProps<'Consent'>): Reac
             </Row>
           ))}
         </ListCard>
+        {/* The actions scroll with the facts, so a small phone shows every fact before Accept. */}
+        <Column gap={6} style={styles.actions}>
+          <ErrorNotice title={t('auth.consent.failed')} error={consent.error} />
+          <ActionButton
+            label={t('auth.consent.accept')}
+            isBusy={consent.isPending}
+            onPress={() => consent.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+          />
+          <ActionButton
+            variant="text"
+            label={t('common.notNow')}
+            isDisabled={consent.isPending}
+            onPress={navigation.goBack}
+          />
+          <AppText variant="caption" color="textMuted" align="center">
+            {t('auth.consent.consequence')}
+          </AppText>
+        </Column>
       </ScreenScroll>
-      <Column gap={6} style={styles.actions}>
-        <ErrorNotice title={t('auth.consent.failed')} error={consent.error} />
-        <ActionButton
-          label={t('auth.consent.accept')}
-          isBusy={consent.isPending}
-          onPress={() => consent.mutate(undefined, { onSuccess: () => navigation.goBack() })}
-        />
-        <ActionButton
-          variant="text"
-          label={t('common.notNow')}
-          isDisabled={consent.isPending}
-          onPress={navigation.goBack}
-        />
-        <AppText variant="caption" color="textMuted" align="center">
-          {t('auth.consent.consequence')}
-        </AppText>
-      </Column>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { paddingTop: 24, paddingBottom: 4 },
+  content: { paddingTop: 24, paddingBottom: 12 },
   badge: {
     width: 56,
     height: 56,
@@ -93,5 +94,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   facts: { marginTop: 6 },
   fact: { paddingVertical: 14, paddingHorizontal: space.cardPadding },
-  actions: { paddingVertical: 12, paddingHorizontal: space.gutter },
+  actions: { marginTop: 'auto', paddingTop: 4 },
 }));

@@ -36,6 +36,9 @@ export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): React
         : await confirmCode({ body: { verificationId, code } });
       await session.startSession(response.data);
     },
+    onError(error) {
+      if (!isRetryableError(error)) resetField('code');
+    },
   });
   const isCodeRefused = confirmation.isError && !isRetryableError(confirmation.error);
 
@@ -44,8 +47,6 @@ export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): React
   });
 
   function changeCode(code: string): void {
-    // A seventh digit leaves the code unchanged, and must not use up another attempt.
-    if (code === codeField.value) return;
     codeField.onChange(code);
     if (confirmation.isError) confirmation.reset();
     if (code.length < CODE_LENGTH) return;

@@ -1,14 +1,28 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { createAccountEnvironment, getRequestBodies, submitSignIn } from '../../../tests/accountEnvironment';
+import { buildProfile } from '../../../tests/builders';
 import { pressButton, renderApp } from '../../../tests/renderApp';
+import { startRun } from '../../../tests/runner';
 import type { TestEnvironment } from '../../../tests/testEnvironment';
 
 let environment: TestEnvironment;
 
 beforeEach(async () => {
   environment = await createAccountEnvironment();
+});
+
+test('says that recording continues after a 401 in mid-run', async () => {
+  await environment.services.session.startSession({ token: 'revoked', user: buildProfile() });
+  environment.api.addRoute('POST', '/runs', () => {
+    throw new ApiRefusal(401, 'unauthenticated');
+  });
+  await renderApp(environment, 'Home', { screen: 'Profile' });
+
+  await act(() => startRun(environment));
+
+  expect(await screen.findByText('Your run is still recording')).toBeVisible();
 });
 
 describe('password', () => {

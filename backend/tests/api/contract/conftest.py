@@ -6,6 +6,8 @@ import pytest
 
 from tests.run_client import RunClient
 
+NEW_CHALLENGE = {"name": "October 100", "targetKm": 100, "startDate": "2026-10-01", "endDate": "2026-10-31"}
+
 
 @pytest.fixture
 async def organizer(create_user):
@@ -14,7 +16,7 @@ async def organizer(create_user):
 
 @pytest.fixture
 def create_resources(client, organizer, create_user, create_race, create_registration):
-    """Create a race with a checkout and a disqualified athlete's run, and return the path parameters for them."""
+    """Create a race with a checkout, and a disqualified athlete's run and challenge. Return path parameters."""
 
     async def create_resources(athlete=None, *, is_draft=False):
         race = await create_race(organizer, athlete_limit=51, **{"published_at": None} if is_draft else {})
@@ -24,7 +26,9 @@ def create_resources(client, organizer, create_user, create_race, create_registr
         run = RunClient(client, athlete, None if is_draft else race)
         await run.create_run()
         await run.complete_run(400, lon=5.0001234)
+        challenge = await client.post("/challenges", json=NEW_CHALLENGE, headers=athlete.auth_headers)
         return {
+            "challenge_id": challenge.json()["id"],
             "race_id": str(race.id),
             "slug": race.public_slug,
             "code": race.join_code,

@@ -25,8 +25,8 @@ PUBLIC_OPERATION_IDS = {
     "sign_in_with_apple",
     "sign_in_with_google",
 }
-# What create_resources stores: e-mail addresses and a track longitude.
-OWNER_ONLY_VALUES = ["@example.com", "5.0001"]
+# What create_resources stores: e-mail addresses, a track longitude and the name of a challenge.
+OWNER_ONLY_VALUES = ["@example.com", "5.0001", "October 100"]
 # A birth date, a disqualification reason and a checkout id.
 ORGANIZER_VALUES = ["1999-04-17", "Cut the course", "cs_test_"]
 
