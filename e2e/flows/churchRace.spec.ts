@@ -17,7 +17,7 @@ async function enterFinishTime(page: Page, name: RegExp, timeText: string, reaso
   await pressButton(page, 'Enter a finish time');
   await page.getByLabel('Finish time').fill(timeText);
   await page.getByLabel('Reason').fill(reason);
-  await pressButton(page, 'Save time');
+  await pressButton(page, 'Save');
 }
 
 async function exportCsvLines(page: Page) {
@@ -46,7 +46,7 @@ test('an organizer takes a three-lap church 5K of 45 people to the prize-giving'
     await page.getByLabel('Name', { exact: true }).fill('Zoë Müller');
     await pickDateTime(page, 'Birth date', '1960-05-01');
     await page.getByRole('radio', { name: 'Female' }).click();
-    await pressButton(page, 'Add and assign a bib');
+    await pressButton(page, 'Save');
     await expect(locateText(page, 'Zoë Müller has bib 45')).toBeVisible();
     await pressButton(page, 'Close');
     await pressButton(page, 'Search by name or bib');

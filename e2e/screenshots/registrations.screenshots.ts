@@ -60,7 +60,7 @@ test('registrations and their sheets', async ({ page }) => {
   await pressButton(page, 'Enter a finish time');
   await page.getByLabel('Finish time').fill('2412');
   await page.getByLabel('Reason').fill('Timed by hand');
-  await pressButton(page, 'Save time');
+  await pressButton(page, 'Save');
   await captureScreen(page, 'registrations-manual-time');
 });
 
@@ -78,7 +78,7 @@ test('registrations with 10,000 athletes and long values', async ({ page }) => {
   json[9998] = buildFlaggedEntry({ bib: 9999, name: LONG_NAME, categoryName: 'M 18–39', raceTimeS: 36_065 });
   await page.route(`${API_URL}/races/*/registrations`, (route) => route.fulfill({ json }));
   await openRegistrations(page, await createChurchRace({ distanceM: 42_195 }));
-  await expect(page.getByRole('radio', { name: 'All 10000' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'All 10,000' })).toBeVisible();
   await captureScreen(page, 'registrations-long-values');
 
   await pressButton(page, 'Search by name or bib');

@@ -1,18 +1,15 @@
 import { formatDistanceStrict } from 'date-fns';
 
 import type { RunReviewFlag, Units } from '../api/generated';
-import { formatDistanceWithUnit, formatElapsedTime, formatPaceWithUnit } from '../domain/format';
-import { calculatePaceSPerKm, METERS_PER_UNIT } from '../domain/units';
+import { formatElapsedTime, formatPaceWithUnit } from '../domain/format';
+import { formatNearDistance } from '../domain/nearDistance';
+import { calculatePaceSPerKm } from '../domain/units';
 import { t } from '.';
 import { type CheckpointDistance, formatCheckpointName } from './labels';
 
 interface FlagDescription {
   title: string;
   message: string;
-}
-
-function formatFlagDistance(distanceM: number, units: Units): string {
-  return units === 'km' && distanceM < METERS_PER_UNIT.km ? `${distanceM} m` : formatDistanceWithUnit(distanceM, units);
 }
 
 /** Explains to the organizer why a result is under review. */
@@ -24,7 +21,7 @@ export function describeReviewFlag(
   const distanceM = flag.distanceM ?? 0;
   const durationS = flag.durationS ?? 0;
   const figures = {
-    distance: formatFlagDistance(distanceM, units),
+    distance: formatNearDistance(distanceM, units),
     duration: formatElapsedTime(durationS),
     pace: formatPaceWithUnit(calculatePaceSPerKm(durationS, distanceM), units),
     checkpoint: formatCheckpointName(checkpoints, flag.afterCheckpointIndex ?? 0, units),

@@ -71,12 +71,12 @@ async def record_checkout(db: AsyncSession, checkout: Checkout) -> None:
     race = await db.scalar(
         select(Race).join(Payment).where(Payment.provider_ref == checkout.id).with_for_update(of=Race, key_share=True)
     )
-    if race is None:
-        return
     # A separate statement sees what the previous holder of the lock committed.
-    payment = await _find_payment(db, race.id)
-    if payment is not None and payment.provider_ref == checkout.id:
+    payment = await _find_payment(db, race.id) if race else None
+    if race and payment and payment.provider_ref == checkout.id:
         _apply_checkout(race, payment, checkout)
+    elif checkout.status is CheckoutStatus.PAID:
+        logger.error("Paid checkout id=%s belongs to no race, and may need a refund", checkout.id)
 
 
 def _apply_checkout(race: Race, payment: Payment, checkout: Checkout) -> None:

@@ -6,7 +6,7 @@ import { formatDateTime, parseLocalDateTime } from '../../domain/dates';
 import { formatDistanceWithUnit, joinDetails } from '../../domain/format';
 import { formatPrice, type RaceWithPayment } from '../../domain/payment';
 import { useUnits } from '../../hooks/useProfile';
-import { t } from '../../i18n';
+import { i18n, t } from '../../i18n';
 import { space, useTheme } from '../../theme';
 import { AppText, Card, Column, ListRow, Row, StatusTag, type StatusTagProps } from '../common';
 import { RouteThumbnail } from '../map/RouteThumbnail';
@@ -39,7 +39,7 @@ export function PaymentReceipt({ race, payment, statusTag }: PaymentReceiptProps
       />
       <Column gap={11} style={styles.lines}>
         <ReceiptLine label={t('organizer.payment.athleteLimit')}>
-          <AppText variant="bodyStrong">{race.athleteLimit}</AppText>
+          <AppText variant="bodyStrong">{race.athleteLimit.toLocaleString(i18n.language)}</AppText>
         </ReceiptLine>
         <ReceiptLine label={t('organizer.payment.freeLimit')}>
           <AppText variant="bodyStrong">{payment.freeAthleteLimit}</AppText>

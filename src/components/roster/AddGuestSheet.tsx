@@ -5,8 +5,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { addGuestMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { t } from '../../i18n';
-import { ActionButton, BottomSheet, ErrorNotice, FormTextField, InlineNotice } from '../common';
-import { useDiscardPrompt } from '../common/useDiscardPrompt';
+import { FormTextField, InlineNotice } from '../common';
+import { FormSheet } from '../raceEditor/FormSheet';
 import { AthleteFields, isBirthDateError } from '../races/AthleteFields';
 import { guestFormSchema, MAX_GUEST_NAME_LENGTH } from './rosterForms';
 
@@ -17,10 +17,17 @@ export function AddGuestSheet({ raceId, onClose }: { raceId: string; onClose: ()
     defaultValues: { name: '', birthDate: undefined, sex: undefined },
   });
   const addition = useMutation({ ...addGuestMutation(), onSuccess: () => form.reset() });
-  const { requestClose, prompt } = useDiscardPrompt(form.formState.isDirty, onClose);
 
   return (
-    <BottomSheet title={t('organizer.guest.add')} subtitle={t('organizer.guest.subtitle')} onClose={requestClose}>
+    <FormSheet
+      title={t('organizer.guest.add')}
+      subtitle={t('organizer.guest.subtitle')}
+      hasUnsavedChanges={form.formState.isDirty}
+      isSaving={addition.isPending}
+      error={isBirthDateError(addition.error) ? null : addition.error}
+      onSave={form.handleSubmit((body) => addition.mutate({ path: { race_id: raceId }, body }))}
+      onClose={onClose}
+    >
       {addition.data && (
         <InlineNotice
           tone="success"
@@ -42,15 +49,6 @@ export function AddGuestSheet({ raceId, onClose }: { raceId: string; onClose: ()
       <FormProvider {...form}>
         <AthleteFields requestError={addition.error} />
       </FormProvider>
-      {!isBirthDateError(addition.error) && (
-        <ErrorNotice title={t('organizer.guest.addFailed')} error={addition.error} />
-      )}
-      <ActionButton
-        label={t('organizer.guest.submit')}
-        isBusy={addition.isPending}
-        onPress={form.handleSubmit((body) => addition.mutate({ path: { race_id: raceId }, body }))}
-      />
-      {prompt}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,19 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { disqualifyAthleteMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { t } from '../../i18n';
 import { ConfirmationSheet, FormTextField } from '../common';
-import { useDiscardPrompt } from '../common/useDiscardPrompt';
+import { DiscardChangesSheet } from '../raceEditor/DiscardChangesSheet';
 import type { EntrySheetProps } from './entrySheetProps';
 import { disqualificationFormSchema, MAX_REASON_LENGTH } from './rosterForms';
 
 export function DisqualifySheet({ raceId, entry: { bib, name }, onSaved, onClose }: EntrySheetProps): ReactElement {
   const form = useForm({ resolver: zodResolver(disqualificationFormSchema), defaultValues: { reason: '' } });
   const disqualification = useMutation({ ...disqualifyAthleteMutation(), onSuccess: onSaved });
-  const { requestClose, prompt } = useDiscardPrompt(form.formState.isDirty, onClose);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const submitForm = form.handleSubmit((body) => disqualification.mutate({ path: { race_id: raceId, bib }, body }));
 
   return (
@@ -26,7 +26,7 @@ export function DisqualifySheet({ raceId, entry: { bib, name }, onSaved, onClose
       isBusy={disqualification.isPending}
       error={disqualification.error}
       onConfirm={submitForm}
-      onClose={requestClose}
+      onClose={form.formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
     >
       <FormTextField
         control={form.control}
@@ -36,7 +36,7 @@ export function DisqualifySheet({ raceId, entry: { bib, name }, onSaved, onClose
         maxLength={MAX_REASON_LENGTH}
         returnKeyType="done"
       />
-      {prompt}
+      {isConfirmingClose && <DiscardChangesSheet onConfirm={onClose} onClose={() => setIsConfirmingClose(false)} />}
     </ConfirmationSheet>
   );
 }

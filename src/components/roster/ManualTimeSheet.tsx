@@ -3,13 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { parseApiFailure } from '../../api/apiFailure';
 import { setManualTimeMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { formatElapsedTime, joinDetails } from '../../domain/format';
 import { t } from '../../i18n';
-import { getErrorText } from '../../i18n/errorText';
-import { ActionButton, BottomSheet, ErrorNotice, FormTextField } from '../common';
-import { useDiscardPrompt } from '../common/useDiscardPrompt';
+import { FormTextField } from '../common';
+import { splitSaveError } from '../raceEditor/formFields';
+import { FormSheet } from '../raceEditor/FormSheet';
 import type { EntrySheetProps } from './entrySheetProps';
 import { manualTimeFormSchema, MAX_REASON_LENGTH } from './rosterForms';
 
@@ -23,18 +22,21 @@ export function ManualTimeSheet({ raceId, entry, onSaved, onClose }: EntrySheetP
     },
   });
   const save = useMutation({ ...setManualTimeMutation(), onSuccess: onSaved });
-  const { requestClose, prompt } = useDiscardPrompt(form.formState.isDirty, onClose);
   const submitForm = form.handleSubmit(
     (body) => save.mutate({ path: { race_id: raceId, bib }, body }),
     () => save.reset(),
   );
-  const isTimeRefused = parseApiFailure(save.error).code === 'manual_time_too_fast';
+  const { fieldError, formError } = splitSaveError(save.error, ['manual_time_too_fast']);
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('organizer.entry.enterTime')}
       subtitle={joinDetails(t('common.bib', { bib }), entry.name)}
-      onClose={requestClose}
+      hasUnsavedChanges={form.formState.isDirty}
+      isSaving={save.isPending}
+      error={formError}
+      onSave={submitForm}
+      onClose={onClose}
     >
       <FormTextField
         autoFocus
@@ -42,7 +44,7 @@ export function ManualTimeSheet({ raceId, entry, onSaved, onClose }: EntrySheetP
         name="timeS"
         label={t('organizer.entry.timeLabel')}
         hint={t('organizer.entry.timeHint')}
-        error={isTimeRefused ? getErrorText(save.error) : undefined}
+        error={fieldError}
         // No numeric keypad has a colon. Android does not know this type, and shows its full keyboard.
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
@@ -60,9 +62,6 @@ export function ManualTimeSheet({ raceId, entry, onSaved, onClose }: EntrySheetP
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      {!isTimeRefused && <ErrorNotice title={t('common.actionFailed')} error={save.error} />}
-      <ActionButton label={t('organizer.entry.saveTime')} isBusy={save.isPending} onPress={submitForm} />
-      {prompt}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -12,7 +12,8 @@ import { RosterFooter } from './RosterFooter';
 import { RosterList } from './RosterList';
 
 interface RosterContentProps extends RaceWithRoster {
-  searchText: string;
+  /** Null while the search field is hidden. */
+  searchText: string | null;
   onClearSearch: () => void;
   onRefresh: () => Promise<unknown>;
 }
@@ -28,7 +29,7 @@ export function RosterContent({
   const [menuBib, setMenuBib] = useState<number | null>(null);
   const [disqualifyBib, setDisqualifyBib] = useState<number | null>(null);
   const [isAddingGuest, setIsAddingGuest] = useState(false);
-  const deferredSearchText = useDeferredValue(searchText);
+  const deferredSearchText = useDeferredValue(searchText ?? '');
   const matchingEntries = useMemo(
     () => searchRoster(filterRoster(entries, filter), deferredSearchText),
     [entries, filter, deferredSearchText],
@@ -70,7 +71,7 @@ export function RosterContent({
           onAddGuest={() => setIsAddingGuest(true)}
         />
       </Column>
-      {hasEntries && <RosterFooter race={race} entries={entries} />}
+      {hasEntries && searchText === null && <RosterFooter race={race} entries={entries} />}
       {menuEntry && <EntryMenuSheet {...sheetProps} entry={menuEntry} />}
       {disqualifyEntry && <DisqualifySheet {...sheetProps} entry={disqualifyEntry} />}
       {isAddingGuest && <AddGuestSheet raceId={race.id} onClose={() => setIsAddingGuest(false)} />}

@@ -11,6 +11,7 @@ import { t } from '../../i18n';
 import { formatCheckpointName } from '../../i18n/labels';
 import { space, type Tone } from '../../theme';
 import { AppText, BibTag, Column, Icon, Row, StatusTag, Touchable } from '../common';
+import { useRankingMetrics } from '../ranking/rankingMetrics';
 
 const UPLOAD_AGE_REFRESH_MS = 15_000;
 // A phone in a race uploads every 10 s, so this age means no signal or no battery.
@@ -63,7 +64,9 @@ function LastUploadCaption({
 
 export const RosterRow = memo(function RosterRow({ entry, checkpoints, onOpenMenu }: RosterRowProps): ReactElement {
   const units = useUnits();
+  const { hasLargeText } = useRankingMetrics();
   const status = getRosterStatus(entry);
+  const statusTag = <StatusTag tone={STATUS_TONES[status]} label={t(`organizer.roster.statuses.${status}`)} />;
   const checkpoint =
     entry.lastCheckpointOrder == null ? null : formatCheckpointName(checkpoints, entry.lastCheckpointOrder, units);
 
@@ -81,9 +84,10 @@ export const RosterRow = memo(function RosterRow({ entry, checkpoints, onOpenMen
             {joinDetails(entry.categoryName, describeResult(entry, checkpoint))}
           </AppText>
         )}
+        {hasLargeText && <Row>{statusTag}</Row>}
       </Column>
       <Row gap={8}>
-        <StatusTag tone={STATUS_TONES[status]} label={t(`organizer.roster.statuses.${status}`)} />
+        {!hasLargeText && statusTag}
         <Icon name="ellipsis-vertical" size={18} color="textMuted" />
       </Row>
     </Touchable>

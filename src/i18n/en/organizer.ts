@@ -32,7 +32,7 @@ const payment = {
     },
     failed: { title: 'The payment didn’t go through', message: 'You weren’t charged. Try again, or use another card.' },
     expired: { title: 'The checkout expired', message: 'You weren’t charged. Try again when you’re ready.' },
-    paid: { title: 'Payment received', message: 'Your race has room for {{athleteLimit}} athletes.' },
+    paid: { title: 'Payment received', message: 'Your race has room for {{athleteLimit, number}} athletes.' },
   },
   draft: {
     headline: 'One step to publish',
@@ -52,19 +52,19 @@ const payment = {
 
 const roster = {
   title: 'Registrations',
-  count: '{{registrationCount}} of {{athleteLimit}}',
+  count: '{{registrationCount, number}} of {{athleteLimit, number}}',
   loadFailed: 'Couldn’t load the registrations',
   search: 'Search by name or bib',
   closeSearch: 'Close search',
   filterLabel: 'Filter by status',
   filters: {
-    all: 'All {{total}}',
-    review: 'Review {{total}}',
-    started: 'On course {{total}}',
-    finished: 'Finished {{total}}',
-    dnf: 'DNF {{total}}',
-    dq: 'DQ {{total}}',
-    registered: 'Not started {{total}}',
+    all: 'All {{total, number}}',
+    review: 'Review {{total, number}}',
+    started: 'On course {{total, number}}',
+    finished: 'Finished {{total, number}}',
+    dnf: 'DNF {{total, number}}',
+    dq: 'DQ {{total, number}}',
+    registered: 'Not started {{total, number}}',
   },
   statuses: {
     review: 'Under review',
@@ -125,7 +125,6 @@ const entry = {
   timeInvalid: 'Type the time like 24:12 or 1:05:30.',
   timeReasonPlaceholder: 'Battery died, timed by hand',
   timeReasonHint: 'Only you see the reason. The time is marked “manual”.',
-  saveTime: 'Save time',
   disqualifyTitle: 'Disqualify {{name}}?',
   disqualifyMessage: 'Their result leaves the ranking. Only you and they see the reason, and you can undo this.',
   disqualifyPlaceholder: 'Cut the course',
@@ -137,11 +136,9 @@ const entry = {
 
 const guest = {
   add: 'Add entrant',
-  subtitle: 'For someone without a phone. You enter their finish time afterwards.',
+  subtitle: 'No phone? You type their time afterwards.',
   name: 'Name',
   nameInvalid: 'Enter their name.',
-  submit: 'Add and assign a bib',
-  addFailed: 'Couldn’t add the entrant',
   addedTitle: '{{name}} has bib {{bib}}',
   addedMessage: 'Add the next person, or close this sheet.',
 } as const;
@@ -159,7 +156,7 @@ const closing = {
   reviewTitle_one: '{{count}} result is still under review',
   reviewTitle_other: '{{count}} results are still under review',
   reviewMessage: 'No position or award until you accept.',
-  more: 'and {{total}} more',
+  more: 'and {{total, number}} more',
   closedTitle: 'Race closed',
   closedMessage: 'The results are final.',
 } as const;
@@ -171,8 +168,8 @@ const awards = {
   final: 'Final',
   provisional: 'Provisional',
   mayChange: 'These awards can still change',
-  onCourse: '{{total}} on the course',
-  underReview: '{{total}} under review',
+  onCourse: '{{total, number}} on the course',
+  underReview: '{{total, number}} under review',
   onePrize: 'One prize a person',
   onePrizeMessage: 'Overall winners pass their category prize to the next athlete.',
   saveFailed: 'Couldn’t save the setting',
@@ -182,14 +179,7 @@ const awards = {
   emptyMessage: 'The top three overall and in each category appear here as athletes finish.',
 } as const;
 
-const discard = {
-  title: 'Discard what you entered?',
-  message: 'It hasn’t been saved yet.',
-  confirm: 'Discard',
-  cancel: 'Keep editing',
-} as const;
-
-export const organizer = { payment, roster, review, entry, guest, closing, awards, discard } as const;
+export const organizer = { payment, roster, review, entry, guest, closing, awards } as const;
 
 export const organizerErrors = {
   payment_unavailable: 'The card processor isn’t answering. Try again in a moment.',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
 import { PaymentActions } from '../../components/payment/PaymentActions';
 import { PaymentOverview } from '../../components/payment/PaymentOverview';
+import { useBanner } from '../../hooks/useBanner';
 import { usePayment } from '../../hooks/usePayment';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
@@ -18,14 +19,17 @@ const skeleton = (
 export function PaymentScreen({ route, navigation }: StackScreenProps<'Payment'>): ReactElement {
   const { raceId } = route.params;
   const query = usePayment(raceId);
+  const showBanner = useBanner();
+  const isDraft = query.data?.race.status === 'draft';
 
+  // The stack is replaced, so that Back does not return to the editor.
   function openRace(): void {
-    navigation.reset({
-      routes: [
-        { name: 'Home', params: { screen: 'Races' } },
-        { name: 'RaceDetail', params: { raceId } },
-      ],
-    });
+    const routes = [
+      { name: 'Home', params: { screen: 'Races' } },
+      { name: 'RaceDetail', params: { raceId } },
+    ] as const;
+    navigation.reset({ routes: isDraft ? [...routes, { name: 'ShareRace', params: { raceId } }] : [...routes] });
+    if (isDraft) showBanner({ tone: 'success', title: t('raceEditor.submit.published') });
   }
 
   return (

@@ -51,7 +51,7 @@ test.each(['24:12', '0:24:12', ' 24 : 12 '])(
     await renderRegistrations([buildRosterEntry()]);
     await fillManualTime(timeText);
 
-    await pressButton('Save time');
+    await pressButton('Save');
 
     expect(await screen.findByText('24:12 · Manual')).toBeOnTheScreen();
   },
@@ -61,7 +61,7 @@ test.each(['2412', '24:72', '0:00'])('the typed time %j gets a message and stays
   await renderRegistrations([buildRosterEntry()]);
   await fillManualTime(timeText);
 
-  await pressButton('Save time');
+  await pressButton('Save');
 
   expect(await screen.findByText('Type the time like 24:12 or 1:05:30.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Finish time')).toHaveDisplayValue(timeText);
@@ -74,7 +74,7 @@ test('a time that the server finds too fast is explained at its field', async ()
   });
   await fillManualTime('1:05');
 
-  await pressButton('Save time');
+  await pressButton('Save');
 
   expect(await screen.findByText(/Nobody runs this course that fast/)).toBeOnTheScreen();
 });
@@ -127,7 +127,7 @@ test('adding an entrant shows the bib and clears the form for the next one', asy
   await pickDateTime('Birth date', '1950-05-01');
   await userEvent.press(screen.getByRole('radio', { name: 'Female' }));
 
-  await pressButton('Add and assign a bib');
+  await pressButton('Save');
 
   expect(await screen.findByText('Edith Moor has bib 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');

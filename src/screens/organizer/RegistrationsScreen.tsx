@@ -4,32 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import {
   IconButton,
   QueryContent,
-  Row,
   Screen,
   ScreenScroll,
-  SkeletonBlock,
   StaleDataNotice,
   TextField,
   TopBar,
 } from '../../components/common';
 import { RosterContent } from '../../components/roster/RosterContent';
+import { RosterSkeleton } from '../../components/roster/RosterSkeleton';
 import { joinDetails } from '../../domain/format';
 import { type RaceWithRoster, useRoster } from '../../hooks/useRoster';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
 import { space } from '../../theme';
-
-const skeleton = (
-  <>
-    <Row gap={8}>
-      <SkeletonBlock height={36} width={64} />
-      <SkeletonBlock height={36} width={104} />
-      <SkeletonBlock height={36} width={96} />
-    </Row>
-    <SkeletonBlock height={26} width={96} />
-    <SkeletonBlock height={420} />
-  </>
-);
 
 function formatSubtitle({ race, entries }: RaceWithRoster): string {
   const counts = { registrationCount: entries.length, athleteLimit: race.effectiveAthleteLimit };
@@ -38,7 +25,6 @@ function formatSubtitle({ race, entries }: RaceWithRoster): string {
 
 export function RegistrationsScreen({ route }: StackScreenProps<'Registrations'>): ReactElement {
   const query = useRoster(route.params.raceId);
-  // Null while the search field is hidden.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
 
@@ -47,7 +33,7 @@ export function RegistrationsScreen({ route }: StackScreenProps<'Registrations'>
       <Screen>
         <TopBar title={t('organizer.roster.title')} />
         <ScreenScroll>
-          <QueryContent query={query} skeleton={skeleton} errorTitle={t('organizer.roster.loadFailed')}>
+          <QueryContent query={query} skeleton={<RosterSkeleton />} errorTitle={t('organizer.roster.loadFailed')}>
             {() => null}
           </QueryContent>
         </ScreenScroll>
@@ -90,7 +76,7 @@ export function RegistrationsScreen({ route }: StackScreenProps<'Registrations'>
       )}
       <RosterContent
         {...query.data}
-        searchText={searchText ?? ''}
+        searchText={searchText}
         onClearSearch={() => setSearchText(null)}
         onRefresh={query.refetch}
       />

@@ -139,3 +139,9 @@ async def test_event_of_a_replaced_checkout_does_not_fail_the_retry(
     await post_event(build_event("expired"))
 
     assert (await get_payment())["status"] == "pending"
+
+
+async def test_payment_that_belongs_to_no_race_is_logged(build_event, post_event, caplog):
+    await post_event(build_event("settled", id="cs_other"))
+
+    assert "Paid checkout id=cs_other belongs to no race, and may need a refund" in caplog.messages
