@@ -55,7 +55,13 @@ export class ApiRefusal extends Error {
 }
 
 function buildResponse(config: InternalAxiosRequestConfig, status: number, body: unknown): AxiosResponse {
-  return { config, status, statusText: '', headers: {}, data: JSON.stringify(body) };
+  return {
+    config,
+    status,
+    statusText: '',
+    headers: {},
+    data: config.responseType === 'text' ? body : JSON.stringify(body),
+  };
 }
 
 export function createInMemoryApi(isOnline: () => boolean): InMemoryApi {
