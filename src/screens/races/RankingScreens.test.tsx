@@ -34,6 +34,9 @@ async function renderRanking(
   return environment;
 }
 
+// The list renders further rows from a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 afterEach(() => focusManager.setFocused(undefined));
 
 test('pins the row of the signed-in athlete', async () => {
