@@ -2,7 +2,7 @@ import type { Units } from '../api/generated';
 import { formatDistanceValue } from './format';
 import { METERS_PER_UNIT } from './units';
 
-const SMALL_UNITS = {
+export const SMALL_UNITS = {
   km: { unit: 'm', metersPerUnit: 1, maxDistanceM: 999 },
   mi: { unit: 'ft', metersPerUnit: 0.3048, maxDistanceM: METERS_PER_UNIT.mi / 10 },
 };

@@ -18,6 +18,10 @@ export type RaceOutcome = 'finished' | 'underReview' | 'dnf' | 'dq' | 'pending';
 
 export type SummaryAction = 'save' | 'submit' | 'viewResult' | 'sticker' | 'discard';
 
+interface RunFigures extends Pick<SummaryRun, 'distanceM' | 'movingTimeS' | 'avgPaceSPerKm'> {
+  race: Pick<SummaryRace, 'courseDistanceM' | 'raceTimeS'> | null;
+}
+
 export interface HeadlineFigures {
   distanceM: number;
   timeS: number;
@@ -58,13 +62,13 @@ export function getLocalStart({
   return parseLocalDateTime(addMinutes(startedAt, utcOffsetMinutes).toISOString());
 }
 
-export function getRaceOutcome({ status, isUnderReview }: SummaryRace): RaceOutcome {
+export function getRaceOutcome({ status, isUnderReview }: Pick<SummaryRace, 'status' | 'isUnderReview'>): RaceOutcome {
   if (status === 'registered' || status === 'started') return 'pending';
   return isUnderReview ? 'underReview' : status;
 }
 
 /** A race finish uses its official figures, which leave out the warm-up and anything after the line. */
-export function getHeadlineFigures({ race, distanceM, movingTimeS, avgPaceSPerKm }: SummaryRun): HeadlineFigures {
+export function getHeadlineFigures({ race, distanceM, movingTimeS, avgPaceSPerKm }: RunFigures): HeadlineFigures {
   if (race?.raceTimeS == null) return { distanceM, timeS: movingTimeS, paceSPerKm: avgPaceSPerKm };
   const { courseDistanceM, raceTimeS } = race;
   return { distanceM: courseDistanceM, timeS: raceTimeS, paceSPerKm: calculatePaceSPerKm(raceTimeS, courseDistanceM) };
@@ -82,12 +86,6 @@ export function calculateSplitPaces(run: SummaryRun, units: Units): LegPace[] {
 export function findBestSplitPace(run: SummaryRun, units: Units): number | null {
   const wholeSplits = calculateSplitPaces(run, units).slice(0, Math.floor(run.distanceM / METERS_PER_UNIT[units]));
   return wholeSplits.length > 0 ? Math.min(...wholeSplits.map((split) => split.paceSPerKm)) : null;
-}
-
-/** Returns the course distance that a dnf did not cover. A live race counts from the last checkpoint passed. */
-export function calculateShortfallM(race: SummaryRace): number {
-  const lastCheckpoint = race.checkpoints[race.passageTimesS.length - 1];
-  return race.missingDistanceM ?? race.courseDistanceM - (lastCheckpoint?.distanceFromStartM ?? 0);
 }
 
 /** Marks the checkpoints of a live race, or else the two ends of the route. */

@@ -3,19 +3,28 @@ import type { ReactElement } from 'react';
 import type { Units } from '../../api/generated';
 import { formatDistanceWithUnit } from '../../domain/format';
 import { formatNearDistance } from '../../domain/nearDistance';
-import { calculateShortfallM, getRaceOutcome, type SummaryRace } from '../../domain/runSummary';
+import { getRaceOutcome, type SummaryRace } from '../../domain/runSummary';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatCheckpointName } from '../../i18n/labels';
 import { InlineNotice } from '../common';
 
-function describeShortfall(race: SummaryRace, units: Units): string {
-  if (race.mode === 'virtual') {
-    return t('summary.notices.virtualShortfall', { distance: formatDistanceWithUnit(race.courseDistanceM, units) });
+function describeDnf(race: SummaryRace, units: Units): { title: string; message: string } {
+  const { checkpoints, passageTimesS, courseDistanceM, missingDistanceM } = race;
+  if (missingDistanceM !== null) {
+    return {
+      title: t('summary.notices.shortfall', { distance: formatNearDistance(missingDistanceM, units) }),
+      message: t('summary.notices.fullDistance', { distance: formatDistanceWithUnit(courseDistanceM, units) }),
+    };
   }
-  if (race.passageTimesS.length === 0) return t('summary.notices.noPassage');
-  const checkpoint = formatCheckpointName(race.checkpoints, race.passageTimesS.length - 1, units);
-  return t('summary.notices.liveShortfall', { checkpoint });
+  const title = t('summary.notices.finishNotPassed');
+  const lastCheckpoint = checkpoints[passageTimesS.length - 1];
+  if (!lastCheckpoint) return { title, message: t('summary.notices.noPassage') };
+  const message = t('summary.notices.lastCheckpoint', {
+    checkpoint: formatCheckpointName(checkpoints, lastCheckpoint.order, units),
+    distance: formatNearDistance(courseDistanceM - lastCheckpoint.distanceFromStartM, units),
+  });
+  return { title, message };
 }
 
 /** Explains why a race run has no position. It renders nothing for a ranked or pending result. */
@@ -29,10 +38,7 @@ export function ResultNotice({ race }: { race: SummaryRace }): ReactElement | nu
       <InlineNotice tone="danger" icon="ban-outline" title={t('summary.notices.dq')} message={race.dqReason ?? ''} />
     );
   }
-  if (outcome === 'dnf') {
-    const title = t('summary.notices.shortfall', { distance: formatNearDistance(calculateShortfallM(race), units) });
-    return <InlineNotice tone="warning" icon="flag-outline" title={title} message={describeShortfall(race, units)} />;
-  }
+  if (outcome === 'dnf') return <InlineNotice tone="warning" icon="flag-outline" {...describeDnf(race, units)} />;
   if (!race.isCounted) {
     return (
       <InlineNotice
