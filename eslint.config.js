@@ -17,7 +17,16 @@ function forbidImports(files, directories = []) {
 module.exports = defineConfig([
   { ignores: ['backend/', 'src/api/generated/', '**/dist/', '**/.expo/', 'test-results/', 'playwright-report/'] },
   expoConfig,
-  { rules: { 'no-nested-ternary': 'error' } },
+  {
+    rules: {
+      'no-nested-ternary': 'error',
+      // These rules parse every imported package, and tsc already reports what they find.
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
