@@ -1,9 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { addAuthRoutes, addProfileRoutes } from '../dev/inMemoryApi/accountRoutes';
 import type { Profile } from '../src/api/generated';
 import { buildProfile } from './builders';
-import { pressButton } from './renderApp';
+import { fillField, pressButton } from './renderApp';
 import { createTestEnvironment, type TestEnvironment } from './testEnvironment';
 
 /** Builds a test environment whose API serves the account of `profile`, without signing in. */
@@ -22,12 +20,6 @@ export async function createSignedInEnvironment(profile: Profile = buildProfile(
 
 export function getRequestBodies({ api }: TestEnvironment, path: string) {
   return api.requests.filter((request) => request.path === path).map((request) => request.body);
-}
-
-/** userEvent is not used, because it fails when the change itself closes the screen. */
-export async function fillField(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
 }
 
 export async function submitSignIn(email = 'ada@example.com', password = 'correct horse') {

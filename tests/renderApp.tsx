@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 
 import { AppNavigator } from '../src/navigation/AppNavigator';
@@ -29,6 +29,12 @@ export async function renderApp<Name extends keyof StackRoutes>(
 
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** userEvent is not used, because it fails when the change itself closes the screen. */
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 /** Sets the DateTimeField with `label`. `text` is yyyy-MM-dd or HH:mm. */

@@ -74,5 +74,5 @@ export function addProfileRoutes(api: InMemoryApi, profile: Profile): void {
     profile.consentAt = null;
     return profile;
   });
-  api.addRoute<ExportAccountDataData, unknown>('GET', '/me/export', () => ({ runs: [] }));
+  api.addRoute<ExportAccountDataData, string>('GET', '/me/export', () => '{"runs":[]}');
 }

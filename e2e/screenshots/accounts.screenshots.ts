@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
-
+import { signOut } from '../../src/api/generated';
 import { fillField, signUp, submitSignIn } from '../support/accounts';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
-import { createUser, locateText, openApp, pressButton, test } from '../support/fixtures';
-import { setConditions } from '../support/simulator';
+import { abortRequests, captureWithText, suspendRequests } from '../support/capture';
+import { createUser, openApp, pressButton, test } from '../support/fixtures';
+import { createRaceEntry, holdFinish, startRun } from '../support/runScreens';
+import { runDistance, setConditions } from '../support/simulator';
 
 const LONG_NAME = 'Maria Wilhelmina Constantia van der Meulen-Oosterhuis de Albuquerque e Vasconcel';
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await locateText(page, text).scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
 
 test('sign in', async ({ page }) => {
   await page.goto('/');
@@ -78,4 +73,32 @@ test('profile', async ({ page }) => {
 test('profile with a long name and no consent', async ({ page }) => {
   await openApp(page, await createUser({ displayName: LONG_NAME, hasConsent: false, units: 'mi' }), '/profile');
   await captureWithText(page, LONG_NAME, 'profile-no-consent');
+});
+
+test('signed out in mid-run', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user);
+  await startRun(page);
+  await signOut({ client: user.client });
+  await runDistance(page, 300);
+  await captureWithText(page, 'Your run is still recording', 'auth-sign-in-recording');
+});
+
+test('sign out with an unsent run', async ({ page }) => {
+  await abortRequests(page, '/runs');
+  await openApp(page, await createUser());
+  await startRun(page);
+  await runDistance(page, 300);
+  await holdFinish(page);
+  await page.goto('/profile');
+  await pressButton(page, 'Sign out');
+  await captureWithText(page, '1 run hasn’t uploaded yet', 'profile-sign-out-unsent');
+});
+
+test('push banner', async ({ page }) => {
+  const { runner } = await createRaceEntry();
+  await openApp(page, runner, '/profile');
+  await pressButton(page, 'Open the dev panel');
+  await pressButton(page, 'Send a result push');
+  await captureWithText(page, 'Your result is in', 'push-banner');
 });

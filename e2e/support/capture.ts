@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from './addresses';
+import { locateText } from './fixtures';
 
 // The default size is last, so that a test continues at that size.
 const PHONES = [
@@ -31,6 +32,12 @@ export async function captureScreen(page: Page, name: string) {
       });
     }
   }
+}
+
+/** Captures the screen once `text` has appeared and is scrolled into view. */
+export async function captureWithText(page: Page, text: string | RegExp, name: string) {
+  await locateText(page, text).scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
 }
 
 /** Leaves the API requests that match `pathGlob` unanswered, to show a loading state. */

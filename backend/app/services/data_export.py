@@ -73,7 +73,8 @@ async def _load_point_page(db: AsyncSession, run: Run, start_index: int) -> list
             t=origin_ms + point.time_ms,
             lat=point.lat,
             lon=point.lon,
-            accuracy_m=point.accuracy_m,
+            # The column has single precision, so 5.3 reads back as 5.300000190734863.
+            accuracy_m=None if point.accuracy_m is None else round(point.accuracy_m, 2),
             mocked=point.is_mocked,
         )
         for point in unpack_points(PackedBatch(*row) for row in rows)

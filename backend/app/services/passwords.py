@@ -6,11 +6,12 @@ from collections.abc import Callable
 from concurrent.futures import Executor
 from typing import TypeVar
 
-from passlib.hash import bcrypt_sha256
+from passlib.context import CryptContext
 
 from app.core.errors import UnavailableError
 
-BCRYPT_ROUNDS = 12
+# Plain bcrypt refuses NUL and any password above 72 bytes.
+CRYPT_CONTEXT = CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=12)
 # One hash takes about 0.3 s of CPU. A single thread leaves the worker's event loop its share for uploads.
 HASHING_THREAD_COUNT = 1
 # A longer queue would outlast the app's 20 s request timeout.
@@ -26,8 +27,7 @@ def normalize_password(password: str) -> str:
 
 
 def calculate_password_hash(password: str) -> str:
-    # Plain bcrypt refuses NUL and any password above 72 bytes.
-    return bcrypt_sha256.using(rounds=BCRYPT_ROUNDS).hash(normalize_password(password))
+    return CRYPT_CONTEXT.hash(normalize_password(password))
 
 
 class PasswordHasher:
@@ -43,7 +43,7 @@ class PasswordHasher:
             # Equal work keeps the response time from revealing whether the account exists.
             await self.hash_password(password)
             return False
-        return await self._run_in_executor(lambda: bcrypt_sha256.verify(normalize_password(password), password_hash))
+        return await self._run_in_executor(lambda: CRYPT_CONTEXT.verify(normalize_password(password), password_hash))
 
     async def _run_in_executor(self, function: Callable[[], Output]) -> Output:
         if self._pending_count >= MAX_PENDING_HASH_COUNT:

@@ -5,4 +5,4 @@ from app.services import passwords
 
 @pytest.fixture(autouse=True)
 def use_minimum_bcrypt_rounds(monkeypatch):
-    monkeypatch.setattr(passwords, "BCRYPT_ROUNDS", 4)
+    monkeypatch.setattr(passwords, "CRYPT_CONTEXT", passwords.CRYPT_CONTEXT.copy(bcrypt_sha256__rounds=4))

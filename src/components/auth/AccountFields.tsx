@@ -2,6 +2,7 @@
 
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 
 import { t } from '../../i18n';
 import { FormTextField, IconButton } from '../common';
@@ -11,6 +12,11 @@ type AccountFieldProps<Values extends FieldValues> = Omit<
   ComponentProps<typeof FormTextField<Values, Values>>,
   'label'
 > & { label?: string };
+
+/** Makes the return key move to the next field while the keyboard stays open. */
+export function buildNextKeyProps(focusNextField: () => void): TextInputProps {
+  return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
+}
 
 export function NameField<Values extends FieldValues>(props: AccountFieldProps<Values>): ReactElement {
   return (

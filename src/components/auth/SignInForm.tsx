@@ -12,7 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { MIN_TARGET_SIZE } from '../../theme';
 import { ActionButton, AppText, Column, ErrorNotice, Row, TextLink } from '../common';
-import { EmailField, PasswordField } from './AccountFields';
+import { buildNextKeyProps, EmailField, PasswordField } from './AccountFields';
 import { emailSchema, passwordSchema } from './fieldSchemas';
 import { PlatformSignInButton } from './PlatformSignInButton';
 
@@ -40,13 +40,7 @@ export function SignInForm(): ReactElement {
 
   return (
     <Column gap={12}>
-      <EmailField
-        control={control}
-        name="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <EmailField control={control} name="email" {...buildNextKeyProps(() => setFocus('password'))} />
       <PasswordField
         control={control}
         name="password"

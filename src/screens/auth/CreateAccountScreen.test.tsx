@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
-import { createAccountEnvironment, fillField } from '../../../tests/accountEnvironment';
+import { createAccountEnvironment } from '../../../tests/accountEnvironment';
 import { buildProfile } from '../../../tests/builders';
-import { pressButton, renderApp } from '../../../tests/renderApp';
+import { fillField, pressButton, renderApp } from '../../../tests/renderApp';
 import type { TestEnvironment } from '../../../tests/testEnvironment';
 
 let environment: TestEnvironment;

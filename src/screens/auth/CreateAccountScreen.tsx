@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { startSignUpMutation } from '../../api/generated/@tanstack/react-query.gen';
-import { EmailField, NameField, NewPasswordField } from '../../components/auth/AccountFields';
+import { buildNextKeyProps, EmailField, NameField, NewPasswordField } from '../../components/auth/AccountFields';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { emailSchema, nameSchema, newPasswordSchema } from '../../components/auth/fieldSchemas';
 import { ActionButton, ErrorNotice } from '../../components/common';
@@ -28,20 +28,8 @@ export function CreateAccountScreen({ navigation, route }: StackScreenProps<'Cre
 
   return (
     <AuthPage title={t('auth.createAccount.title')} message={t('auth.createAccount.message')}>
-      <NameField
-        control={control}
-        name="displayName"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <EmailField
-        control={control}
-        name="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <NameField control={control} name="displayName" {...buildNextKeyProps(() => setFocus('email'))} />
+      <EmailField control={control} name="email" {...buildNextKeyProps(() => setFocus('password'))} />
       <NewPasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
       <ErrorNotice title={t('auth.createAccount.failed')} error={signUp.error} />
       <ActionButton label={t('auth.createAccount.submit')} isBusy={signUp.isPending} onPress={submitForm} />

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createAccountEnvironment, fillField, getRequestBodies, submitSignIn } from '../../../tests/accountEnvironment';
+import { createAccountEnvironment, getRequestBodies, submitSignIn } from '../../../tests/accountEnvironment';
 import { TEST_TIME_MS } from '../../../tests/builders';
-import { pressButton, renderApp } from '../../../tests/renderApp';
+import { fillField, pressButton, renderApp } from '../../../tests/renderApp';
 import type { TestEnvironment } from '../../../tests/testEnvironment';
 
 let environment: TestEnvironment;

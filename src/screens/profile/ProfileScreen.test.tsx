@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
-import { createSignedInEnvironment, fillField, getRequestBodies } from '../../../tests/accountEnvironment';
-import { pressButton, renderApp } from '../../../tests/renderApp';
+import { createSignedInEnvironment, getRequestBodies } from '../../../tests/accountEnvironment';
+import { fillField, pressButton, renderApp } from '../../../tests/renderApp';
 import { finishRun, runDistance, startRun } from '../../../tests/runner';
 import type { TestEnvironment } from '../../../tests/testEnvironment';
 import { usePreferenceStore } from '../../stores/preferenceStore';
