@@ -19,6 +19,10 @@ test('setup without races, permissions and a free run', async ({ page }) => {
   await expect(locateText(page, 'No race to run yet')).toBeVisible();
   await captureScreen(page, 'run-setup-no-race');
 
+  await selectOption(page, 'Challenge');
+  await expect(locateText(page, 'No active challenge')).toBeVisible();
+  await captureScreen(page, 'run-setup-no-challenge');
+
   await selectOption(page, 'Free run');
   for (const permission of ['servicesOff', 'denied', 'approximate'] as const) {
     await setConditions(page, { permission });
@@ -140,7 +144,7 @@ test('a five-lap marathon with a long name, in miles', async ({ page }) => {
   await expect(page.getByLabel('Mi 10.56, passed')).toBeVisible();
   await captureScreen(page, 'run-live-marathon');
   await holdFinish(page);
-  await expect(locateText(page, /short of the finish/)).toBeVisible();
+  await expect(locateText(page, 'No finish was recorded')).toBeVisible();
   await captureScreen(page, 'summary-dnf-marathon');
 });
 

@@ -45,7 +45,7 @@ test('a finish under review, and a run that replaces it', async ({ page }) => {
   await pressButton(page, 'Submit to race');
   await expect(page.getByRole('radio', { name: /Coastline/ })).toBeVisible();
   await captureScreen(page, 'summary-submit');
-  await pressButton(page, 'Submit');
+  await pressButton(page, 'Submit run');
   await expect(locateText(page, 'Replace your result?')).toBeVisible();
   await captureScreen(page, 'summary-replace');
 });

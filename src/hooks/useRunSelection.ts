@@ -1,14 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { MyRaces, RaceDetail, RunKind } from '../api/generated';
+import type { ChallengeSummary, MyRaces, RaceDetail, RunKind } from '../api/generated';
+import { isChallengeOpen, sortChallenges } from '../domain/challenges';
 import { hasLiveRaceToRun, listRacesToRun } from '../domain/raceChoices';
 import { buildRaceTarget } from '../domain/runTarget';
 import type { TabRoutes } from '../navigation/stack';
+import { useChallenges } from './useChallenges';
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { useMyRaces } from './useMyRaces';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import type { RunPlan } from './useRunPreparation';
+import { useToday } from './useToday';
 
 const WINDOW_REFRESH_INTERVAL_MS = 30_000;
 
@@ -26,6 +29,9 @@ interface RunSelection {
   racesQuery: UseQueryResult<MyRaces>;
   races: RaceDetail[];
   selectedRace: RaceDetail | undefined;
+  challengesQuery: UseQueryResult<ChallengeSummary[]>;
+  challenges: ChallengeSummary[];
+  selectedChallenge: ChallengeSummary | undefined;
   select: (changes: Choice) => void;
   refetchChoices: () => Promise<unknown>;
 }
@@ -44,21 +50,31 @@ function buildRacePlan(race: RaceDetail | undefined): RunPlan | null {
   };
 }
 
+function buildChallengePlan(challenge: ChallengeSummary | undefined): RunPlan | null {
+  return challenge ? { target: { kind: 'challenge', challenge: { id: challenge.id, name: challenge.name } } } : null;
+}
+
 /** Holds what the runner is about to run. Each new `preselection` replaces their earlier choice. */
 export function useRunSelection(preselection: TabRoutes['Run']): RunSelection {
   const nowMs = useCurrentTimeMs(WINDOW_REFRESH_INTERVAL_MS);
+  const today = useToday();
   const racesQuery = useMyRaces();
+  const challengesQuery = useChallenges();
   useRefetchOnFocus(racesQuery.refetch);
   const [state, setState] = useState({ preselection, choice: parsePreselection(preselection) });
   const choice = state.preselection === preselection ? state.choice : parsePreselection(preselection);
 
   const races = listRacesToRun(racesQuery.data?.details ?? [], nowMs);
   const selectedRace = races.find(({ id }) => id === choice.raceId) ?? races[0];
+  const challenges = sortChallenges(challengesQuery.data ?? [], today).filter((challenge) =>
+    isChallengeOpen(challenge, today),
+  );
+  const selectedChallenge = challenges.find(({ id }) => id === choice.challengeId) ?? challenges[0];
   const kind = choice.kind ?? (hasLiveRaceToRun(races) ? 'race' : 'free');
   const plans: Record<RunKind, RunPlan | null> = {
     free: { target: { kind: 'free' } },
     race: buildRacePlan(selectedRace),
-    challenge: null,
+    challenge: buildChallengePlan(selectedChallenge),
   };
 
   return {
@@ -68,7 +84,10 @@ export function useRunSelection(preselection: TabRoutes['Run']): RunSelection {
     racesQuery,
     races,
     selectedRace,
+    challengesQuery,
+    challenges,
+    selectedChallenge,
     select: (changes) => setState({ preselection, choice: { ...choice, ...changes } }),
-    refetchChoices: racesQuery.refetch,
+    refetchChoices: () => Promise.all([racesQuery.refetch(), challengesQuery.refetch()]),
   };
 }

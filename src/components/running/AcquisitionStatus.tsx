@@ -74,7 +74,7 @@ export function AcquisitionStatus({ acquisition, state, hasBackgroundLocation }:
             : t(`run.gps.states.${state}.message`, { meters: MAX_ACCURACY_M })}
         </AppText>
       </Column>
-      {race && startLineDistanceM !== null && <StartLineTag race={race} distanceM={startLineDistanceM} />}
+      {race && isReady && startLineDistanceM !== null && <StartLineTag race={race} distanceM={startLineDistanceM} />}
     </>
   );
 }

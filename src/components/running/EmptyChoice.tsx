@@ -18,7 +18,7 @@ export function EmptyChoice({ icon, title, message, children }: EmptyChoiceProps
   return (
     <Card style={styles.card}>
       <IconDisc icon={icon} tone="brand" size={useIsShortScreen() ? 56 : 88} />
-      <Column gap={6}>
+      <Column gap={6} style={styles.text}>
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
@@ -33,4 +33,5 @@ export function EmptyChoice({ icon, title, message, children }: EmptyChoiceProps
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 16, alignItems: 'center', justifyContent: 'center', borderRadius: radius.panel },
+  text: { maxWidth: 260 },
 });

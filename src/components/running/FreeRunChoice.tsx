@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { usePreferenceStore } from '../../stores/preferenceStore';
 import { radius, space } from '../../theme';
-import { AppText, IconDisc, ListCard } from '../common';
-import { SwitchRow } from '../common/SwitchRow';
+import { AppText, IconDisc, ListCard, SwitchRow } from '../common';
 import { TrackArtwork } from './TrackArtwork';
 
 export function FreeRunChoice(): ReactElement {

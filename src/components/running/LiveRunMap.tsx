@@ -30,6 +30,7 @@ export function LiveRunMap({ isPaused, isGpsLost }: { isPaused: boolean; isGpsLo
   const styles = useStyles();
   const [selectRun] = useState(createThrottledRunSelector);
   const run = useRunStore(selectRun);
+  const passageTimesS = useRunStore(({ activeRun }) => activeRun?.standing?.passageTimesS);
   if (!run) return null;
   const liveRace = run.target.kind === 'race' && run.target.race.mode === 'live' ? run.target.race : null;
 
@@ -39,11 +40,7 @@ export function LiveRunMap({ isPaused, isGpsLost }: { isPaused: boolean; isGpsLo
       label={t('run.live.mapLabel')}
       course={liveRace?.outline}
       track={run.segments}
-      markers={
-        liveRace
-          ? buildCheckpointMarkers(liveRace.checkpoints, run.standing?.passageTimesS ?? [])
-          : buildStartMarkers(run)
-      }
+      markers={liveRace ? buildCheckpointMarkers(liveRace.checkpoints, passageTimesS ?? []) : buildStartMarkers(run)}
       position={run.position}
       isPositionStale={isPaused || isGpsLost}
       style={styles.map}

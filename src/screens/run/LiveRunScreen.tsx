@@ -49,7 +49,7 @@ function LiveRun({ target }: { target: RunTarget }): ReactElement {
     <>
       {/* It scrolls only with large text. Otherwise the map absorbs every change of height. */}
       <ScreenScroll alwaysBounceVertical={false} contentContainerStyle={{ gap: 10, paddingBottom: isCompact ? 8 : 24 }}>
-        <LiveRunHeader target={target} isGpsLost={isSignalLost} isCompact={isCompact} />
+        <LiveRunHeader target={target} isGpsLost={isSignalLost} />
         <LiveRunNotice isGpsLost={isSignalLost} />
         <LiveRunMap isPaused={isPaused} isGpsLost={isSignalLost} />
         <Column gap={4} style={{ marginBottom: isCompact ? 0 : 6 }}>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -9,19 +10,39 @@ import {
   SkeletonBlock,
   TabTitleBar,
 } from '../../components/common';
+import { ChallengeChoices } from '../../components/running/ChallengeChoices';
 import { FreeRunChoice } from '../../components/running/FreeRunChoice';
 import { PermissionSheet } from '../../components/running/PermissionSheet';
 import { NoRaceToRun, RaceChoices } from '../../components/running/RaceChoices';
 import { RunSetupActions } from '../../components/running/RunSetupActions';
 import { UnsentRunsNotice } from '../../components/running/UnsentRunsNotice';
+import { WeekDistancePill } from '../../components/running/WeekDistancePill';
 import { useRunPreparation } from '../../hooks/useRunPreparation';
 import { useRunSelection } from '../../hooks/useRunSelection';
 import { t } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/stack';
 import { radius } from '../../theme';
 
-const RUN_KINDS = ['free', 'race'] as const;
-const SKELETON = <SkeletonBlock height={240} borderRadius={radius.panel} />;
+const RUN_KINDS = ['free', 'race', 'challenge'] as const;
+
+interface ChoiceContentProps<Data> {
+  query: UseQueryResult<Data>;
+  errorTitle: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Stored choices get no notice that they are stale: a run starts just as well offline. */
+function ChoiceContent<Data>({ query, errorTitle, children }: ChoiceContentProps<Data>): ReactElement {
+  return (
+    <QueryContent
+      query={{ ...query, error: query.data === undefined ? query.error : null }}
+      errorTitle={errorTitle}
+      skeleton={<SkeletonBlock height={280} borderRadius={radius.panel} />}
+    >
+      {children}
+    </QueryContent>
+  );
+}
 
 export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): ReactElement {
   const selection = useRunSelection(route.params);
@@ -30,7 +51,10 @@ export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): Re
 
   return (
     <Screen isTabRoot>
-      <TabTitleBar title={t('common.tabs.Run')} />
+      <TabTitleBar
+        title={t('common.tabs.Run')}
+        trailing={<WeekDistancePill onPress={() => navigation.navigate('Progress')} />}
+      />
       <ScreenScroll onRefresh={selection.refetchChoices} contentContainerStyle={styles.content}>
         <SegmentedControl
           label={t('run.setup.kind')}
@@ -41,7 +65,7 @@ export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): Re
         <UnsentRunsNotice />
         {kind === 'free' && <FreeRunChoice />}
         {kind === 'race' && (
-          <QueryContent query={selection.racesQuery} errorTitle={t('run.setup.race.loadFailed')} skeleton={SKELETON}>
+          <ChoiceContent query={selection.racesQuery} errorTitle={t('run.setup.race.loadFailed')}>
             {({ details }) =>
               selectedRace ? (
                 <RaceChoices
@@ -54,7 +78,18 @@ export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): Re
                 <NoRaceToRun nextRace={details.find((race) => Date.parse(race.windowStart) > nowMs)} />
               )
             }
-          </QueryContent>
+          </ChoiceContent>
+        )}
+        {kind === 'challenge' && (
+          <ChoiceContent query={selection.challengesQuery} errorTitle={t('run.setup.challenge.loadFailed')}>
+            {() => (
+              <ChallengeChoices
+                challenges={selection.challenges}
+                selectedChallenge={selection.selectedChallenge}
+                onSelect={(challengeId) => select({ kind, challengeId })}
+              />
+            )}
+          </ChoiceContent>
         )}
       </ScreenScroll>
       <RunSetupActions
