@@ -100,7 +100,11 @@ class RankingCache:
             self._entries.pop(race_id, None)
         except Exception as error:
             # The entry stays marked as changed, so a later pass retries. Other races must not stop updating.
-            logger.error("Cannot rebuild the ranking of race id=%s: %s", race_id, type(error).__name__)
+            if not entry.is_failure_logged:
+                logger.error("Cannot rebuild the ranking of race id=%s: %s", race_id, type(error).__name__)
+            entry.is_failure_logged = True
+        else:
+            entry.is_failure_logged = False
 
     def _access_entry(self, race_id: UUID) -> RankingCacheEntry:
         entry = self._entries.get(race_id)

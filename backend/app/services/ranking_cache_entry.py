@@ -35,6 +35,7 @@ class RankingCacheEntry:
         # None until the first load has ended.
         self.encoder: RankingEncoder | None = None
         self.last_read_at = get_time()
+        self.is_failure_logged = False
         self._last_rebuild_at = get_time()
         self._changed_registration_ids: set[UUID] = set()
         self._needs_full_load = True

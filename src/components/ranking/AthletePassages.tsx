@@ -45,7 +45,7 @@ export function AthletePassages({ race, splits }: { race: RaceDetail; splits: At
       )}
       <SectionHeader title={t('common.passages.title')} caption={formatGapCaption(row)} />
       <PassageTable {...passages} />
-      <SplitList splits={splitItems} />
+      {splitItems.length > 1 && <SplitList splits={splitItems} />}
     </>
   );
 }

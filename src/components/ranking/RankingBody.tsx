@@ -5,6 +5,7 @@ import type { RaceDetail, RankingSection, RankingView } from '../../api/generate
 import type { RankingFilter, RankingViewState } from '../../hooks/useRankingView';
 import { space } from '../../theme';
 import { Separator, StaleDataNotice } from '../common';
+import { UnsentRunsNotice } from '../running/UnsentRunsNotice';
 import { AthleteRow } from './AthleteRow';
 import { RankingFooter } from './RankingFooter';
 import { RankingList } from './RankingList';
@@ -47,11 +48,10 @@ export function RankingBody({ race, mode, filter, ranking, onShowOverall }: Rank
   const footer = <RankingFooter race={race} categoryId={filter.categoryId} finisherCount={finisherCount} />;
   return (
     <>
-      {error !== null && (
-        <View style={styles.notice}>
-          <StaleDataNotice error={error} />
-        </View>
-      )}
+      <View style={styles.notices}>
+        <StaleDataNotice error={error} />
+        <UnsentRunsNotice />
+      </View>
       {emptyReason ? (
         <EmptyRanking
           raceId={race.id}
@@ -82,5 +82,5 @@ export function RankingBody({ race, mode, filter, ranking, onShowOverall }: Rank
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: space.gutter, paddingVertical: 4 },
+  notices: { gap: 8, paddingHorizontal: space.gutter },
 });

@@ -5,6 +5,7 @@ import { parseApiFailure } from '../../api/apiFailure';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/errorText';
 import { ActionButton, type IconName, ScreenScroll, StatePanel } from '../common';
+import { UnsentRunsNotice } from '../running/UnsentRunsNotice';
 
 const EMPTY_ICONS = {
   noAthletes: 'people-outline',
@@ -58,6 +59,7 @@ export function RankingError({ error, isFetching, refetch }: RankingErrorProps):
   const message = parseApiFailure(error).code === 'network' ? t('ranking.retrying') : getErrorText(error);
   return (
     <ScreenScroll>
+      <UnsentRunsNotice />
       <StatePanel icon="cloud-offline-outline" tone="danger" title={t('ranking.loadFailed')} message={message}>
         <ActionButton icon="refresh" label={t('common.tryAgain')} isBusy={isFetching} onPress={refetch} />
       </StatePanel>
