@@ -2,15 +2,19 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import type { RunPage } from './generated';
+import { listRunsInfiniteQueryKey } from './generated/@tanstack/react-query.gen';
+
 // Increment when a persisted response changes shape. The cache is then dropped and fetched again.
 const CACHE_VERSION = '1';
+const MAX_STORED_HISTORY_PAGE_COUNT = 5;
 
 /** Spread into the options of a query that must be readable offline. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
@@ -20,11 +24,32 @@ export interface QueryPersistence {
   deleteCache(): Promise<void>;
 }
 
+/** Drops every thumbnail: if the app is not opened again, nothing could delete a stored one when its track expires. */
+function buildStoredHistory({ pages, pageParams }: InfiniteData<RunPage>): InfiniteData<RunPage> {
+  return {
+    pageParams: pageParams.slice(0, MAX_STORED_HISTORY_PAGE_COUNT),
+    pages: pages
+      .slice(0, MAX_STORED_HISTORY_PAGE_COUNT)
+      .map((page) => ({ ...page, items: page.items.map((run) => ({ ...run, thumbnail: [] })) })),
+  };
+}
+
+function buildStoredData(queryKey: QueryKey, data: unknown): unknown {
+  const isHistory = partialMatchKey(queryKey, listRunsInfiniteQueryKey());
+  return isHistory ? buildStoredHistory(data as InfiniteData<RunPage>) : data;
+}
+
 /** Stores each query as its last success: an axios error holds the request's bearer token. */
 function serializeCache(cache: PersistedClient): string {
   const queries = cache.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data: buildStoredData(query.queryKey, query.state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   }));
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }

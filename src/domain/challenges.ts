@@ -7,6 +7,10 @@ import { METERS_PER_UNIT } from './units';
 
 export type ChallengeStatus = 'upcoming' | 'active' | 'completed' | 'ended';
 
+export type ChallengeDates = Pick<ChallengeSummary, 'startDate' | 'endDate'>;
+
+type ChallengeTotals = Pick<ChallengeSummary, 'targetKm' | 'accumulatedKm'>;
+
 // Absorbs floating-point error in a sum that equals the target.
 const TARGET_TOLERANCE_M = 0.001;
 
@@ -15,17 +19,17 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 }
 
 /** Tells whether a run on `today` counts. It still does after the target is reached. */
-export function isChallengeOpen({ startDate, endDate }: ChallengeSummary, today: string): boolean {
+export function isChallengeOpen({ startDate, endDate }: ChallengeDates, today: string): boolean {
   return startDate <= today && today <= endDate;
 }
 
-export function calculateRemainingDistanceM({ targetKm, accumulatedKm }: ChallengeSummary): number {
+export function calculateRemainingDistanceM({ targetKm, accumulatedKm }: ChallengeTotals): number {
   const remainingM = (targetKm - accumulatedKm) * METERS_PER_UNIT.km;
   return remainingM > TARGET_TOLERANCE_M ? remainingM : 0;
 }
 
 /** Returns a value from 0 to 1. */
-export function calculateCompletedFraction(challenge: ChallengeSummary): number {
+export function calculateCompletedFraction(challenge: ChallengeTotals): number {
   return calculateRemainingDistanceM(challenge) === 0 ? 1 : challenge.accumulatedKm / challenge.targetKm;
 }
 
@@ -35,10 +39,15 @@ export function getChallengeStatus(challenge: ChallengeSummary, today: string): 
   return today > challenge.endDate ? 'ended' : 'active';
 }
 
-/** Counts the days on which a run can still count, including `today`. */
-export function countRemainingDays({ startDate, endDate }: ChallengeSummary, today: string): number {
-  const firstDate = today < startDate ? startDate : today;
-  return Math.max(0, countDaysBetween(firstDate, endDate) + 1);
+/** Counts both dates. */
+export function countChallengeDays({ startDate, endDate }: ChallengeDates): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+/** Spreads the remaining distance over the challenge's days after `today`, or over `today` if it is the last one. */
+export function calculateDailyDistanceM(challenge: ChallengeSummary, today: string): number {
+  const dayCount = Math.min(countChallengeDays(challenge), countDaysBetween(today, challenge.endDate));
+  return calculateRemainingDistanceM(challenge) / Math.max(1, dayCount);
 }
 
 /** Orders active challenges by nearest end, then upcoming ones by nearest start, then the rest by latest end. */

@@ -1,12 +1,44 @@
 import type { ReactElement } from 'react';
 
-import { Screen, TabTitleBar } from '../../components/common';
+import { ChallengeList } from '../../components/challenges/ChallengeList';
+import { ActionButton, QueryContent, Screen, ScreenScroll, SkeletonBlock, TabTitleBar } from '../../components/common';
+import { useChallenges } from '../../hooks/useChallenges';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { t } from '../../i18n';
+import type { TabScreenProps } from '../../navigation/stack';
+import { radius } from '../../theme';
 
-export function ChallengesScreen(): ReactElement {
+const SKELETON = (
+  <>
+    <SkeletonBlock height={228} borderRadius={radius.panel} />
+    <SkeletonBlock height={134} />
+    <SkeletonBlock height={134} />
+  </>
+);
+
+export function ChallengesScreen({ navigation }: TabScreenProps<'Challenges'>): ReactElement {
+  const query = useChallenges();
+  useRefetchOnFocus(query.refetch);
+
   return (
     <Screen isTabRoot>
-      <TabTitleBar title={t('common.tabs.Challenges')} />
+      <TabTitleBar
+        title={t('common.tabs.Challenges')}
+        trailing={
+          <ActionButton
+            isCompact
+            variant="secondary"
+            icon="add"
+            label={t('common.create')}
+            onPress={() => navigation.navigate('CreateChallenge')}
+          />
+        }
+      />
+      <ScreenScroll onRefresh={query.refetch}>
+        <QueryContent query={query} errorTitle={t('challenges.loadFailed')} skeleton={SKELETON}>
+          {(challenges) => <ChallengeList challenges={challenges} />}
+        </QueryContent>
+      </ScreenScroll>
     </Screen>
   );
 }

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+import { subHours, subWeeks } from 'date-fns';
+
+import type { Progress } from '../../src/api/generated';
+import { API_URL } from '../support/addresses';
+import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { createUser, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { createPublishedRace } from '../support/races';
+import { registerAthlete } from '../support/registrations';
+import { createFreeRun, runRace } from '../support/runs';
+
+const DISTANCES_KM = [14.2, 16.8, 15.1, 19.4, 0, 17.6, 21.3, 23, 20.2, 26.4, 28.1, 24.6];
+const PACES_S_PER_KM = [352, 349, 351, 343, 0, 345, 338, 334, 336, 328, 326, 318];
+
+/** Replaces the weekly totals in the server's response, to show a training history that is slow to upload. */
+async function overrideWeeks(page: Page, distancesKm: number[]) {
+  await page.route(`${API_URL}/me/progress*`, async (route) => {
+    const response = await route.fetch();
+    const progress: Progress = await response.json();
+    const weeks = progress.weeks.map(({ startDate }, index) => {
+      const distanceKm = distancesKm[index] ?? 0;
+      const movingTimeS = Math.round(distanceKm * (PACES_S_PER_KM[index] ?? 0));
+      return { startDate, distanceM: distanceKm * 1000, movingTimeS, runCount: Math.ceil(distanceKm / 10) };
+    });
+    await route.fulfill({ response, json: { weeks } });
+  });
+}
+
+test('chart and history', async ({ page }) => {
+  const user = await createUser();
+  const race = await createPublishedRace(await createUser());
+  await registerAthlete(user, race.id);
+  await Promise.all([
+    runRace(user, race, { finishTimeS: 1452 }),
+    createFreeRun(user, { distanceM: 6400, paceSPerKm: 326, startedAt: subHours(new Date(), 48) }),
+    createFreeRun(user, { distanceM: 8150, paceSPerKm: 321, startedAt: subHours(new Date(), 96) }),
+    createFreeRun(user, { distanceM: 4200, paceSPerKm: 354, startedAt: subWeeks(new Date(), 14) }),
+  ]);
+  await overrideWeeks(page, DISTANCES_KM);
+
+  await openApp(page, user, '/progress');
+  await locateText(page, '226.7').waitFor();
+  await captureScreen(page, 'progress-loaded');
+  await pressButton(page, /20\.2 km/);
+  await captureScreen(page, 'progress-week-selected');
+
+  await abortRequests(page, '/**');
+  await page.reload();
+  await locateText(page, 'You’re offline').waitFor();
+  await captureScreen(page, 'progress-offline');
+});
+
+test('extreme charts in miles', async ({ page }) => {
+  const user = await createUser({ units: 'mi' });
+  await createFreeRun(user, { startedAt: subWeeks(new Date(), 14) });
+  await openApp(page, user, '/progress');
+  await locateText(page, 'Average pace').waitFor();
+  await captureScreen(page, 'progress-no-recent-runs');
+
+  await createFreeRun(user, { paceSPerKm: 420 });
+  await page.reload();
+  await locateText(page, '11:16').waitFor();
+  await captureScreen(page, 'progress-one-run');
+
+  await overrideWeeks(page, DISTANCES_KM.with(9, 200));
+  await page.reload();
+  await pressButton(page, /124\.2 mi/);
+  await captureScreen(page, 'progress-200-km-week');
+});
+
+test('loading, error and empty', async ({ page }) => {
+  await suspendRequests(page, '/runs*');
+  await openApp(page, await createUser(), '/progress');
+  await page.getByRole('heading', { name: 'Progress' }).waitFor();
+  await captureScreen(page, 'progress-loading');
+
+  await abortRequests(page, '/runs*');
+  await page.reload();
+  await locateText(page, 'Couldn’t load your progress').waitFor();
+  await captureScreen(page, 'progress-error');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Try again');
+  await locateText(page, 'Start your first run').waitFor();
+  await captureScreen(page, 'progress-empty');
+});
