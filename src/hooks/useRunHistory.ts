@@ -1,8 +1,8 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { RunListItem, RunPage } from '../api/generated';
-import { listRunsInfiniteOptions } from '../api/generated/@tanstack/react-query.gen';
+import { listRuns, type RunListItem, type RunPage } from '../api/generated';
+import { listRunsInfiniteQueryKey } from '../api/generated/@tanstack/react-query.gen';
 import { PERSISTED_QUERY_OPTIONS } from '../api/queryPersistence';
 import { t } from '../i18n';
 import { formatTargetName } from '../i18n/runLabels';
@@ -25,6 +25,16 @@ export interface RunHistory {
   hasNextPage: boolean;
   refetch: () => Promise<unknown>;
   fetchNextPage: () => void;
+}
+
+async function fetchRunPage({
+  pageParam,
+  signal,
+}: {
+  pageParam: string | null;
+  signal: AbortSignal;
+}): Promise<RunPage> {
+  return (await listRuns({ query: { cursor: pageParam }, signal })).data;
 }
 
 function buildUnsentEntry({ summary, target, refusal }: UnsentRun): HistoryEntry {
@@ -52,10 +62,11 @@ function mergeEntries(pages: RunPage[], unsentRuns: UnsentRun[], queuedActions: 
 /** Lists the runs that are still on the phone, then the server's, each newest first. It works offline too. */
 export function useRunHistory(): RunHistory {
   const { data, error, isFetching, isFetchNextPageError, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
-    ...listRunsInfiniteOptions(),
+    queryKey: listRunsInfiniteQueryKey(),
+    queryFn: fetchRunPage,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
     ...PERSISTED_QUERY_OPTIONS,
-    initialPageParam: {},
-    getNextPageParam: (page: RunPage) => page.nextCursor,
   });
   const unsentRuns = useRunStore((state) => state.unsentRuns);
   const queuedActions = useRunStore((state) => state.queuedActions);
