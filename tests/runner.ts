@@ -46,6 +46,11 @@ export function takeStep({ adapters: { clock, location } }: Device, stepM: numbe
   return fix ? [fix] : [];
 }
 
+/** Moves the runner for `durationS`, and returns the fixes on the way without delivering them. */
+export function collectFixes(device: Device, durationS: number, speedMps: number) {
+  return Array.from({ length: durationS }, () => takeStep(device, speedMps)).flat();
+}
+
 /** Delivers one fix a second for `durationS`. A speed of 0 stands still. */
 export async function moveRunner(device: Device, durationS: number, speedMps: number) {
   for (let second = 0; second < durationS; second++) {

@@ -9,7 +9,7 @@ import {
   RACE_TARGET,
   repairStorage,
 } from '../../../tests/recordingEnvironment';
-import { finishRun, flushPromises, moveRunner, startRun, takeStep } from '../../../tests/runner';
+import { collectFixes, finishRun, flushPromises, moveRunner, startRun } from '../../../tests/runner';
 import { getRun } from '../../api/generated';
 
 const SEED = 20_261_010;
@@ -25,7 +25,7 @@ interface Scenario {
 
 async function deliverFixes({ phone, expectedTimesMs }: Scenario, batchCount: number, batchSize: number) {
   for (let batch = 0; batch < batchCount; batch++) {
-    const fixes = Array.from({ length: batchSize }, () => takeStep(phone, 3.3)).flat();
+    const fixes = collectFixes(phone, batchSize, 3.3);
     expectedTimesMs.push(...fixes.map((fix) => fix.timestampMs));
     await phone.adapters.location.deliverFixes(fixes);
   }

@@ -2,6 +2,7 @@ import { buildProfile, locateOnCourse, TEST_TIME_MS } from '../../../tests/build
 import { createPhone, type Phone } from '../../../tests/recordingEnvironment';
 import {
   advanceClock,
+  collectFixes,
   finishRun,
   flushPromises,
   moveRunner,
@@ -22,10 +23,6 @@ beforeEach(async () => {
 async function finishAndSummarize() {
   await finishRun(phone);
   return phone.getState().unsentRuns[0]!.summary;
-}
-
-function collectFixes(count: number, stepM: number) {
-  return Array.from({ length: count }, () => takeStep(phone, stepM)).flat();
 }
 
 describe('starting and stopping', () => {
@@ -166,11 +163,11 @@ describe('delivery of fixes', () => {
     await startRun(phone);
     await moveRunner(phone, 200, 3.9);
 
-    const fixes = collectFixes(30, 3.9);
+    const fixes = collectFixes(phone, 30, 3.9);
     await phone.services.recorder.pauseRun();
-    fixes.push(...collectFixes(60, 1));
+    fixes.push(...collectFixes(phone, 60, 1));
     await phone.services.recorder.resumeRun();
-    fixes.push(...collectFixes(90, 3.9));
+    fixes.push(...collectFixes(phone, 90, 3.9));
     await advanceClock(phone, 20);
     await phone.adapters.location.deliverFixes(fixes);
 
@@ -182,7 +179,7 @@ describe('delivery of fixes', () => {
 
   test('sorts a batch and ignores repeated fixes', async () => {
     await startRun(phone);
-    const fixes = collectFixes(10, 3);
+    const fixes = collectFixes(phone, 10, 3);
 
     await phone.adapters.location.deliverFixes([...fixes].reverse());
     await phone.adapters.location.deliverFixes(fixes);

@@ -11,12 +11,12 @@ import {
 import {
   advanceClock,
   buildRaceProgress,
+  collectFixes,
   finishRun,
   flushPromises,
   moveRunner,
   runDistance,
   startRun,
-  takeStep,
 } from '../../../tests/runner';
 
 const HOUR_S = 3600;
@@ -234,7 +234,7 @@ describe('storage use', () => {
     phone.adapters.connectivity.setOnline(false);
     await startRun(phone);
     for (let second = 0; second < 6 * HOUR_S; second += 10) {
-      await phone.adapters.location.deliverFixes(Array.from({ length: 10 }, () => takeStep(phone, 3)).flat());
+      await phone.adapters.location.deliverFixes(collectFixes(phone, 10, 3));
     }
     await finishRun(phone);
 
