@@ -1,5 +1,6 @@
 """Writes a race's ranking as CSV that spreadsheet programs read correctly."""
 
+import asyncio
 import csv
 import io
 import re
@@ -42,19 +43,24 @@ Cell = str | int | None
 async def export_results_csv(db: AsyncSession, race_id: UUID, organizer: User, now: datetime) -> str:
     race = await load_organized_race(db, race_id, organizer.id)
     ranking = await load_ranking(db, race, now)
+    # Writing 10,000 rows on the event loop would stall this worker's uploads.
+    return await asyncio.to_thread(_write_csv, race, ranking, organizer.units)
+
+
+def _write_csv(race: Race, ranking: Ranking, units: Units) -> str:
     output = io.StringIO()
     writer = csv.writer(output)
-    writer.writerow(_build_header(race, organizer.units))
-    writer.writerows(_build_row(race, ranking, athlete, organizer.units) for athlete in ranking.athletes)
+    writer.writerow(_build_header(race, units))
+    writer.writerows(_build_row(race, ranking, athlete, units) for athlete in ranking.athletes)
     return BYTE_ORDER_MARK + output.getvalue()
 
 
-def escape_cell_text(text: str) -> str:
+def _escape_text(text: str) -> str:
     """Insert an apostrophe wherever a spreadsheet would evaluate or convert `text`."""
     return f"'{text}" if NUMERIC_TEXT_PATTERN.fullmatch(text) else FORMULA_START_PATTERN.sub("'", text)
 
 
-def format_cell_duration(duration_s: int | None) -> str | None:
+def _format_duration(duration_s: int | None) -> str | None:
     """Always write hours: Excel reads 24:12 as 24 hours and 12 minutes."""
     if duration_s is None:
         return None
@@ -86,11 +92,11 @@ def _build_row(race: Race, ranking: Ranking, athlete: Athlete, units: Units) -> 
         ranking.find_position(athlete),
         ranking.find_category_position(athlete),
         athlete.bib,
-        escape_cell_text(athlete.name),
-        escape_cell_text(category_name),
+        _escape_text(athlete.name),
+        _escape_text(category_name),
         STATUS_LABELS[athlete.section],
-        format_cell_duration(athlete.result.race_time_s),
-        format_cell_duration(_calculate_pace_s(athlete.result.race_time_s, race.course_distance_m, units)),
+        _format_duration(athlete.result.race_time_s),
+        _format_duration(_calculate_pace_s(athlete.result.race_time_s, race.course_distance_m, units)),
         SOURCE_LABELS[athlete.source] if athlete.source else None,
         *_build_checkpoint_cells(athlete, len(race.checkpoints)),
     ]
@@ -111,5 +117,5 @@ def _build_checkpoint_cells(athlete: Athlete, checkpoint_count: int) -> list[Cel
     cells: list[Cell] = []
     for previous_time_s, time_s in pairwise(times_s):
         split_s = None if previous_time_s is None or time_s is None else time_s - previous_time_s
-        cells += [format_cell_duration(time_s), format_cell_duration(split_s)]
+        cells += [_format_duration(time_s), _format_duration(split_s)]
     return cells

@@ -1,5 +1,6 @@
 """Lists a race's registrations for its organizer, and adds entrants without an account."""
 
+import asyncio
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -21,7 +22,8 @@ async def load_roster(db: AsyncSession, race_id: UUID, user_id: UUID, now: datet
     race = await load_organized_race(db, race_id, user_id)
     rows = await db.execute(_select_roster_rows().where(Registration.race_id == race_id).order_by(Registration.bib))
     race_status = race.get_status(now)
-    return [_build_entry(row, race_status) for row in rows]
+    # Building 10,000 entries on the event loop would stall this worker's uploads.
+    return await asyncio.to_thread(lambda: [_build_entry(row, race_status) for row in rows])
 
 
 async def register_guest(db: AsyncSession, race_id: UUID, user_id: UUID, guest: NewGuest, now: datetime) -> RosterEntry:
