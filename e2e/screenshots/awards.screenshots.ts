@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { closeRace } from '../../src/api/generated';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
 import {
   addFinisher,
   addGuestEntrant,
@@ -10,7 +10,7 @@ import {
   type ChurchRace,
   createChurchRace,
 } from '../support/churchRace';
-import { expect, locateText, openApp, test } from '../support/fixtures';
+import { openApp, test } from '../support/fixtures';
 
 async function openAwards(page: Page, { organizer, race }: ChurchRace) {
   await openApp(page, organizer, `/races/${race.id}/awards`);
@@ -26,13 +26,11 @@ test('awards, provisional and final', async ({ page }) => {
   await addFinisher(church, 'Rafa Quintero', 1091);
   await addRunnerWithDeadBattery(church, 'Bram Oyelle');
   await openAwards(page, church);
-  await expect(locateText(page, 'One prize a person')).toBeVisible();
-  await captureScreen(page, 'awards-provisional');
+  await captureWithText(page, 'One prize a person', 'awards-provisional');
 
   await closeRace({ client: church.organizer.client, path: { race_id: church.race.id } });
   await page.getByRole('switch').click();
-  await expect(locateText(page, 'Final')).toBeVisible();
-  await captureScreen(page, 'awards-final');
+  await captureWithText(page, 'Final', 'awards-final');
 
   await page.getByRole('switch').click();
   await page.getByRole('group', { name: 'M 18–39' }).scrollIntoViewIfNeeded();
@@ -41,20 +39,17 @@ test('awards, provisional and final', async ({ page }) => {
 
 test('awards empty', async ({ page }) => {
   await openAwards(page, await createChurchRace());
-  await expect(locateText(page, 'No winners yet')).toBeVisible();
-  await captureScreen(page, 'awards-empty');
+  await captureWithText(page, 'No winners yet', 'awards-empty');
 });
 
 test('awards loading', async ({ page }) => {
   await suspendRequests(page, '/races/*/awards');
   await openAwards(page, await createChurchRace());
-  await expect(locateText(page, 'St Anne’s Church 5K')).toBeVisible();
-  await captureScreen(page, 'awards-loading');
+  await captureWithText(page, 'St Anne’s Church 5K', 'awards-loading');
 });
 
 test('awards error', async ({ page }) => {
   await abortRequests(page, '/races/*/awards');
   await openAwards(page, await createChurchRace());
-  await expect(locateText(page, 'Couldn’t load the awards')).toBeVisible();
-  await captureScreen(page, 'awards-error');
+  await captureWithText(page, 'Couldn’t load the awards', 'awards-error');
 });

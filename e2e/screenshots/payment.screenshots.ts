@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type RacePayment, setRegistrationSettings } from '../../src/api/generated';
 import { API_URL } from '../support/addresses';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
 import { completeCheckout, openCheckoutPage } from '../support/checkout';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
 import { createDraftRace, createPublishedRace } from '../support/races';
@@ -16,12 +16,10 @@ async function openDraftPayment(page: Page, athleteLimit = 120) {
 test('payment from not started to paid', async ({ page }) => {
   test.slow();
   await openDraftPayment(page);
-  await expect(locateText(page, 'Not paid')).toBeVisible();
-  await captureScreen(page, 'payment-not-started');
+  await captureWithText(page, 'Not paid', 'payment-not-started');
 
   const checkoutPage = await openCheckoutPage(page);
-  await expect(locateText(page, 'Pending')).toBeVisible();
-  await captureScreen(page, 'payment-pending');
+  await captureWithText(page, 'Pending', 'payment-pending');
   await captureScreen(checkoutPage, 'payment-dev-checkout');
 
   await pressButton(checkoutPage, 'Decline the payment');
@@ -30,12 +28,10 @@ test('payment from not started to paid', async ({ page }) => {
   await captureScreen(page, 'payment-failed');
 
   await completeCheckout(page, 'Let the checkout expire');
-  await expect(locateText(page, 'Expired')).toBeVisible();
-  await captureScreen(page, 'payment-expired');
+  await captureWithText(page, 'Expired', 'payment-expired');
 
   await completeCheckout(page, 'Pay');
-  await expect(locateText(page, 'Paid')).toBeVisible();
-  await captureScreen(page, 'payment-paid');
+  await captureWithText(page, 'Paid', 'payment-paid');
 });
 
 test('payment for a raised limit, in a zero-decimal currency', async ({ page }) => {
@@ -54,31 +50,26 @@ test('payment for a raised limit, in a zero-decimal currency', async ({ page }) 
   };
   await page.route(`${API_URL}/races/*/payment`, (route) => route.fulfill({ json }));
   await openApp(page, organizer, `/races/${race.id}/payment`);
-  await expect(locateText(page, 'Room for more')).toBeVisible();
-  await captureScreen(page, 'payment-raised-limit');
+  await captureWithText(page, 'Room for more', 'payment-raised-limit');
 
   await abortRequests(page, '/races/*/checkout');
   await pressButton(page, 'Pay ₫750,000');
-  await expect(locateText(page, 'That didn’t work')).toBeVisible();
-  await captureScreen(page, 'payment-offline');
+  await captureWithText(page, 'That didn’t work', 'payment-offline');
 });
 
 test('payment not needed', async ({ page }) => {
   await openDraftPayment(page, 50);
-  await expect(locateText(page, 'No payment needed')).toBeVisible();
-  await captureScreen(page, 'payment-free');
+  await captureWithText(page, 'No payment needed', 'payment-free');
 });
 
 test('payment loading', async ({ page }) => {
   await suspendRequests(page, '/races/*/payment');
   await openDraftPayment(page);
-  await expect(locateText(page, 'Payment')).toBeVisible();
-  await captureScreen(page, 'payment-loading');
+  await captureWithText(page, 'Payment', 'payment-loading');
 });
 
 test('payment error', async ({ page }) => {
   await abortRequests(page, '/races/*/payment');
   await openDraftPayment(page);
-  await expect(locateText(page, 'Couldn’t load the payment')).toBeVisible();
-  await captureScreen(page, 'payment-error');
+  await captureWithText(page, 'Couldn’t load the payment', 'payment-error');
 });

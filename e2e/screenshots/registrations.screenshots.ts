@@ -4,7 +4,7 @@ import { subMinutes } from 'date-fns';
 import { disqualifyAthlete, type RosterEntry } from '../../src/api/generated';
 import { buildFlaggedEntry, buildRosterEntry } from '../../tests/rosterBuilders';
 import { API_URL } from '../support/addresses';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
 import {
   addFinisher,
   addGuestEntrant,
@@ -14,7 +14,7 @@ import {
   type ChurchRace,
   createChurchRace,
 } from '../support/churchRace';
-import { expect, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { expect, openApp, pressButton, test } from '../support/fixtures';
 
 const LONG_NAME = 'Maria de los Ángeles Fernández-Villaverde y Montenegro de la Santísima Trinidad';
 
@@ -34,8 +34,7 @@ test('registrations and their sheets', async ({ page }) => {
   const path = { race_id: church.race.id, bib: 5 };
   await disqualifyAthlete({ client: church.organizer.client, path, body: { reason: 'Rode a bicycle' } });
   await openRegistrations(page, church);
-  await expect(locateText(page, 'Cal Wexford')).toBeVisible();
-  await captureScreen(page, 'registrations-loaded');
+  await captureWithText(page, 'Cal Wexford', 'registrations-loaded');
 
   await pressButton(page, 'Disqualify Cal Wexford');
   await captureScreen(page, 'registrations-disqualify');
@@ -83,30 +82,25 @@ test('registrations with 10,000 athletes and long values', async ({ page }) => {
 
   await pressButton(page, 'Search by name or bib');
   await page.getByPlaceholder('Search by name or bib').fill('nobody');
-  await expect(locateText(page, 'No one matches')).toBeVisible();
-  await captureScreen(page, 'registrations-no-match');
+  await captureWithText(page, 'No one matches', 'registrations-no-match');
 });
 
 test('registrations empty and offline', async ({ page }) => {
   await openRegistrations(page, await createChurchRace());
-  await expect(locateText(page, 'No athletes yet')).toBeVisible();
-  await captureScreen(page, 'registrations-empty');
+  await captureWithText(page, 'No athletes yet', 'registrations-empty');
 
   await abortRequests(page, '/races/*/registrations');
-  await expect(locateText(page, 'You’re offline')).toBeVisible();
-  await captureScreen(page, 'registrations-offline');
+  await captureWithText(page, 'You’re offline', 'registrations-offline');
 });
 
 test('registrations loading', async ({ page }) => {
   await suspendRequests(page, '/races/*/registrations');
   await openRegistrations(page, await createChurchRace());
-  await expect(locateText(page, 'Registrations')).toBeVisible();
-  await captureScreen(page, 'registrations-loading');
+  await captureWithText(page, 'Registrations', 'registrations-loading');
 });
 
 test('registrations error', async ({ page }) => {
   await abortRequests(page, '/races/*/registrations');
   await openRegistrations(page, await createChurchRace());
-  await expect(locateText(page, 'Couldn’t load the registrations')).toBeVisible();
-  await captureScreen(page, 'registrations-error');
+  await captureWithText(page, 'Couldn’t load the registrations', 'registrations-error');
 });

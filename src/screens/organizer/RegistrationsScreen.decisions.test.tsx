@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
-import { pickDateTime, pressButton } from '../../../tests/renderApp';
+import { fillField, pickDateTime, pressButton } from '../../../tests/renderApp';
 import { renderRegistrations } from '../../../tests/renderRegistrations';
 import { buildFlaggedEntry, buildRosterEntry } from '../../../tests/rosterBuilders';
 import type { RosterEntry, SetManualTimeData } from '../../api/generated';
@@ -9,8 +9,8 @@ import type { RosterEntry, SetManualTimeData } from '../../api/generated';
 async function fillManualTime(timeText: string) {
   await pressButton(/Zoë Müller/);
   await pressButton('Enter a finish time');
-  await userEvent.paste(screen.getByLabelText('Finish time'), timeText);
-  await userEvent.paste(screen.getByLabelText('Reason'), 'Battery died');
+  await fillField('Finish time', timeText);
+  await fillField('Reason', 'Battery died');
 }
 
 test('Accept names the reviewed run and empties the review queue', async () => {
@@ -29,7 +29,7 @@ test('Accept names the reviewed run and empties the review queue', async () => {
 test('a disqualification shows its reason in the row', async () => {
   await renderRegistrations([buildFlaggedEntry()]);
   await pressButton('Disqualify Cal Wexford');
-  await userEvent.paste(screen.getByLabelText('Reason'), 'Rode a bicycle');
+  await fillField('Reason', 'Rode a bicycle');
 
   await pressButton('Disqualify athlete');
 
@@ -82,7 +82,7 @@ test('a time that the server finds too fast is explained at its field', async ()
 test('closing a form with typed text asks first', async () => {
   await renderRegistrations([buildFlaggedEntry()]);
   await pressButton('Disqualify Cal Wexford');
-  await userEvent.paste(screen.getByLabelText('Reason'), 'Rode a bicycle');
+  await fillField('Reason', 'Rode a bicycle');
 
   await pressButton('Cancel');
   await pressButton('Keep editing');
@@ -123,7 +123,7 @@ test('a confirmed removal takes the athlete off the list', async () => {
 test('adding an entrant shows the bib and clears the form for the next one', async () => {
   await renderRegistrations([buildRosterEntry()]);
   await pressButton('Add entrant');
-  await userEvent.paste(screen.getByLabelText('Name'), 'Edith Moor');
+  await fillField('Name', 'Edith Moor');
   await pickDateTime('Birth date', '1950-05-01');
   await userEvent.press(screen.getByRole('radio', { name: 'Female' }));
 

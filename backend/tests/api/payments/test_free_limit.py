@@ -1,5 +1,6 @@
 import pytest
 
+from dev.fake_payment import create_checkout_router
 from tests.run_client import get_error
 
 
@@ -9,9 +10,12 @@ def publish_race(client):
 
 
 @pytest.fixture
-def submit_checkout(client, start_checkout):
+def submit_checkout(app, gateways, client, start_checkout):
+    app.include_router(create_checkout_router(gateways.payment))
+
     async def submit_checkout(race, outcome):
-        await client.post((await start_checkout(race)).json()["checkoutUrl"], data={"outcome": outcome})
+        checkout_url = (await start_checkout(race)).json()["checkoutUrl"]
+        assert (await client.post(checkout_url, data={"outcome": outcome})).is_redirect
 
     return submit_checkout
 
