@@ -3,7 +3,7 @@ import { addDays, subDays } from 'date-fns';
 
 import type { OwnRegistration, RaceDetail } from '../../src/api/generated';
 import { API_URL } from '../support/addresses';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
 import { createUser, locateText, openApp, pickDateTime, pressButton, test } from '../support/fixtures';
 import { createDraftRace, createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
@@ -31,11 +31,6 @@ const RACE_STATES: Record<string, Partial<RaceDetail>> = {
     windowEnd: '2026-10-10T10:00:00-04:00',
   },
 };
-
-async function captureWithText(page: Page, text: string | RegExp, name: string) {
-  await locateText(page, text).scrollIntoViewIfNeeded();
-  await captureScreen(page, `races-${name}`);
-}
 
 /** Overrides `fields` in the race's response, to show a state that takes days or many users to reach. */
 async function showRace(page: Page, race: RaceDetail, fields: Partial<RaceDetail>) {
@@ -67,19 +62,20 @@ test('list and search', async ({ page }) => {
 
   await openApp(page, user, '/races');
   await locateText(page, 'Open races').waitFor();
-  await captureWithText(page, 'Registered', 'list');
-  await captureWithText(page, 'Riverside Turkey Trot', 'list-end');
+  await captureWithText(page, 'Registered', 'races-list');
+  await locateText(page, 'Riverside Turkey Trot').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'races-list-end');
 
   await page.getByLabel('Search by name or race code').fill('brendan');
-  await captureWithText(page, 'Matching races', 'search');
+  await captureWithText(page, 'Matching races', 'races-search');
   await page.getByLabel('Search by name or race code').fill('Moonlight');
-  await captureWithText(page, 'No race found', 'search-empty');
+  await captureWithText(page, 'No race found', 'races-search-empty');
 
   await abortRequests(page, '/**');
   await page.reload();
-  await captureWithText(page, 'You’re offline', 'list-offline');
+  await captureWithText(page, 'You’re offline', 'races-list-offline');
   await page.goto(`/races/${virtualRace.id}`);
-  await captureWithText(page, 'You’re offline', 'detail-virtual-offline');
+  await captureWithText(page, 'You’re offline', 'races-detail-virtual-offline');
 });
 
 test('list without data', async ({ page }) => {
@@ -90,37 +86,37 @@ test('list without data', async ({ page }) => {
 
   await suspendRequests(page, '/me/races');
   await openApp(page, await createUser(), '/races');
-  await captureWithText(page, 'Create', 'list-loading');
+  await captureWithText(page, 'Create', 'races-list-loading');
 
   await abortRequests(page, '/me/races');
   await page.reload();
-  await captureWithText(page, 'Couldn’t load your races', 'list-error');
+  await captureWithText(page, 'Couldn’t load your races', 'races-list-error');
 });
 
 test('join, register, withdraw and share', async ({ page }) => {
   const race = await createPublishedRace(await createUser(), { windowStart: addDays(new Date(), 1) });
   await registerAthlete(await createUser(), race.id);
   await openApp(page, await createUser({ displayName: 'Nora Velde' }), '/join/ZZZZZZ');
-  await captureWithText(page, /^No race has this code/, 'join-error');
+  await captureWithText(page, /^No race has this code/, 'races-join-error');
 
   await page.goto(`/join/${race.joinCode}`);
-  await captureWithText(page, 'Register', 'detail');
+  await captureWithText(page, 'Register', 'races-detail');
   await pressButton(page, 'Register');
   await pressButton(page, 'Register and get my bib');
-  await captureWithText(page, 'Choose a birth date.', 'register-errors');
+  await captureWithText(page, 'Choose a birth date.', 'races-register-errors');
   await pickDateTime(page, 'Birth date', '1999-10-11');
   await page.getByRole('radio', { name: 'Female' }).click();
-  await captureWithText(page, /on race day$/, 'register');
+  await captureWithText(page, /on race day$/, 'races-register');
 
   await pressButton(page, 'Register and get my bib');
   await locateText(page, 'Your entry').waitFor();
   await page.reload();
-  await captureWithText(page, 'Nora Velde', 'detail-bib');
+  await captureWithText(page, 'Nora Velde', 'races-detail-bib');
   await pressButton(page, 'Share race');
-  await captureWithText(page, 'Share invitation', 'share');
+  await captureWithText(page, 'Share invitation', 'races-share');
   await pressButton(page, 'Back');
   await pressButton(page, 'Withdraw from race');
-  await captureWithText(page, 'Keep my place', 'withdraw');
+  await captureWithText(page, 'Keep my place', 'races-withdraw');
 });
 
 test('detail states', async ({ page }) => {
@@ -129,15 +125,15 @@ test('detail states', async ({ page }) => {
 
   for (const [name, fields] of Object.entries(RACE_STATES)) {
     await showRace(page, race, fields);
-    await captureWithText(page, /^(Live|Virtual) race/, `detail-${name}`);
+    await captureWithText(page, /^(Live|Virtual) race/, `races-detail-${name}`);
   }
 
   await suspendRequests(page, `/races/${race.id}`);
   await page.reload();
-  await captureWithText(page, 'Race', 'detail-loading');
+  await captureWithText(page, 'Race', 'races-detail-loading');
   await abortRequests(page, `/races/${race.id}`);
   await page.reload();
-  await captureWithText(page, 'Couldn’t load the race', 'detail-error');
+  await captureWithText(page, 'Couldn’t load the race', 'races-detail-error');
 });
 
 test('own results', async ({ page }) => {
@@ -147,7 +143,7 @@ test('own results', async ({ page }) => {
 
   for (const [name, fields] of Object.entries(RESULT_STATES)) {
     await showRace(page, race, { registrationCount: 42, registration: { ...registration, bib: 27, ...fields } });
-    await captureWithText(page, 'Nora Velde', `result-${name}`);
+    await captureWithText(page, 'Nora Velde', `races-result-${name}`);
   }
 });
 
@@ -156,14 +152,14 @@ test('long values', async ({ page }) => {
   const user = await createUser({ displayName: 'Maximiliana Featherstonehaugh-Cholmondeley', units: 'mi' });
   const registration = await registerAthlete(user, race.id);
   await openApp(page, user, '/races');
-  await captureWithText(page, 'Registered', 'long-list');
+  await captureWithText(page, 'Registered', 'races-long-list');
 
   await showRace(page, race, {
     registrationCount: 9876,
     effectiveAthleteLimit: 10_000,
     registration: { ...registration, bib: 9876, status: 'finished', raceTimeS: 37_230 },
   });
-  await captureWithText(page, 'Your result', 'long-detail');
+  await captureWithText(page, 'Your result', 'races-long-detail');
   await pressButton(page, 'Share race');
-  await captureWithText(page, 'Share invitation', 'long-share');
+  await captureWithText(page, 'Share invitation', 'races-long-share');
 });

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import type { RacePage, RaceSummary } from '../api/generated';
-import { listOpenRacesOptions, listPastRacesInfiniteOptions } from '../api/generated/@tanstack/react-query.gen';
+import { listPastRaces, type RaceSummary } from '../api/generated';
+import { listOpenRacesOptions, listPastRacesInfiniteQueryKey } from '../api/generated/@tanstack/react-query.gen';
 import { useMyRaces } from './useMyRaces';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
@@ -32,9 +32,10 @@ export function useRaceLists(): RaceListsQuery {
   const myQuery = useMyRaces();
   const openQuery = useQuery(listOpenRacesOptions());
   const pastQuery = useInfiniteQuery({
-    ...listPastRacesInfiniteOptions(),
+    queryKey: listPastRacesInfiniteQueryKey(),
+    queryFn: async ({ pageParam: offset, signal }) => (await listPastRaces({ query: { offset }, signal })).data,
     initialPageParam: 0,
-    getNextPageParam: (page: RacePage) => page.nextOffset,
+    getNextPageParam: (page) => page.nextOffset,
   });
   useRefetchOnFocus(myQuery.refetch);
   useRefetchOnFocus(openQuery.refetch);

@@ -23,7 +23,7 @@ export function useDeferredLinking(linking: ContainerProps['linking'], isSignedI
     if (!isSignedIn || !deferredRoute) return;
     deferredRouteRef.current = undefined;
 
-    const routes = containerRef.getRootState().routes.map(({ key, name, params }) => ({ key, name, params }));
+    const routes = containerRef.getRootState()?.routes.map(({ key, name, params }) => ({ key, name, params })) ?? [];
     // The route goes directly above Home, so that Consent stays on top at a first sign-in.
     containerRef.resetRoot({ routes: [...routes.slice(0, 1), deferredRoute, ...routes.slice(1)] });
   }, [isSignedIn, containerRef]);
