@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
 
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
 import { addMember, createChallenge } from '../support/challenges';
 import { createUser, locateText, openApp, pickDateTime, pressButton, test } from '../support/fixtures';
 import { createFreeRun } from '../support/runs';
@@ -39,23 +39,18 @@ test('list and detail in every status', async ({ page }) => {
   ]);
 
   await openApp(page, user, '/challenges');
-  await locateText(page, 'Harbor 30').waitFor();
-  await captureScreen(page, 'challenges-list');
-  await locateText(page, 'Join by code').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'challenges-list-end');
+  await captureWithText(page, 'Harbor 30', 'challenges-list');
+  await captureWithText(page, 'Join by code', 'challenges-list-end');
 
   await pressButton(page, /Harbor 30/);
-  await locateText(page, 'Leaderboard').waitFor();
-  await captureScreen(page, 'challenges-detail');
-  await locateText(page, 'Leave challenge').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'challenges-detail-runs');
+  await captureWithText(page, 'Leaderboard', 'challenges-detail');
+  await captureWithText(page, 'Leave challenge', 'challenges-detail-runs');
   await pressButton(page, 'Leave challenge');
   await captureScreen(page, 'challenges-leave');
 
   for (const [status, { id }] of Object.entries(others)) {
     await page.goto(`/challenges/${id}`);
-    await locateText(page, 'Leaderboard').waitFor();
-    await captureScreen(page, `challenges-detail-${status}`);
+    await captureWithText(page, 'Leaderboard', `challenges-detail-${status}`);
   }
 });
 
@@ -69,40 +64,33 @@ test('long names in miles, offline', async ({ page }) => {
 
   await abortRequests(page, '/**');
   await page.reload();
-  await locateText(page, 'You’re offline').waitFor();
-  await captureScreen(page, 'challenges-list-offline');
+  await captureWithText(page, 'You’re offline', 'challenges-list-offline');
   await page.goto(`/challenges/${id}`);
-  await locateText(page, 'Load the leaderboard').waitFor();
-  await captureScreen(page, 'challenges-detail-offline');
+  await captureWithText(page, 'Load the leaderboard', 'challenges-detail-offline');
 });
 
 test('empty list, create and join', async ({ page }) => {
   await openApp(page, await createUser(), '/challenges');
-  await locateText(page, 'Take on a challenge').waitFor();
-  await captureScreen(page, 'challenges-list-empty');
+  await captureWithText(page, 'Take on a challenge', 'challenges-list-empty');
 
   await pressButton(page, 'Create');
   await pickDateTime(page, 'First day', '2020-01-01');
   await pickDateTime(page, 'Last day', '2020-01-31');
   await pressButton(page, 'Create challenge');
-  await locateText(page, 'Give the challenge a name.').waitFor();
-  await captureScreen(page, 'challenges-create-invalid');
+  await captureWithText(page, 'Give the challenge a name.', 'challenges-create-invalid');
   await page.getByLabel('Challenge name').fill('Harbor 100');
   await page.getByRole('radio', { name: '100 km' }).click();
   await page.getByRole('radio', { name: '30 days' }).click();
   await captureScreen(page, 'challenges-create');
 
   await page.goto('/join-challenge/RUN234');
-  await locateText(page, 'Join challenge').waitFor();
-  await captureScreen(page, 'challenges-join');
+  await captureWithText(page, 'Join challenge', 'challenges-join');
   await pressButton(page, 'Join challenge');
-  await locateText(page, /No challenge has this code/).waitFor();
-  await captureScreen(page, 'challenges-join-refused');
+  await captureWithText(page, /No challenge has this code/, 'challenges-join-refused');
 
   const { id } = await createChallenge(await createUser());
   await page.goto(`/challenges/${id}`);
-  await locateText(page, 'You’re not in this challenge').waitFor();
-  await captureScreen(page, 'challenges-detail-not-member');
+  await captureWithText(page, 'You’re not in this challenge', 'challenges-detail-not-member');
 });
 
 test('loading and error', async ({ page }) => {
@@ -117,7 +105,6 @@ test('loading and error', async ({ page }) => {
 
     await abortRequests(page, '/{me/challenges,challenges/*}');
     await page.reload();
-    await locateText(page, 'Try again').waitFor();
-    await captureScreen(page, `challenges-${name}-error`);
+    await captureWithText(page, 'Try again', `challenges-${name}-error`);
   }
 });

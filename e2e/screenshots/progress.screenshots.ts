@@ -3,8 +3,8 @@ import { subHours, subWeeks } from 'date-fns';
 
 import type { Progress } from '../../src/api/generated';
 import { API_URL } from '../support/addresses';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
-import { createUser, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
+import { createUser, openApp, pressButton, test } from '../support/fixtures';
 import { createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
 import { createFreeRun, runRace } from '../support/runs';
@@ -39,28 +39,24 @@ test('chart and history', async ({ page }) => {
   await overrideWeeks(page, DISTANCES_KM);
 
   await openApp(page, user, '/progress');
-  await locateText(page, '226.7').waitFor();
-  await captureScreen(page, 'progress-loaded');
+  await captureWithText(page, '226.7', 'progress-loaded');
   await pressButton(page, /20\.2 km/);
   await captureScreen(page, 'progress-week-selected');
 
   await abortRequests(page, '/**');
   await page.reload();
-  await locateText(page, 'You’re offline').waitFor();
-  await captureScreen(page, 'progress-offline');
+  await captureWithText(page, 'You’re offline', 'progress-offline');
 });
 
 test('extreme charts in miles', async ({ page }) => {
   const user = await createUser({ units: 'mi' });
   await createFreeRun(user, { startedAt: subWeeks(new Date(), 14) });
   await openApp(page, user, '/progress');
-  await locateText(page, 'Average pace').waitFor();
-  await captureScreen(page, 'progress-no-recent-runs');
+  await captureWithText(page, 'Average pace', 'progress-no-recent-runs');
 
   await createFreeRun(user, { paceSPerKm: 420 });
   await page.reload();
-  await locateText(page, '11:16').waitFor();
-  await captureScreen(page, 'progress-one-run');
+  await captureWithText(page, '11:16', 'progress-one-run');
 
   await overrideWeeks(page, DISTANCES_KM.with(9, 200));
   await page.reload();
@@ -76,11 +72,9 @@ test('loading, error and empty', async ({ page }) => {
 
   await abortRequests(page, '/runs*');
   await page.reload();
-  await locateText(page, 'Couldn’t load your progress').waitFor();
-  await captureScreen(page, 'progress-error');
+  await captureWithText(page, 'Couldn’t load your progress', 'progress-error');
 
   await page.unrouteAll();
   await pressButton(page, 'Try again');
-  await locateText(page, 'Start your first run').waitFor();
-  await captureScreen(page, 'progress-empty');
+  await captureWithText(page, 'Start your first run', 'progress-empty');
 });

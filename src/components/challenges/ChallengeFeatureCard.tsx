@@ -52,8 +52,8 @@ export function ChallengeFeatureCard({ challenge, today }: ChallengeProps): Reac
     <ThemeContext value={themes.dark}>
       <Card style={[styles.card, scheme === 'light' && styles.borderless]}>
         <Column gap={2}>
-          <Row gap={12} align="flex-start">
-            <AppText variant="heading" numberOfLines={4} style={styles.name}>
+          <Row gap={8} justify="space-between" style={styles.title}>
+            <AppText variant="heading" style={styles.name}>
               {challenge.name}
             </AppText>
             <ChallengeTag challenge={challenge} today={today} activeTone="brand" />
@@ -92,7 +92,9 @@ export function ChallengeFeatureCard({ challenge, today }: ChallengeProps): Reac
 const styles = StyleSheet.create({
   card: { padding: 19, borderRadius: radius.panel },
   borderless: { borderColor: themes.dark.colors.surfaceRaised },
-  name: { flex: 1 },
+  // A long name takes the full width, under the tag.
+  title: { flexWrap: 'wrap-reverse' },
+  name: { flexShrink: 1 },
   total: { flexWrap: 'wrap', columnGap: 4, marginTop: 12, marginBottom: 12 },
   remainder: { flexWrap: 'wrap', columnGap: 12, marginTop: 12 },
 });

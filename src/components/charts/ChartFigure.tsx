@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TextVariant } from '../../theme';
 import { AppText, Column, type Metric, Row } from '../common';
@@ -15,7 +16,7 @@ export function ChartFigure({ label, value, unit, variant, align }: ChartFigureP
       <AppText variant="label" color="textMuted">
         {label}
       </AppText>
-      <Column justify="center" style={{ flexGrow: 1 }}>
+      <Column justify="center" style={styles.value}>
         <Row align="baseline" gap={4}>
           <AppText variant={variant}>{value}</AppText>
           {unit ? (
@@ -28,3 +29,5 @@ export function ChartFigure({ label, value, unit, variant, align }: ChartFigureP
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ value: { flexGrow: 1 } });

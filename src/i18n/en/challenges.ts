@@ -50,7 +50,7 @@ export const challenges = {
     endInPast: 'The last day can’t be in the past.',
     summary_one: '{{target}} in one day',
     summary_other: '{{target}} in {{count}} days',
-    summaryMessage: 'That’s about {{distance}} a day. Every run on these dates counts, wherever it takes place.',
+    summaryMessage: 'That’s about {{distance}} a day. Every run on these dates counts, on any route.',
     submit: 'Create challenge',
     failed: 'Couldn’t create the challenge',
   },
@@ -78,7 +78,7 @@ export const challenges = {
     latest: 'Latest {{listedCount}} of {{count}}',
     emptyTitle: 'No runs on these dates',
     emptyMessage: 'Every run from the first day to the last counts, even from before you joined.',
-    overlapHint: 'Runs that overlap, such as phone and watch, count once.',
+    overlapHint: 'A run recorded on phone and watch counts once.',
   },
   leave: {
     submit: 'Leave challenge',

@@ -102,3 +102,14 @@ async def test_challenge_is_hidden_from_a_user_who_is_not_a_member(client, user,
     response = await client.get(f"/challenges/{challenge.id}", headers=user.auth_headers)
 
     assert (response.status_code, response.json()["code"]) == (404, "challenge_not_found")
+
+
+async def test_copy_of_a_run_that_began_before_the_first_day_does_not_count(
+    user, create_run, create_challenge, get_challenge
+):
+    await create_run(user, datetime.fromisoformat("2026-09-30T23:59Z"), distance_m=5100)
+    await create_run(user, datetime.fromisoformat("2026-10-01T00:00Z"), distance_m=5000)
+
+    detail = await get_challenge(await create_challenge(user), user)
+
+    assert detail["runs"] == []

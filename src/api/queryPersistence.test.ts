@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { InfiniteData } from '@tanstack/react-query';
+
+import { buildRunListItem } from '../../tests/activityBuilders';
+import { flushPromises } from '../../tests/runner';
+import type { RunPage } from './generated';
+import { listRunsInfiniteQueryKey } from './generated/@tanstack/react-query.gen';
+import { createQueryClient } from './queryClient';
+import { PERSISTED_QUERY_OPTIONS, startQueryPersistence } from './queryPersistence';
+
+/** Loads `pageCount` pages of one run each into a persisted cache. */
+async function storeHistory(pageCount: number) {
+  const queryClient = createQueryClient();
+  const persistence = await startQueryPersistence(queryClient, 'user-1');
+  await queryClient.prefetchInfiniteQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: listRunsInfiniteQueryKey(),
+    queryFn: ({ pageParam }): RunPage => ({ items: [buildRunListItem()], nextCursor: `cursor-${pageParam}` }),
+    initialPageParam: 1,
+    getNextPageParam: (_: RunPage, pages: RunPage[]) => pages.length + 1,
+    pages: pageCount,
+  });
+  await flushPromises();
+  return persistence;
+}
+
+async function restoreHistory(userId = 'user-1') {
+  const queryClient = createQueryClient();
+  await startQueryPersistence(queryClient, userId);
+  return queryClient.getQueryData<InfiniteData<RunPage>>(listRunsInfiniteQueryKey());
+}
+
+test('restores a run’s figures without its thumbnail', async () => {
+  await storeHistory(1);
+
+  expect((await restoreHistory())?.pages[0]?.items).toEqual([buildRunListItem({ thumbnail: [] })]);
+});
+
+test('stores only the first five pages of the history', async () => {
+  await storeHistory(7);
+
+  const history = await restoreHistory();
+
+  expect(history?.pageParams).toEqual([1, 2, 3, 4, 5]);
+  expect(history?.pages.at(-1)?.nextCursor).toBe('cursor-5');
+});
+
+test('restores nothing for another user', async () => {
+  await storeHistory(1);
+
+  expect(await restoreHistory('user-2')).toBeUndefined();
+});
+
+test('leaves nothing in storage after deleteCache', async () => {
+  const persistence = await storeHistory(1);
+
+  await persistence.deleteCache();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
