@@ -3,7 +3,7 @@ import { addDays, subDays } from 'date-fns';
 
 import { closeRace, disqualifyAthlete, type RaceDetail, setManualTime, type Sex } from '../../src/api/generated';
 import { buildRankingRow, buildRankingView } from '../../tests/rankingBuilders';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureWithText, suspendRequests } from '../support/capture';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
 import { createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
@@ -27,11 +27,6 @@ async function addAthlete(race: RaceDetail, displayName: string, sex: Sex = 'F')
   return { user, path: { race_id: race.id, bib: registration.bib } };
 }
 
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(locateText(page, text)).toBeVisible();
-  await captureScreen(page, `ranking-${name}`);
-}
-
 async function captureSplits(page: Page, athleteName: string, name: string) {
   await pressButton(page, new RegExp(athleteName));
   await captureWithText(page, 'Avg pace', name);
@@ -49,18 +44,18 @@ test('a race in progress and its results', async ({ page }) => {
   runs.push(await runRace(user, race, { finishTimeS: 1452, distanceM: 3500 }));
 
   await openApp(page, user, `/races/${race.id}/ranking`);
-  await captureWithText(page, 'Teo Marlund', 'live');
-  await captureSplits(page, 'Suki Darrow', 'splits-running');
+  await captureWithText(page, 'Teo Marlund', 'ranking-live');
+  await captureSplits(page, 'Suki Darrow', 'ranking-splits-running');
   await pressButton(page, 'Search athletes');
   await page.getByLabel('Search by name or bib').fill('Zed');
-  await captureWithText(page, 'No athlete found', 'search-empty');
+  await captureWithText(page, 'No athlete found', 'ranking-search-empty');
   await page.getByLabel('Search by name or bib').fill('teo');
-  await captureWithText(page, 'Mateo Brisk', 'search');
+  await captureWithText(page, 'Mateo Brisk', 'ranking-search');
 
   await Promise.all(runs.map((run) => run.completeRun()));
   await page.goto(`/races/${race.id}/results`);
-  await captureWithText(page, 'Provisional', 'results');
-  await captureSplits(page, 'Lena Ashcombe', 'splits');
+  await captureWithText(page, 'Provisional', 'ranking-results');
+  await captureSplits(page, 'Lena Ashcombe', 'ranking-splits');
 });
 
 test('final results with every section', async ({ page }) => {
@@ -78,12 +73,12 @@ test('final results with every section', async ({ page }) => {
   await closeRace({ client, path: { race_id: race.id } });
 
   await openApp(page, organizer, `/races/${race.id}/results`);
-  await captureWithText(page, 'Did not finish', 'results-final');
-  await captureSplits(page, 'Tess Marwick', 'splits-manual');
-  await captureSplits(page, 'Ines Corvane', 'splits-review');
-  await captureSplits(page, 'Hana Lindero', 'splits-dq');
+  await captureWithText(page, 'Did not finish', 'ranking-results-final');
+  await captureSplits(page, 'Tess Marwick', 'ranking-splits-manual');
+  await captureSplits(page, 'Ines Corvane', 'ranking-splits-review');
+  await captureSplits(page, 'Hana Lindero', 'ranking-splits-dq');
   await page.getByRole('radio', { name: /^M / }).first().click();
-  await captureWithText(page, 'No one in this category', 'category-empty');
+  await captureWithText(page, 'No one in this category', 'ranking-category-empty');
 });
 
 test('a virtual marathon with long values, in miles', async ({ page }) => {
@@ -95,8 +90,8 @@ test('a virtual marathon with long values, in miles', async ({ page }) => {
   await runRace((await addAthlete(race, 'Nora Velde')).user, race, { distanceM: 12_500 });
 
   await openApp(page, user, `/races/${race.id}/results`);
-  await captureWithText(page, 'Nora Velde', 'results-long');
-  await captureSplits(page, LONG_NAME, 'splits-long');
+  await captureWithText(page, 'Nora Velde', 'ranking-results-long');
+  await captureSplits(page, LONG_NAME, 'ranking-splits-long');
 });
 
 test('the end of a ranking of 10,000 athletes', async ({ page }) => {
@@ -125,19 +120,19 @@ test('the end of a ranking of 10,000 athletes', async ({ page }) => {
   await locateText(page, 'Runner 1').hover();
   await page.mouse.wheel(0, 600_000);
 
-  await captureWithText(page, 'Runner 10000', 'large');
+  await captureWithText(page, 'Runner 10000', 'ranking-large');
 });
 
 test('a race before its start', async ({ page }) => {
   const user = await createUser();
   const race = await createPublishedRace(user, { windowStart: addDays(new Date(), 3) });
   await openApp(page, user, `/races/${race.id}/ranking`);
-  await captureWithText(page, 'No athletes yet', 'empty');
+  await captureWithText(page, 'No athletes yet', 'ranking-empty');
 
   for (const { name, sex } of ENTRANTS) await addAthlete(race, name, sex);
-  await captureWithText(page, 'Mateo Brisk', 'start-list');
+  await captureWithText(page, 'Mateo Brisk', 'ranking-start-list');
   await page.goto(`/races/${race.id}/results`);
-  await captureWithText(page, 'No finishers yet', 'results-empty');
+  await captureWithText(page, 'No finishers yet', 'ranking-results-empty');
 });
 
 test('loading, error and offline', async ({ page }) => {
@@ -151,11 +146,11 @@ test('loading, error and offline', async ({ page }) => {
 
   await abortRequests(page, '/races/*/ranking?*');
   await page.clock.fastForward(15_000);
-  await captureWithText(page, 'You’re offline', 'offline');
+  await captureWithText(page, 'You’re offline', 'ranking-offline');
   await page.reload();
-  await captureWithText(page, 'Couldn’t load the ranking', 'error');
+  await captureWithText(page, 'Couldn’t load the ranking', 'ranking-error');
   await suspendRequests(page, '/races/*');
   await suspendRequests(page, '/races/*/ranking?*');
   await page.reload();
-  await captureWithText(page, 'Pos', 'loading');
+  await captureWithText(page, 'Pos', 'ranking-loading');
 });
