@@ -3,6 +3,7 @@
 import type { RaceCheckpoint, RaceDetail, Units } from '../api/generated';
 import { formatDistanceValue } from './format';
 import { calculateDistanceM, type Coordinate } from './geo';
+import { SMALL_UNITS } from './nearDistance';
 import { parseDecimal } from './parseInput';
 import { METERS_PER_UNIT } from './units';
 
@@ -35,6 +36,12 @@ export function parseDistanceM(text: string, units: Units, exactDistancesM: numb
   if (value === null) return null;
   const exactDistanceM = exactDistancesM.find((distanceM) => Number(formatDistanceValue(distanceM, units)) === value);
   return exactDistanceM ?? Number((value * METERS_PER_UNIT[units]).toFixed(3));
+}
+
+/** Parses a radius typed in meters or feet, to the nearest meter. */
+export function parseRadiusM(text: string, units: Units): number | null {
+  const value = parseDecimal(text);
+  return value === null ? null : Math.round(value * SMALL_UNITS[units].metersPerUnit);
 }
 
 /** Returns the point of `outline` after `lapProgress` laps, such as 2.5. */

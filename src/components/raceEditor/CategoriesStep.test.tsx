@@ -36,6 +36,16 @@ test('refuses a band whose ages are reversed', async () => {
   expect(await screen.findByText('Can’t be below “From age”.')).toBeOnTheScreen();
 });
 
+test('asks before closing a band sheet with unsaved text', async () => {
+  await openRaceEditor('categories');
+  await pressButton('Add band');
+  await fillField('Band name', 'Walkers');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('removes a band', async () => {
   await openRaceEditor('categories');
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { RaceCheckpoint, RaceDetail } from '../../api/generated';
 import { formatDistanceWithUnit, joinDetails } from '../../domain/format';
 import { getMarkerKind } from '../../domain/mapMarkers';
+import { formatNearDistance } from '../../domain/nearDistance';
 import { isMovableCheckpoint } from '../../domain/raceEditing';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
@@ -30,7 +31,7 @@ export function CheckpointSection({ race, courseDistanceM, isEditable }: Checkpo
     const name = formatCheckpointName(checkpoints, order, units);
     const details = joinDetails(
       formatDistanceWithUnit(distanceFromStartM, units),
-      hasRadius && t('raceEditor.checkpoints.radiusValue', { radiusM }),
+      hasRadius && t('raceEditor.checkpoints.radiusValue', { radius: formatNearDistance(radiusM, units) }),
     );
     const canEdit = isEditable && (hasRadius || isMovableCheckpoint(race, checkpoint));
     return (

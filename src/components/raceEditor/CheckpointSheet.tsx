@@ -9,16 +9,17 @@ import {
   type NewCheckpoint,
   type RaceCheckpoint,
   type RaceDetail,
+  type Units,
   updateCheckpoint,
 } from '../../api/generated';
 import { removeCheckpointMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { zCheckpointUpdate, zNewCheckpoint } from '../../api/generated/zod.gen';
 import { formatDistanceValue, formatDistanceWithUnit } from '../../domain/format';
-import { buildCheckpointMarkers } from '../../domain/mapMarkers';
+import { formatNearDistance, formatNearDistanceParts, SMALL_UNITS } from '../../domain/nearDistance';
 import {
   isMovableCheckpoint,
-  locateOnOutline,
   parseDistanceM,
+  parseRadiusM,
   suggestCheckpointDistanceM,
 } from '../../domain/raceEditing';
 import { useUnits } from '../../hooks/useProfile';
@@ -27,14 +28,23 @@ import { t } from '../../i18n';
 import { formatCheckpointName } from '../../i18n/labels';
 import { radius } from '../../theme';
 import { ActionButton, FormTextField } from '../common';
-import { CourseMap } from '../map/CourseMap';
-import { buildParsedField, buildWholeNumberField, splitSaveError } from './formFields';
+import { CoursePreview } from './CoursePreview';
+import { buildParsedField, splitSaveError } from './formFields';
 import { FormSheet } from './FormSheet';
 import { NumberStepper } from './NumberStepper';
 
 // In kilometers or miles.
 const DISTANCE_STEP = 0.05;
 const DISTANCE_ERROR_CODES = ['checkpoint_too_close', 'checkpoint_past_finish'];
+
+function buildRadiusField(units: Units): z.ZodType<number, string> {
+  const rule = zCheckpointUpdate.shape.radiusM;
+  const message = t('raceEditor.checkpoints.radiusInvalid', {
+    min: formatNearDistance(Number(rule.minValue), units),
+    max: formatNearDistance(Number(rule.maxValue), units),
+  });
+  return buildParsedField((text) => parseRadiusM(text, units), rule, message);
+}
 
 async function saveCheckpoint(
   raceId: string,
@@ -55,26 +65,6 @@ interface CheckpointSheetProps {
   onClose: () => void;
 }
 
-/** Shows where `distanceM` falls on the course, among the other checkpoints. */
-function PositionPreview({
-  race,
-  courseDistanceM,
-  checkpoint,
-  distanceM,
-}: Omit<CheckpointSheetProps, 'onClose'> & { distanceM: number | undefined }): ReactElement | null {
-  if (!race.course) return null;
-  const { outline, lapCount } = race.course;
-  return (
-    <CourseMap
-      label={t('raceEditor.checkpoints.map')}
-      course={outline}
-      markers={buildCheckpointMarkers(race.checkpoints).filter(({ order }) => order !== checkpoint?.order)}
-      position={distanceM === undefined ? null : locateOnOutline(outline, (distanceM / courseDistanceM) * lapCount)}
-      style={styles.map}
-    />
-  );
-}
-
 export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: CheckpointSheetProps): ReactElement {
   const units = useUnits();
   const courseDistance = formatDistanceWithUnit(courseDistanceM, units);
@@ -88,12 +78,10 @@ export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: 
     t('raceEditor.checkpoints.distanceInvalid', { distance: courseDistance }),
   );
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({ distanceFromStartM: distanceField, radiusM: buildWholeNumberField(zCheckpointUpdate.shape.radiusM) }),
-    ),
+    resolver: zodResolver(z.object({ distanceFromStartM: distanceField, radiusM: buildRadiusField(units) })),
     defaultValues: {
       distanceFromStartM: formatDistanceValue(initialValues.distanceFromStartM, units),
-      radiusM: String(initialValues.radiusM),
+      radiusM: formatNearDistanceParts(initialValues.radiusM, units).value,
     },
   });
   const distanceM = distanceField.safeParse(useWatch({ control, name: 'distanceFromStartM' })).data;
@@ -136,7 +124,12 @@ export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: 
     >
       {isMovable && (
         <>
-          <PositionPreview {...{ race, courseDistanceM, checkpoint, distanceM }} />
+          <CoursePreview
+            race={race}
+            highlightedDistanceM={distanceM}
+            hiddenOrder={checkpoint?.order}
+            style={styles.map}
+          />
           <NumberStepper
             control={control}
             name="distanceFromStartM"
@@ -154,7 +147,7 @@ export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: 
         <FormTextField
           control={control}
           name="radiusM"
-          label={t('raceEditor.checkpoints.radius')}
+          label={t('raceEditor.checkpoints.radius', { unit: SMALL_UNITS[units].unit })}
           hint={t('raceEditor.checkpoints.radiusHint')}
           selectTextOnFocus
           inputMode="numeric"

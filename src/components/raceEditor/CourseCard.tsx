@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import type { RaceDetail } from '../../api/generated';
 import { formatDistanceWithUnit, joinDetails } from '../../domain/format';
-import { buildCheckpointMarkers } from '../../domain/mapMarkers';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { IconDisc, ListCard, ListRow, TextLink } from '../common';
-import { CourseMap } from '../map/CourseMap';
+import { CoursePreview } from './CoursePreview';
 
 interface CourseCardProps {
   race: RaceDetail;
@@ -48,12 +47,7 @@ export function CourseCard({ race, courseDistanceM, isEditable, ...actions }: Co
   const lapDistance = formatDistanceWithUnit(courseDistanceM / course.lapCount, units);
   return (
     <ListCard>
-      <CourseMap
-        label={t('raceEditor.course.map', { distance })}
-        course={course.outline}
-        markers={buildCheckpointMarkers(race.checkpoints)}
-        style={styles.map}
-      />
+      <CoursePreview race={race} style={styles.map} />
       <ListRow
         leading={<IconDisc icon="document-text-outline" tone="success" />}
         title={course.fileName}

@@ -97,10 +97,10 @@ test('a radius change in miles does not move the checkpoint', async () => {
   const { getLastWrite } = await openRaceEditor('course', {}, 'mi');
 
   await pressButton(/^Edit Mi 0.62/);
-  await fillField('Radius (m)', '45');
+  await fillField('Radius (ft)', '150');
   await saveSheet();
 
-  expect(getLastWrite()?.body).toEqual({ distanceFromStartM: 1000, radiusM: 45 });
+  expect(getLastWrite()?.body).toEqual({ distanceFromStartM: 1000, radiusM: 46 });
 });
 
 test('names the limits of the radius at its field', async () => {
@@ -110,7 +110,7 @@ test('names the limits of the radius at its field', async () => {
   await fillField('Radius (m)', '5');
   await pressButton('Save');
 
-  expect(await screen.findByText('Enter a whole number from 15 to 100.')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a radius from 15 m to 100 m.')).toBeOnTheScreen();
 });
 
 test('the finish can be neither moved nor removed', async () => {

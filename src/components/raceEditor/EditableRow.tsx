@@ -24,6 +24,7 @@ export function EditableRow({ label, onEdit, children }: EditableRowProps): Reac
     return (
       <View accessible aria-label={label} style={styles.row}>
         {content}
+        <Icon name="lock-closed-outline" size={18} color="borderControl" />
       </View>
     );
   }

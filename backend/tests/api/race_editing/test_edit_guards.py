@@ -9,7 +9,7 @@ from app.models.race import Race, RaceMode
 from app.models.run import RunSource
 from app.services.course_editing import begin_course_change
 from app.services.race_entries import validate_entry
-from app.services.ranking_events import RANKING_CHANNEL
+from app.services.ranking_events import RANKING_CHANNEL, parse_ranking_event
 from dev.synthetic_tracks import build_circular_loop
 
 TIMEOUT_S = 30
@@ -48,7 +48,7 @@ async def ranking_events(context):
     race_ids = asyncio.Queue()
 
     def enqueue_race_id(connection, process_id, channel, payload):
-        race_ids.put_nowait(payload)
+        race_ids.put_nowait(parse_ranking_event(payload).race_id)
 
     async with context.engine.connect() as connection:
         listener = (await connection.get_raw_connection()).driver_connection
@@ -98,7 +98,7 @@ async def test_course_edit_increments_course_version(editor, db, send_edit):
 async def test_edit_sends_a_ranking_event(editor, ranking_events, send_edit):
     await send_edit(editor)
 
-    assert await asyncio.wait_for(ranking_events.get(), TIMEOUT_S) == str(editor.race.id)
+    assert await asyncio.wait_for(ranking_events.get(), TIMEOUT_S) == editor.race.id
 
 
 async def test_starting_run_waits_for_a_course_change_to_commit(editor, create_registration, context, db, clock):
