@@ -33,10 +33,6 @@ export async function openRaceEditor(
   return { ...environment, race, getLastWrite };
 }
 
-export async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
-
 export async function selectOption(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -1,47 +1,41 @@
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureWithText, suspendRequests } from '../support/capture';
 import { buildGpx, buildStreetLoop } from '../support/courses';
 import { createUser, expect, locateText, openApp, pickDateTime, pressButton, test } from '../support/fixtures';
 import { chooseCourseFile, locateField } from '../support/raceEditor';
 import { createDraftRace, createEmptyDraft, createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
 import { runRace } from '../support/runs';
-import type { Page } from '@playwright/test';
-
-async function captureWithText(page: Page, name: string, text: string | RegExp) {
-  await expect(locateText(page, text)).toBeVisible();
-  await captureScreen(page, `editor-${name}`);
-}
 
 test('details step', async ({ page }) => {
   await openApp(page, await createUser(), '/race-editor');
   await locateField(page, 'Race name').fill('Riverside Turkey Trot');
-  await captureWithText(page, 'details', 'Tell runners the basics');
+  await captureWithText(page, 'Tell runners the basics', 'editor-details');
   await pickDateTime(page, 'Date', '2020-11-26');
   await pressButton(page, 'Next: course');
-  await captureWithText(page, 'details-error', /already over/);
+  await captureWithText(page, /already over/, 'editor-details-error');
   await page.getByRole('radio', { name: /Virtual/ }).click();
   await abortRequests(page, '/races');
   await pressButton(page, 'Next: course');
-  await captureWithText(page, 'details-virtual-offline', 'Couldn’t save');
+  await captureWithText(page, 'Couldn’t save', 'editor-details-virtual-offline');
   await pressButton(page, 'Close');
-  await captureWithText(page, 'discard', 'Discard your changes?');
+  await captureWithText(page, 'Discard your changes?', 'editor-discard');
 });
 
 test('course upload', async ({ page }) => {
   const organizer = await createUser();
   await openApp(page, organizer, `/race-editor/${(await createEmptyDraft(organizer)).id}`);
   await pressButton(page, 'Next: course');
-  await captureWithText(page, 'course-empty', 'Add your course');
+  await captureWithText(page, 'Add your course', 'editor-course-empty');
   await chooseCourseFile(page, 'Choose GPX file', buildGpx(buildStreetLoop(5000)));
-  await captureWithText(page, 'course', '6 checkpoints');
+  await captureWithText(page, '6 checkpoints', 'editor-course');
   await pressButton(page, /^Edit Km 2/);
-  await captureWithText(page, 'checkpoint', 'Remove checkpoint');
+  await captureWithText(page, 'Remove checkpoint', 'editor-checkpoint');
   await pressButton(page, 'Close');
   await chooseCourseFile(page, 'Replace course file', '<gpx></gpx>');
-  await captureWithText(page, 'course-invalid', 'Course file invalid');
+  await captureWithText(page, 'Course file invalid', 'editor-course-invalid');
   await suspendRequests(page, '/races/*/gpx');
   await chooseCourseFile(page, 'Choose another file', '<gpx></gpx>');
-  await captureWithText(page, 'course-uploading', 'Reading your course');
+  await captureWithText(page, 'Reading your course', 'editor-course-uploading');
 });
 
 test('five-lap marathon in miles', async ({ page }) => {
@@ -50,23 +44,23 @@ test('five-lap marathon in miles', async ({ page }) => {
   const race = await createDraftRace(organizer, { name, distanceM: 42_195, lapCount: 5 });
   await openApp(page, organizer, `/race-editor/${race.id}`);
   await pressButton(page, 'Next: course');
-  await captureWithText(page, 'course-marathon', '5 laps');
+  await captureWithText(page, '5 laps', 'editor-course-marathon');
   await pressButton(page, 'Change laps');
-  await captureWithText(page, 'laps', 'Race distance');
+  await captureWithText(page, 'Race distance', 'editor-laps');
   await pressButton(page, 'Close');
   await pressButton(page, 'Delete draft');
-  await captureWithText(page, 'delete', 'Delete this draft?');
+  await captureWithText(page, 'Delete this draft?', 'editor-delete');
 });
 
 test('virtual distance', async ({ page }) => {
   const organizer = await createUser();
   await openApp(page, organizer, `/race-editor/${(await createEmptyDraft(organizer, { mode: 'virtual' })).id}`);
   await pressButton(page, 'Next: course');
-  await captureWithText(page, 'virtual-empty', 'How far is the race?');
+  await captureWithText(page, 'How far is the race?', 'editor-virtual-empty');
   await pressButton(page, 'Set distance');
-  await captureWithText(page, 'distance', 'Race distance');
+  await captureWithText(page, 'Race distance', 'editor-distance');
   await pressButton(page, 'Save');
-  await captureWithText(page, 'virtual', 'On any route');
+  await captureWithText(page, 'On any route', 'editor-virtual');
 });
 
 test('categories step', async ({ page }) => {
@@ -74,21 +68,21 @@ test('categories step', async ({ page }) => {
   await openApp(page, organizer, `/race-editor/${(await createDraftRace(organizer, { athleteLimit: 120 })).id}`);
   await pressButton(page, 'Next: course');
   await pressButton(page, 'Next: categories');
-  await captureWithText(page, 'categories', 'Continue to payment');
+  await captureWithText(page, 'Continue to payment', 'editor-categories');
   await pressButton(page, 'Presets');
   await page.getByRole('radio', { name: /Family run/ }).click();
-  await captureWithText(page, 'presets', 'Category presets');
+  await captureWithText(page, 'Category presets', 'editor-presets');
   await pressButton(page, 'Close');
   await pressButton(page, /^Edit Open/);
   await locateField(page, 'From age').fill('60');
-  await captureWithText(page, 'band', 'Edit band');
+  await captureWithText(page, 'Edit band', 'editor-band');
   await locateField(page, 'Band name').fill('Grand masters, walkers and everyone who has run it before');
   await pressButton(page, 'Save');
-  await captureWithText(page, 'categories-notices', 'Some bands overlap');
+  await captureWithText(page, 'Some bands overlap', 'editor-categories-notices');
   await locateField(page, 'Athlete limit').fill('20000');
   await pressButton(page, 'Continue to payment');
   await locateText(page, 'Show in search').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'limit-error', /Enter a whole number/);
+  await captureWithText(page, /Enter a whole number/, 'editor-limit-error');
 });
 
 test('race that has started', async ({ page }) => {
@@ -97,9 +91,9 @@ test('race that has started', async ({ page }) => {
   await registerAthlete(organizer, race.id);
   await runRace(organizer, race, { paceSPerKm: 300, distanceM: 500 });
   await openApp(page, organizer, `/race-editor/${race.id}`);
-  await captureWithText(page, 'details-locked', 'The race has started');
+  await captureWithText(page, 'The race has started', 'editor-details-locked');
   await pressButton(page, 'Next: course');
-  await captureWithText(page, 'course-locked', '6 checkpoints');
+  await captureWithText(page, '6 checkpoints', 'editor-course-locked');
 });
 
 test('loading and load failure', async ({ page }) => {
@@ -107,8 +101,8 @@ test('loading and load failure', async ({ page }) => {
   const race = await createEmptyDraft(organizer);
   await suspendRequests(page, `/races/${race.id}`);
   await openApp(page, organizer, `/race-editor/${race.id}`);
-  await captureWithText(page, 'loading', 'Edit race');
+  await captureWithText(page, 'Edit race', 'editor-loading');
   await abortRequests(page, `/races/${race.id}`);
   await page.reload();
-  await captureWithText(page, 'load-error', 'Couldn’t load the race');
+  await captureWithText(page, 'Couldn’t load the race', 'editor-load-error');
 });

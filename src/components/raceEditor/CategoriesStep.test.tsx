@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
-import { fillField, openRaceEditor, selectOption } from '../../../tests/raceEditor';
-import { pressButton } from '../../../tests/renderApp';
+import { openRaceEditor, selectOption } from '../../../tests/raceEditor';
+import { fillField, pressButton } from '../../../tests/renderApp';
 import type { SetRegistrationSettingsData } from '../../api/generated';
 
 test('a band without a typed name is named by its sex and ages', async () => {
