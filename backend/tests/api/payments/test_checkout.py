@@ -36,7 +36,10 @@ async def test_pending_payment_keeps_the_price_of_its_checkout(checkout, get_pay
     assert (await get_payment())["price"] == 29
 
 
-async def test_concurrent_starts_share_one_checkout(race, start_checkout, gateways):
+async def test_concurrent_starts_share_one_checkout(race, start_checkout, get_payment, gateways):
+    # Fills the connection pool. Otherwise the first request ends while the others are still connecting.
+    await asyncio.gather(*(get_payment() for _ in range(5)))
+
     responses = await asyncio.gather(*(start_checkout(race) for _ in range(5)))
 
     (checkout,) = gateways.payment.checkouts.values()
