@@ -1,7 +1,8 @@
 import { addDays, addMinutes } from 'date-fns';
 
 import { withdrawFromRace } from '../../src/api/generated';
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
+import { createChallenge } from '../support/challenges';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
 import { createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
@@ -13,33 +14,27 @@ const LONG_NAME = 'The Twenty-Fifth Annual Saint Bartholomew Parish and Riversid
 
 test('setup without races, permissions and a free run', async ({ page }) => {
   await openApp(page, await createUser());
-  await expect(locateText(page, 'Any day. Any route.')).toBeVisible();
-  await captureScreen(page, 'run-setup-free');
+  await captureWithText(page, 'Any day. Any route.', 'run-setup-free');
   await selectOption(page, 'Race');
-  await expect(locateText(page, 'No race to run yet')).toBeVisible();
-  await captureScreen(page, 'run-setup-no-race');
+  await captureWithText(page, 'No race to run yet', 'run-setup-no-race');
 
   await selectOption(page, 'Challenge');
-  await expect(locateText(page, 'No active challenge')).toBeVisible();
-  await captureScreen(page, 'run-setup-no-challenge');
+  await captureWithText(page, 'No active challenge', 'run-setup-no-challenge');
 
   await selectOption(page, 'Free run');
   for (const permission of ['servicesOff', 'denied', 'approximate'] as const) {
     await setConditions(page, { permission });
     await pressButton(page, 'Start run');
-    await expect(locateText(page, 'Open settings')).toBeVisible();
-    await captureScreen(page, `run-permission-${permission}`);
+    await captureWithText(page, 'Open settings', `run-permission-${permission}`);
     await pressButton(page, 'Not now');
   }
   await setConditions(page, { permission: 'whileInUse', areNotificationsAllowed: false, gpsQuality: 'none' });
   await pressButton(page, 'Start run');
   for (const refusal of ['background', 'notifications']) {
-    await expect(locateText(page, 'Open settings')).toBeVisible();
-    await captureScreen(page, `run-permission-${refusal}`);
+    await captureWithText(page, 'Open settings', `run-permission-${refusal}`);
     await pressButton(page, 'Continue without it');
   }
-  await expect(locateText(page, 'Finding your position')).toBeVisible();
-  await captureScreen(page, 'run-gps-no-signal');
+  await captureWithText(page, 'Finding your position', 'run-gps-no-signal');
 
   await setConditions(page, { gpsQuality: 'good' });
   await pressButton(page, 'Start');
@@ -57,8 +52,7 @@ test('setup while loading and after a failure', async ({ page }) => {
   await abortRequests(page, '/me/races');
   await page.reload();
   await selectOption(page, 'Race');
-  await expect(locateText(page, 'Couldn’t load your races')).toBeVisible();
-  await captureScreen(page, 'run-setup-error');
+  await captureWithText(page, 'Couldn’t load your races', 'run-setup-error');
 });
 
 test('a live race from setup to the finish line', async ({ page }) => {
@@ -91,8 +85,7 @@ test('a live race from setup to the finish line', async ({ page }) => {
   await advanceTime(page, 60);
   await captureScreen(page, 'run-gps-weak');
   await setConditions(page, { gpsQuality: 'good' });
-  await expect(locateText(page, 'GPS is ready')).toBeVisible();
-  await captureScreen(page, 'run-gps-ready');
+  await captureWithText(page, 'GPS is ready', 'run-gps-ready');
 
   await pressButton(page, 'Start');
   await expect(locateText(page, 'Hold to finish')).toBeVisible();
@@ -107,21 +100,56 @@ test('a live race from setup to the finish line', async ({ page }) => {
   await pressButton(page, 'Pause');
   await setConditions(page, { gpsQuality: 'none', isOnline: false });
   await advanceTime(page, 35);
-  await expect(locateText(page, 'GPS signal lost')).toBeVisible();
-  await captureScreen(page, 'run-live-paused-offline');
+  await captureWithText(page, 'GPS signal lost', 'run-live-paused-offline');
 
   await setConditions(page, { gpsQuality: 'good', isOnline: true });
   await pressButton(page, 'Resume');
   await runDistance(page, 2000, 279);
-  await expect(locateText(page, 'You finished')).toBeVisible();
-  await captureScreen(page, 'run-live-finished');
+  await captureWithText(page, 'You finished', 'run-live-finished');
 
   await holdFinish(page);
   await captureScreen(page, 'summary-race');
-  await locateText(page, /has no passage/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'summary-race-scrolled');
+  await captureWithText(page, /has no passage/, 'summary-race-scrolled');
   await pressButton(page, 'Discard');
   await captureScreen(page, 'summary-discard');
+});
+
+test('a challenge run on a phone whose storage is full', async ({ page }) => {
+  const runner = await createUser();
+  await createFreeRun(runner, { distanceM: 19_600 });
+  const challenge = await createChallenge(runner, { name: 'Foundry Club 50', targetKm: 50, endOffsetDays: 5 });
+  await createChallenge(runner, { name: LONG_NAME });
+  await openApp(page, runner, `/run?challengeId=${challenge.id}`);
+  await captureWithText(page, challenge.name, 'run-setup-challenge');
+
+  await startRun(page);
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (!key.startsWith('dev:')) throw new DOMException('Storage is full', 'QuotaExceededError');
+      setItem.call(this, key, value);
+    };
+  });
+  await runDistance(page, 1200);
+  await captureWithText(page, 'Can’t save to this phone', 'run-live-storage-error');
+});
+
+test('a four-digit rank', async ({ page }) => {
+  const { runner } = await createRaceEntry();
+  await page.route('**/runs/*/points', async (route) => {
+    const response = await route.fetch();
+    const status = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...status, race: { ...status.race, position: 4817, athleteCount: 10_000 } },
+    });
+  });
+  await openApp(page, runner);
+  await selectOption(page, /Harbor Lights/);
+  await startRun(page);
+  await runDistance(page, 1200);
+  await captureWithText(page, '4817', 'run-live-large-field');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a race that is about to open', async ({ page }) => {
@@ -129,8 +157,7 @@ test('a race that is about to open', async ({ page }) => {
   await openApp(page, runner);
   await expect(locateText(page, /^Opens/)).toBeVisible();
   await pressButton(page, 'Start run');
-  await expect(locateText(page, /The start opens at/)).toBeVisible();
-  await captureScreen(page, 'run-gps-before-window');
+  await captureWithText(page, /The start opens at/, 'run-gps-before-window');
 });
 
 test('a five-lap marathon with a long name, in miles', async ({ page }) => {
@@ -144,8 +171,7 @@ test('a five-lap marathon with a long name, in miles', async ({ page }) => {
   await expect(page.getByLabel('Mi 10.56, passed')).toBeVisible();
   await captureScreen(page, 'run-live-marathon');
   await holdFinish(page);
-  await expect(locateText(page, 'No finish was recorded')).toBeVisible();
-  await captureScreen(page, 'summary-dnf-marathon');
+  await captureWithText(page, 'No finish was recorded', 'summary-dnf-marathon');
 });
 
 test('a virtual race without a network', async ({ page }) => {
@@ -165,6 +191,5 @@ test('a virtual race without a network', async ({ page }) => {
   await withdrawFromRace({ client: runner.client, path: { race_id: race.id } });
   await setConditions(page, { isOnline: true });
   await pressButton(page, '1 run needs your attention');
-  await expect(locateText(page, 'Save as a free run')).toBeVisible();
-  await captureScreen(page, 'summary-refused');
+  await captureWithText(page, 'Save as a free run', 'summary-refused');
 });

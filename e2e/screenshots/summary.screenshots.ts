@@ -1,7 +1,7 @@
 import { subDays, subHours } from 'date-fns';
 
-import { abortRequests, captureScreen, suspendRequests } from '../support/capture';
-import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
+import { createUser, expect, openApp, pressButton, test } from '../support/fixtures';
 import { createFreeRun, runRace } from '../support/runs';
 import { createRaceEntry, selectOption } from '../support/runScreens';
 
@@ -9,11 +9,9 @@ test('a free run and its sticker', async ({ page }) => {
   const runner = await createUser({ displayName: 'Nora Velde' });
   const run = await createFreeRun(runner, { distanceM: 5000, paceSPerKm: 290 });
   await openApp(page, runner, `/runs/${run.id}`);
-  await expect(locateText(page, 'Splits')).toBeVisible();
-  await captureScreen(page, 'summary-free');
+  await captureWithText(page, 'Splits', 'summary-free');
   await pressButton(page, 'Submit to race');
-  await expect(locateText(page, 'No race fits this run')).toBeVisible();
-  await captureScreen(page, 'summary-submit-empty');
+  await captureWithText(page, 'No race fits this run', 'summary-submit-empty');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Sticker');
@@ -27,8 +25,7 @@ test('an expired run of over ten hours', async ({ page }) => {
   const runner = await createUser();
   const run = await createFreeRun(runner, { distanceM: 100_500, paceSPerKm: 400, startedAt: subDays(new Date(), 92) });
   await openApp(page, runner, `/runs/${run.id}`);
-  await expect(locateText(page, 'Track expired')).toBeVisible();
-  await captureScreen(page, 'summary-expired');
+  await captureWithText(page, 'Track expired', 'summary-expired');
   await pressButton(page, 'Sticker');
   await captureScreen(page, 'sticker-expired');
 });
@@ -38,16 +35,14 @@ test('a finish under review, and a run that replaces it', async ({ page }) => {
   const raceRun = await runRace(runner, race, { isMocked: true, startedAt: subHours(new Date(), 3) });
   const freeRun = await createFreeRun(runner, { distanceM: 5300, paceSPerKm: 280 });
   await openApp(page, runner, `/runs/${raceRun.id}`);
-  await expect(locateText(page, /simulated location/)).toBeVisible();
-  await captureScreen(page, 'summary-under-review');
+  await captureWithText(page, /simulated location/, 'summary-under-review');
 
   await page.goto(`/runs/${freeRun.id}`);
   await pressButton(page, 'Submit to race');
   await expect(page.getByRole('radio', { name: /Coastline/ })).toBeVisible();
   await captureScreen(page, 'summary-submit');
   await pressButton(page, 'Submit run');
-  await expect(locateText(page, 'Replace your result?')).toBeVisible();
-  await captureScreen(page, 'summary-replace');
+  await captureWithText(page, 'Replace your result?', 'summary-replace');
 });
 
 test('the summary while loading and after a failure', async ({ page }) => {
@@ -55,11 +50,13 @@ test('the summary while loading and after a failure', async ({ page }) => {
   const run = await createFreeRun(runner);
   await suspendRequests(page, '/runs/*');
   await openApp(page, runner, `/runs/${run.id}`);
-  await expect(locateText(page, 'Run summary')).toBeVisible();
-  await captureScreen(page, 'summary-loading');
+  await captureWithText(page, 'Run summary', 'summary-loading');
 
   await abortRequests(page, '/runs/*');
   await page.reload();
-  await expect(locateText(page, 'Couldn’t load this run')).toBeVisible();
-  await captureScreen(page, 'summary-error');
+  await captureWithText(page, 'Couldn’t load this run', 'summary-error');
+
+  await page.goto('/progress');
+  await pressButton(page, /Free run/);
+  await captureWithText(page, 'Couldn’t load the details', 'summary-offline');
 });

@@ -27,6 +27,7 @@ export function DiscardRunSheet({ run, onClose }: { run: SummaryRun; onClose: ()
   const discard = useMutation({
     mutationFn: () => runActions.discardRun(run.id),
     onSuccess: () => {
+      onClose();
       showBanner({ tone: 'neutral', title: t('summary.discard.done') });
       navigation.goBack();
     },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { Units } from '../../api/generated';
+import type { RunListItem, RunRace, Units } from '../../api/generated';
 import { formatDistanceValue, formatElapsedTime, joinDetails } from '../../domain/format';
-import { getRaceOutcome, type RaceOutcome, type SummaryRace, type SummaryRun } from '../../domain/runSummary';
+import { getRaceOutcome, type RaceOutcome } from '../../domain/runSummary';
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatOrdinal } from '../../i18n/labels';
@@ -15,6 +15,11 @@ const FLAG_CELL_SIZE = 16;
 // The window's width that the gutters, the padding and the flag or the unit leave to the numeral.
 const RESERVED_WIDTH = 128;
 const NUMERAL_CHARACTER_WIDTH = 52;
+
+type HeadlineRace = Omit<RunRace, 'registrationId'>;
+
+/** The fields that a summary and a history item have in common. */
+type HeadlineRun = Omit<RunListItem, 'thumbnail' | 'race'> & { race: HeadlineRace | null };
 
 interface CardColors {
   background: ColorToken;
@@ -37,12 +42,12 @@ interface CardText {
   caption: string;
 }
 
-function describeTime({ raceTimeS, isManual }: SummaryRace): string {
+function describeTime({ raceTimeS, isManual }: HeadlineRace): string {
   if (raceTimeS === null) return t('summary.card.movingTime');
   return t(isManual ? 'summary.card.manualTime' : 'summary.card.raceTime');
 }
 
-function describeRaceRun(race: SummaryRace, movingTimeS: number): CardText {
+function describeRaceRun(race: HeadlineRace, movingTimeS: number): CardText {
   const { position, athleteCount: count } = race;
   return {
     label: joinDetails(t(`summary.outcomes.${getRaceOutcome(race)}`), race.name),
@@ -55,7 +60,7 @@ function describeRaceRun(race: SummaryRace, movingTimeS: number): CardText {
   };
 }
 
-function describeOtherRun(run: SummaryRun, displayName: string, units: Units): CardText {
+function describeOtherRun(run: HeadlineRun, displayName: string, units: Units): CardText {
   const kindText = run.source === 'import' ? t('summary.card.workout') : t(`run.kinds.${run.kind}`);
   return {
     label: joinDetails(kindText, run.challengeName),
@@ -66,7 +71,7 @@ function describeOtherRun(run: SummaryRun, displayName: string, units: Units): C
 }
 
 /** The headline of a run: its time in a race, and otherwise its distance. */
-export function FinishCard({ run }: { run: SummaryRun }): ReactElement {
+export function FinishCard({ run }: { run: HeadlineRun }): ReactElement {
   const { colors } = useTheme();
   const { displayName, units } = useProfile();
   const fitLength = (useWindowDimensions().width - RESERVED_WIDTH) / NUMERAL_CHARACTER_WIDTH;

@@ -1,6 +1,7 @@
 export const summary = {
   title: 'Run summary',
   loadFailed: 'Couldn’t load this run',
+  detailsLoadFailed: 'Couldn’t load the details',
   outcomes: {
     finished: 'Finished',
     underReview: 'Under review',

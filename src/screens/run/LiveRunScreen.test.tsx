@@ -93,6 +93,7 @@ describe('notices', () => {
       throw new ApiRefusal(422, 'outside_window');
     });
     await startRun(environment, RACE_TARGET);
+    await moveRunner(environment, 5, 3);
 
     await renderApp(environment);
 

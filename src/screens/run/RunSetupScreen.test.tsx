@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { addChallengeRoutes, addProgressRoutes } from '../../../dev/inMemoryApi/activityRoutes';
 import { buildChallenge, buildWeeks } from '../../../tests/activityBuilders';
 import { buildProfile, buildRegistration } from '../../../tests/builders';
 import { pressButton, renderApp } from '../../../tests/renderApp';
-import { finishRun, startRun } from '../../../tests/runner';
+import { finishRun, flushPromises, moveRunner, startRun } from '../../../tests/runner';
 import { buildRegisteredRace, createRunEnvironment } from '../../../tests/runScreens';
 
 const VIRTUAL_RACE = buildRegisteredRace({
@@ -19,12 +19,20 @@ async function selectOption(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
+/** Also covers the permission requests and the first GPS reading, which settle after a user event has ended. */
+async function pressStartRun() {
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Start run' }));
+    await flushPromises();
+  });
+}
+
 describe('Start run', () => {
   test('asks for consent and makes no location request after consent was declined', async () => {
     const environment = await createRunEnvironment({ profile: buildProfile({ consentAt: null }) });
     await renderApp(environment);
 
-    await pressButton('Start run');
+    await pressStartRun();
 
     expect(await screen.findByRole('button', { name: 'Accept and continue' })).toBeVisible();
     expect(environment.adapters.location.store.getState()).toMatchObject({
@@ -44,7 +52,7 @@ describe('Start run', () => {
     location.store.setState({ permission });
     await renderApp(environment);
 
-    await pressButton('Start run');
+    await pressStartRun();
     await screen.findByText(title);
     await pressButton('Open settings');
 
@@ -58,7 +66,7 @@ describe('Start run', () => {
     environment.adapters.runNotification.store.setState({ isAllowed: false });
     await renderApp(environment);
 
-    await pressButton('Start run');
+    await pressStartRun();
     await screen.findByText('Allow location all the time');
     await pressButton('Continue without it');
     await screen.findByText('Allow notifications');
@@ -71,11 +79,11 @@ describe('Start run', () => {
     const environment = await createRunEnvironment();
     environment.adapters.runNotification.store.setState({ isAllowed: false });
     await renderApp(environment);
-    await pressButton('Start run');
+    await pressStartRun();
     await pressButton('Continue without it');
     await pressButton('Close');
 
-    await pressButton('Start run');
+    await pressStartRun();
 
     expect(await screen.findByText('GPS is ready')).toBeVisible();
   });
@@ -102,7 +110,7 @@ describe('the race choice', () => {
     await screen.findByText('Canal 5K');
     act(() => environment.adapters.connectivity.setOnline(false));
 
-    await pressButton('Start run');
+    await pressStartRun();
     await screen.findByText('Bib 27 · F 18–29');
     await pressButton('Start');
 
@@ -145,10 +153,10 @@ describe('the challenge choice', () => {
     await renderApp(environment, 'Home', { screen: 'Run', params: { challengeId: 'challenge-2' } });
     await screen.findByText('Club 50');
 
-    await pressButton('Start run');
+    await pressStartRun();
     await pressButton('Start');
+    await act(() => moveRunner(environment, 5, 3));
 
-    await screen.findByRole('button', { name: 'Pause' });
     expect(environment.server.runs).toMatchObject([{ kind: 'challenge', challengeId: 'challenge-2' }]);
   });
 

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { addProgressRoutes } from '../../../dev/inMemoryApi/activityRoutes';
+import { buildRunListItem, buildWeeks } from '../../../tests/activityBuilders';
 import { buildProfile } from '../../../tests/builders';
 import { pressButton, renderApp } from '../../../tests/renderApp';
 import { buildRunDetail, buildRunRace, createRunEnvironment, serveRun } from '../../../tests/runScreens';
@@ -19,6 +21,18 @@ test('shows the result and "Track expired" for a run whose track has expired', a
 
   expect(screen.getByLabelText('Finish, 24 minutes 12 seconds')).toBeVisible();
   expect(screen.getByText('Track expired')).toBeVisible();
+});
+
+test('shows the figures from history while offline', async () => {
+  const environment = await createRunEnvironment();
+  addProgressRoutes(environment.api, buildWeeks([6.4]), [buildRunListItem()]);
+  await renderApp(environment, 'Home', { screen: 'Progress' });
+  await screen.findByText('Free run');
+  act(() => environment.adapters.connectivity.setOnline(false));
+
+  await pressButton(/Free run/);
+
+  expect(await screen.findByText('34:46 · 6.40 km · 5:26 /km')).toBeVisible();
 });
 
 test('shows the start in the time zone of the run', async () => {

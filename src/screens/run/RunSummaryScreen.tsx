@@ -1,15 +1,24 @@
 import { type ReactElement, useState } from 'react';
 
+import { isRetryableError } from '../../api/apiFailure';
 import type { Units } from '../../api/generated';
 import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import { FinishCard } from '../../components/running/FinishCard';
 import { RunSummaryContent } from '../../components/running/RunSummaryContent';
 import { SummaryFooter } from '../../components/running/SummaryFooter';
 import { UploadNotice } from '../../components/running/UploadNotice';
 import { formatDateTime } from '../../domain/dates';
 import { formatDistanceWithUnit, formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../domain/format';
-import { getHeadlineFigures, getLocalStart, listSummaryActions, type SummaryRun } from '../../domain/runSummary';
+import {
+  getHeadlineFigures,
+  getLocalStart,
+  type HeadlineFigures,
+  listSummaryActions,
+  type SummaryRun,
+} from '../../domain/runSummary';
 import { useUnits } from '../../hooks/useProfile';
 import { useRunStore } from '../../hooks/useRunStore';
+import { useStoredHistoryRun } from '../../hooks/useStoredHistoryRun';
 import { useSummaryRun } from '../../hooks/useSummaryRun';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
@@ -31,8 +40,7 @@ function formatStart(run: SummaryRun): string {
   return joinDetails(formatDateTime(start, 'weekdayDayMonthYear'), formatDateTime(start, 'time'));
 }
 
-function formatFigures(run: SummaryRun, units: Units): string {
-  const { timeS, distanceM, paceSPerKm } = getHeadlineFigures(run);
+function formatFigures({ timeS, distanceM, paceSPerKm }: HeadlineFigures, units: Units): string {
   return joinDetails(
     formatElapsedTime(timeS),
     formatDistanceWithUnit(distanceM, units),
@@ -46,18 +54,26 @@ export function RunSummaryScreen({ navigation, route }: StackScreenProps<'RunSum
   const [isScrolled, setIsScrolled] = useState(false);
   const query = useSummaryRun(runId);
   const { data: run, unsentRun } = query;
+  const historyRun = useStoredHistoryRun(runId);
+  const fallbackRun = !run && query.error && isRetryableError(query.error) ? historyRun : undefined;
   const queuedSubmission = useRunStore(({ queuedActions }) =>
     queuedActions.find((action) => action.runId === runId && action.type === 'submit'),
   );
   const isSubmissionWaiting = queuedSubmission?.refusal === null;
   const canSubmit = !isSubmissionWaiting && !unsentRun?.refusal;
 
+  function formatSubtitle(): string | undefined {
+    if (run && !isScrolled) return formatStart(run);
+    const shownRun = run ?? fallbackRun;
+    return shownRun && formatFigures(getHeadlineFigures(shownRun), units);
+  }
+
   return (
     <Screen>
       <TopBar
         leading={isJustFinished && run ? 'none' : 'back'}
         title={t('summary.title')}
-        subtitle={run && (isScrolled ? formatFigures(run, units) : formatStart(run))}
+        subtitle={formatSubtitle()}
       />
       <ScreenScroll
         scrollEventThrottle={100}
@@ -68,7 +84,12 @@ export function RunSummaryScreen({ navigation, route }: StackScreenProps<'RunSum
           queuedSubmission={queuedSubmission}
           onRunIdChange={(newRunId) => navigation.setParams({ runId: newRunId })}
         />
-        <QueryContent query={query} errorTitle={t('summary.loadFailed')} skeleton={SKELETON}>
+        {fallbackRun && <FinishCard run={fallbackRun} />}
+        <QueryContent
+          query={query}
+          errorTitle={t(fallbackRun ? 'summary.detailsLoadFailed' : 'summary.loadFailed')}
+          skeleton={SKELETON}
+        >
           {(loadedRun) => <RunSummaryContent run={loadedRun} />}
         </QueryContent>
       </ScreenScroll>
