@@ -31,7 +31,7 @@ function buildMap(line = LINE) {
 }
 
 function listProps(type: string) {
-  return screen.root.findAll((element) => element.type === type).map((element) => element.props);
+  return screen.root.findAllByType(type).map((element: typeof screen.root) => element.props);
 }
 
 function dragMap() {
