@@ -2,13 +2,14 @@ import { json } from 'node:stream/consumers';
 
 import type { Page } from '@playwright/test';
 
-import { getProfile, getPublicRanking } from '../../src/api/generated';
+import { getProfile, getPublicRanking, listRuns } from '../../src/api/generated';
 import { fillField, generateEmail, readMailedCode, signUp, submitSignIn } from '../support/accounts';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
 import { createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
 import { createFreeRun, runRace } from '../support/runs';
-import { setConditions } from '../support/simulator';
+import { startRun } from '../support/runScreens';
+import { runDistance, setConditions } from '../support/simulator';
 
 async function openProfile(page: Page) {
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -67,17 +68,21 @@ test('a first platform sign-in opens Consent', async ({ page }) => {
   await expect(locateText(page, 'Alex Moreau')).toBeVisible();
 });
 
-test('a withdrawal made offline reaches the server after a relaunch', async ({ page }) => {
+test('a withdrawal made offline in mid-run reaches the server after a relaunch, with the run', async ({ page }) => {
   const user = await createUser();
-  await openApp(page, user, '/profile');
-  await pressButton(page, /Withdraw consent/);
+  await openApp(page, user);
+  await page.getByRole('button', { name: 'Start run' }).waitFor();
   await setConditions(page, { isOnline: false });
+  await startRun(page);
+  await runDistance(page, 300);
+  await pressButton(page, 'Location consent');
   await pressButton(page, 'Withdraw consent');
-  await expect(locateText(page, 'Not given')).toBeVisible();
+  await expect(locateText(page, 'Run summary')).toBeVisible();
 
-  await page.reload();
+  await page.goto('/profile');
 
   await expect.poll(async () => (await getProfile({ client: user.client })).data.consentAt).toBeNull();
+  await expect.poll(async () => (await listRuns({ client: user.client })).data.items).toHaveLength(1);
 });
 
 test('Export my data produces a file with the track', async ({ page }) => {

@@ -9,8 +9,7 @@ import { ConfirmationSheet, InlineNotice } from '../common';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const services = useServices();
-  const hasActiveRun = useRunStore((state) => state.activeRun !== null);
-  const unsentRunCount = useRunStore((state) => state.unsentRuns.length);
+  const unsentRunCount = useRunStore(({ unsentRuns, activeRun }) => unsentRuns.length + (activeRun ? 1 : 0));
   const signOut = useMutation({ mutationFn: () => signOutUser(services) });
 
   return (
@@ -26,14 +25,6 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       onConfirm={signOut.mutate}
       onClose={onClose}
     >
-      {hasActiveRun && (
-        <InlineNotice
-          tone="warning"
-          icon="stopwatch-outline"
-          title={t('profile.signOut.recordingTitle')}
-          message={t('profile.signOut.recordingMessage')}
-        />
-      )}
       {unsentRunCount > 0 && (
         <InlineNotice
           tone="warning"

@@ -40,8 +40,6 @@ export const profile = {
     title: 'Sign out?',
     message: 'Your results stay in your account.',
     cancel: 'Stay signed in',
-    recordingTitle: 'A run is in progress',
-    recordingMessage: 'Signing out finishes it. Sign in here again so that all of it uploads.',
     unsentTitle_one: '{{count}} run hasn’t uploaded yet',
     unsentTitle_other: '{{count}} runs haven’t uploaded yet',
     unsentMessage_one: 'It stays on this phone, and counts only after you sign in here again.',

@@ -4,7 +4,7 @@ import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { createAccountEnvironment, getRequestBodies, submitSignIn } from '../../../tests/accountEnvironment';
 import { buildProfile } from '../../../tests/builders';
 import { pressButton, renderApp } from '../../../tests/renderApp';
-import { startRun } from '../../../tests/runner';
+import { runDistance, startRun } from '../../../tests/runner';
 import type { TestEnvironment } from '../../../tests/testEnvironment';
 
 let environment: TestEnvironment;
@@ -18,9 +18,10 @@ test('says that recording continues after a 401 in mid-run', async () => {
   environment.api.addRoute('POST', '/runs', () => {
     throw new ApiRefusal(401, 'unauthenticated');
   });
-  await renderApp(environment, 'Home', { screen: 'Profile' });
+  await startRun(environment);
+  await renderApp(environment);
 
-  await act(() => startRun(environment));
+  await act(() => runDistance(environment, 300));
 
   expect(await screen.findByText('Your run is still recording')).toBeVisible();
 });

@@ -17,18 +17,20 @@ beforeEach(async () => {
   environment.api.addRoute('POST', '/runs', () => {
     throw new ApiRefusal(503, 'unavailable');
   });
-  await renderApp(environment, 'Home', { screen: 'Profile' });
 });
+
+function openProfile() {
+  return renderApp(environment, 'Home', { screen: 'Profile' });
+}
 
 function setOffline() {
   act(() => environment.adapters.connectivity.setOnline(false));
 }
 
-async function startRecording() {
-  await act(async () => {
-    await startRun(environment);
-    await runDistance(environment, 100);
-  });
+async function recordUnsentRun() {
+  await startRun(environment);
+  await runDistance(environment, 100);
+  await finishRun(environment);
 }
 
 /** Presses the confirm button of a sheet, which repeats the label of the row that opened it. */
@@ -37,6 +39,8 @@ async function confirmSheet(name: string) {
 }
 
 describe('preferences', () => {
+  beforeEach(openProfile);
+
   test('shows a changed name', async () => {
     await pressButton('Edit name');
 
@@ -76,6 +80,8 @@ describe('preferences', () => {
 });
 
 describe('export', () => {
+  beforeEach(openProfile);
+
   test('shares the JSON of the server as a file', async () => {
     await pressButton(/Export my data/);
 
@@ -95,20 +101,34 @@ describe('export', () => {
   });
 });
 
-test('withdrawing consent offline in mid-run stops location and the notification', async () => {
-  await startRecording();
-  setOffline();
+describe('consent', () => {
+  beforeEach(openProfile);
 
-  await pressButton(/Withdraw consent/);
-  await confirmSheet('Withdraw consent');
+  test('shows a withdrawal at once while offline', async () => {
+    setOffline();
 
-  expect(await screen.findByText('Not given')).toBeVisible();
-  expect(environment.adapters.location.store.getState().isRegistered).toBe(false);
-  expect(environment.adapters.runNotification.store.getState().content).toBeNull();
+    await pressButton(/Withdraw consent/);
+    await confirmSheet('Withdraw consent');
+
+    expect(await screen.findByText('Not given')).toBeVisible();
+  });
+
+  test('withdrawing consent offline in mid-run stops location and the notification', async () => {
+    await act(() => startRun(environment));
+    setOffline();
+
+    await pressButton('Location consent');
+    await confirmSheet('Withdraw consent');
+
+    expect(await screen.findByText('Run summary')).toBeVisible();
+    expect(environment.adapters.location.store.getState().isRegistered).toBe(false);
+    expect(environment.adapters.runNotification.store.getState().content).toBeNull();
+  });
 });
 
 describe('sign out', () => {
   test('revokes the session and returns to Sign in', async () => {
+    await openProfile();
     await pressButton('Sign out');
 
     await confirmSheet('Sign out');
@@ -118,20 +138,12 @@ describe('sign out', () => {
   });
 
   test('warns of an unsent run', async () => {
-    await startRecording();
-    await act(() => finishRun(environment));
+    await recordUnsentRun();
+    await openProfile();
 
     await pressButton('Sign out');
 
     expect(screen.getByText('1 run hasn’t uploaded yet')).toBeVisible();
-  });
-
-  test('warns of a run in progress', async () => {
-    await startRecording();
-
-    await pressButton('Sign out');
-
-    expect(screen.getByText('A run is in progress')).toBeVisible();
   });
 });
 
@@ -143,6 +155,7 @@ describe('delete account', () => {
   }
 
   test('is disabled until DELETE is typed', async () => {
+    await openProfile();
     await pressButton('Delete account');
 
     await fillField('Type DELETE to confirm', 'DELET');
@@ -151,17 +164,20 @@ describe('delete account', () => {
   });
 
   test('leaves nothing of the user in the storage of the phone', async () => {
-    await startRecording();
+    await recordUnsentRun();
+    await openProfile();
+    await pressButton(/Export my data/);
 
     await deleteAccount();
 
     await screen.findByText('Your account has been deleted');
     expect(await AsyncStorage.getAllKeys()).toEqual(['preferences']);
+    expect(environment.adapters.sharing.textFiles).toEqual([]);
   });
 
   test('keeps unsent runs when the request fails', async () => {
-    await startRecording();
-    await act(() => finishRun(environment));
+    await recordUnsentRun();
+    await openProfile();
     setOffline();
 
     await deleteAccount();
