@@ -1,6 +1,6 @@
 import { abortRequests, captureWithText, suspendRequests } from '../support/capture';
 import { buildGpx, buildStreetLoop } from '../support/courses';
-import { createUser, expect, locateText, openApp, pickDateTime, pressButton, test } from '../support/fixtures';
+import { createUser, locateText, openApp, pickDateTime, pressButton, test } from '../support/fixtures';
 import { chooseCourseFile, locateField } from '../support/raceEditor';
 import { createDraftRace, createEmptyDraft, createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
