@@ -20,6 +20,7 @@ export type StickerColor = (typeof STICKER_COLORS)[number];
 // The sticker has one layout on every phone. Only its parent is scaled to fit, and the parent is not captured.
 const LAYOUT_SIZE = { width: 360, height: 480 };
 const ROUTE_VIEWPORT = { width: 300, height: 204, padding: 12 };
+const DISTANCE_FIT_LENGTH = 5;
 const WHITE_TEXT_THEME: Theme = { scheme: 'dark', colors: { ...darkColors, textPrimary: darkColors.bibPaper } };
 
 interface StickerProps {
@@ -76,7 +77,7 @@ export function Sticker({ ref, color, figures, segments }: StickerProps): ReactE
               />
             )}
             <Row align="baseline">
-              <AppText variant="numeralXl" allowFontScaling={false}>
+              <AppText variant="numeralXl" fitLength={DISTANCE_FIT_LENGTH} allowFontScaling={false}>
                 {distance}
               </AppText>
               <AppText variant="metricMd" allowFontScaling={false}>

@@ -12,6 +12,7 @@ const LANE_WIDTH = 16;
 const LANE_OFFSETS = [-0.5, 0.5, 1.5, 2.5, 3.5, 4.5, 5.5].map((laneCount) => laneCount * LANE_WIDTH);
 const TRACK_MARGIN = 26;
 const MAX_BEND_RADIUS = 76;
+const DISTANCE_FIT_LENGTH = 6;
 const MIN_HEIGHT_FOR_LARGE_NUMERAL = 170;
 
 /** A running track around `distanceM`. It takes the place of the map where a run has no course. */
@@ -59,7 +60,11 @@ export function TrackArtwork({ distanceM }: { distanceM: number }): ReactElement
         </Svg>
       )}
       <Row align="baseline">
-        <AppText variant={height < MIN_HEIGHT_FOR_LARGE_NUMERAL ? 'numeralMd' : 'numeralLg'} allowFontScaling={false}>
+        <AppText
+          variant={height < MIN_HEIGHT_FOR_LARGE_NUMERAL ? 'numeralMd' : 'numeralLg'}
+          fitLength={DISTANCE_FIT_LENGTH}
+          allowFontScaling={false}
+        >
           {formatDistanceValue(distanceM, units)}
         </AppText>
         <AppText variant="metricSm" color="textMuted" allowFontScaling={false}>

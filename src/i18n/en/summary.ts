@@ -39,7 +39,7 @@ export const summary = {
     shortfall: '{{distance}} short of the finish',
     fullDistance: 'This race needs the full {{distance}} in one run.',
     finishNotPassed: 'No finish was recorded',
-    lastCheckpoint: 'Your last checkpoint was {{checkpoint}}, {{distance}} before the finish.',
+    lastCheckpoint: 'Your last checkpoint was {{checkpoint}}. The finish was {{distance}} further on.',
     noPassage: 'Your run passed no checkpoint of this course.',
     dq: 'The organizer’s reason',
     notCounted: { title: 'Your earlier result stands', message: 'This run counts only if you submit it to the race.' },
@@ -74,7 +74,7 @@ export const summary = {
   },
   submit: {
     title: 'Submit to race',
-    subtitle: 'Your races that were open when this run started',
+    subtitle: 'Choose where this run counts',
     list: 'Race to submit to',
     confirm: 'Submit run',
     failed: 'Run saved, but not submitted',

@@ -77,7 +77,7 @@ test('says how much of a virtual race was missing', async () => {
 test('names the last checkpoint of a dnf in a live race', async () => {
   await renderSummary({ race: buildRunRace({ ...DNF, passageTimesS: [0, 298, 590] }) });
 
-  expect(screen.getByText('Your last checkpoint was Km 2, 3.00 km before the finish.')).toBeVisible();
+  expect(screen.getByText('Your last checkpoint was Km 2. The finish was 3.00 km further on.')).toBeVisible();
 });
 
 test('gives the reason for a disqualification', async () => {
