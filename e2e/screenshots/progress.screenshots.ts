@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import { subHours, subWeeks } from 'date-fns';
 
-import type { Progress } from '../../src/api/generated';
+import { type Progress, withdrawFromRace } from '../../src/api/generated';
 import { API_URL } from '../support/addresses';
 import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
-import { createUser, openApp, pressButton, test } from '../support/fixtures';
-import { createPublishedRace } from '../support/races';
-import { registerAthlete } from '../support/registrations';
+import { createUser, locateText, openApp, pressButton, test } from '../support/fixtures';
 import { createFreeRun, runRace } from '../support/runs';
+import { createRaceEntry, holdFinish, startRun } from '../support/runScreens';
+import { runDistance } from '../support/simulator';
 
 const DISTANCES_KM = [14.2, 16.8, 15.1, 19.4, 0, 17.6, 21.3, 23, 20.2, 26.4, 28.1, 24.6];
 const PACES_S_PER_KM = [352, 349, 351, 343, 0, 345, 338, 334, 336, 328, 326, 318];
@@ -27,9 +27,7 @@ async function overrideWeeks(page: Page, distancesKm: number[]) {
 }
 
 test('chart and history', async ({ page }) => {
-  const user = await createUser();
-  const race = await createPublishedRace(await createUser());
-  await registerAthlete(user, race.id);
+  const { runner: user, race } = await createRaceEntry();
   await Promise.all([
     runRace(user, race, { finishTimeS: 1452 }),
     createFreeRun(user, { distanceM: 6400, paceSPerKm: 326, startedAt: subHours(new Date(), 48) }),
@@ -62,6 +60,27 @@ test('extreme charts in miles', async ({ page }) => {
   await page.reload();
   await pressButton(page, /124\.2 mi/);
   await captureScreen(page, 'progress-200-km-week');
+});
+
+test('a run that is still on the phone', async ({ page }) => {
+  const { runner, race } = await createRaceEntry();
+  await createFreeRun(runner, { startedAt: subWeeks(new Date(), 1) });
+  await openApp(page, runner, `/run?raceId=${race.id}`);
+  await locateText(page, race.name).waitFor();
+  await page.route(`${API_URL}/runs`, (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.fallback(),
+  );
+  await startRun(page);
+  await runDistance(page, 1500);
+  await holdFinish(page);
+
+  await page.goto('/progress');
+  await captureWithText(page, 'Waiting to upload', 'progress-waiting');
+
+  await withdrawFromRace({ client: runner.client, path: { race_id: race.id } });
+  await page.unrouteAll();
+  await page.reload();
+  await captureWithText(page, 'Not accepted', 'progress-refused');
 });
 
 test('loading, error and empty', async ({ page }) => {

@@ -2,7 +2,7 @@ import { isSameYear, parseISO } from 'date-fns';
 
 import type { ChallengeSummary, Units } from '../api/generated';
 import { calculateCompletedFraction, type ChallengeDates } from '../domain/challenges';
-import { formatDateRange, formatDateTime } from '../domain/dates';
+import { formatDateRange } from '../domain/dates';
 import { formatDistanceValue, formatShortDistance } from '../domain/format';
 import { METERS_PER_UNIT } from '../domain/units';
 import { t } from '.';
