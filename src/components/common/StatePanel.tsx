@@ -24,6 +24,19 @@ interface StatePanelProps {
   children?: ReactNode;
 }
 
+export function StateText({ title, message }: Pick<StatePanelProps, 'title' | 'message'>): ReactElement {
+  return (
+    <Column gap={6}>
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText color="textMuted" align="center">
+        {message}
+      </AppText>
+    </Column>
+  );
+}
+
 /** The empty or error state of a screen. It centers itself in a ScreenScroll. */
 export function StatePanel({ icon, tone = 'brand', title, message, children }: StatePanelProps): ReactElement {
   const { colors } = useTheme();
@@ -48,14 +61,7 @@ export function StatePanel({ icon, tone = 'brand', title, message, children }: S
           <CheckpointIcon kind="finish" />
         </View>
       </View>
-      <Column gap={6}>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {message}
-        </AppText>
-      </Column>
+      <StateText title={title} message={message} />
       <Column gap={8} style={styles.actions}>
         {children}
       </Column>

@@ -12,7 +12,7 @@ import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import type { Acquisition } from '../../stores/runStore';
 import { radius, toneTokens, useTheme } from '../../theme';
-import { AppText, Column, Icon, Row } from '../common';
+import { AppText, Icon, Row, StateText } from '../common';
 import { AccuracyGauge } from './AccuracyGauge';
 
 const MIN_GAUGE_SIZE = 232;
@@ -55,6 +55,10 @@ export function AcquisitionStatus({ acquisition, state, hasBackgroundLocation }:
   const title = t(`run.gps.states.${state}.title`, {
     time: race ? formatDateTime(new Date(race.windowStart), 'time') : '',
   });
+  const message =
+    state === 'ready'
+      ? describeReadyState(race, hasBackgroundLocation)
+      : t(`run.gps.states.${state}.message`, { meters: MAX_ACCURACY_M });
   useAnnouncement(title);
 
   return (
@@ -64,16 +68,9 @@ export function AcquisitionStatus({ acquisition, state, hasBackgroundLocation }:
           <AccuracyGauge accuracyM={accuracyM} isReady={isReady} size={gaugeSize} />
         </View>
       </View>
-      <Column gap={6} style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {state === 'ready'
-            ? describeReadyState(race, hasBackgroundLocation)
-            : t(`run.gps.states.${state}.message`, { meters: MAX_ACCURACY_M })}
-        </AppText>
-      </Column>
+      <View style={styles.text}>
+        <StateText title={title} message={message} />
+      </View>
       {race && isReady && startLineDistanceM !== null && <StartLineTag race={race} distanceM={startLineDistanceM} />}
     </>
   );

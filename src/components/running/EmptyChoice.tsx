@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { radius } from '../../theme';
-import { AppText, Card, Column, IconDisc, type IconName } from '../common';
+import { Card, IconDisc, type IconName, StateText } from '../common';
 
 interface EmptyChoiceProps {
   icon: IconName;
@@ -18,14 +18,9 @@ export function EmptyChoice({ icon, title, message, children }: EmptyChoiceProps
   return (
     <Card style={styles.card}>
       <IconDisc icon={icon} tone="brand" size={useIsShortScreen() ? 56 : 88} />
-      <Column gap={6} style={styles.text}>
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {message}
-        </AppText>
-      </Column>
+      <View style={styles.text}>
+        <StateText title={title} message={message} />
+      </View>
       {children}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -81,6 +82,8 @@ export function GpsAcquisitionScreen({ route }: StackScreenProps<'GpsAcquisition
   const acquisition = useRunStore((state) => state.acquisition);
   const bibText = target.kind === 'race' && t('common.bib', { bib: target.race.bib });
 
+  // A runner waits here for the gun, and a locked screen would stop the readings.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useFocusEffect(
     useCallback(() => {
       gpsAcquisition.startAcquisition(target);
