@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-export interface PixelSize {
+interface PixelSize {
   width: number;
   height: number;
 }

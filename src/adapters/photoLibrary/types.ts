@@ -1,4 +1,4 @@
-export type PhotoSaveOutcome = 'saved' | 'permissionDenied';
+type PhotoSaveOutcome = 'saved' | 'permissionDenied';
 
 export interface PhotoLibraryAdapter {
   /** Asks for add-only access where the system requires it, then saves the file unchanged. */
