@@ -37,9 +37,10 @@ export function formatRequiredDistance(distanceM: number, units: Units): string 
   return `${Math.ceil(((distanceM - ROUNDING_TOLERANCE_M) * 10) / METERS_PER_UNIT[units]) / 10} ${units}`;
 }
 
-/** Adds the year of `endDate` unless it is the year of `today`. */
+/** Adds the year of `endDate` unless both dates are in the year of `today`. */
 export function formatChallengeDates({ startDate, endDate }: ChallengeDates, today: string): string {
+  const start = parseISO(startDate);
   const end = parseISO(endDate);
-  const range = formatDateRange(parseISO(startDate), end);
-  return isSameYear(end, parseISO(today)) ? range : `${range} ${end.getFullYear()}`;
+  const range = formatDateRange(start, end);
+  return isSameYear(start, end) && isSameYear(end, parseISO(today)) ? range : `${range} ${end.getFullYear()}`;
 }
