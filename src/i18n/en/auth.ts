@@ -27,8 +27,14 @@ export const auth = {
     google: 'Continue with Google',
     newHere: 'New here?',
     createAccount: 'Create an account',
-    recordingTitle: 'Your run is still recording',
-    recordingMessage: 'Nothing is lost. Sign in again to see it and send your result.',
+  },
+  recording: {
+    title: 'Your run is still recording',
+    message: 'Nothing is lost. Sign in again to see it and send your result.',
+    stop: 'Stop recording',
+    stopTitle: 'Finish this run?',
+    stopMessage: 'Location stops. The run stays on this phone and uploads when you sign in again.',
+    finish: 'Finish run',
   },
   createAccount: {
     title: 'Create your account',

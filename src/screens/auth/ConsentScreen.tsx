@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenScroll,
 } from '../../components/common';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -30,6 +31,7 @@ const FACTS = [
 
 export function ConsentScreen({ navigation }: StackScreenProps<'Consent'>): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const services = useServices();
   const userId = useProfile().id;
   const consent = useMutation({ mutationFn: () => giveLocationConsent(services, userId) });
@@ -37,9 +39,11 @@ export function ConsentScreen({ navigation }: StackScreenProps<'Consent'>): Reac
   return (
     <Screen>
       <ScreenScroll contentContainerStyle={styles.content}>
-        <View style={styles.badge}>
-          <Icon name="location" size={28} color="onBrand" />
-        </View>
+        {!isShortScreen && (
+          <View style={styles.badge}>
+            <Icon name="location" size={28} color="onBrand" />
+          </View>
+        )}
         <Column gap={8}>
           <AppText role="heading" variant="displayLg">
             {t('auth.consent.title')}
@@ -83,7 +87,7 @@ export function ConsentScreen({ navigation }: StackScreenProps<'Consent'>): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { paddingTop: 24, paddingBottom: 12 },
+  content: { paddingTop: 20, paddingBottom: 12 },
   badge: {
     width: 56,
     height: 56,
@@ -94,5 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   facts: { marginTop: 6 },
   fact: { paddingVertical: 14, paddingHorizontal: space.cardPadding },
-  actions: { marginTop: 'auto', paddingTop: 4 },
+  actions: { marginTop: 'auto' },
 }));

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { createAccountEnvironment, getRequestBodies, submitSignIn } from '../../../tests/accountEnvironment';
@@ -13,17 +13,27 @@ beforeEach(async () => {
   environment = await createAccountEnvironment();
 });
 
-test('says that recording continues after a 401 in mid-run', async () => {
-  await environment.services.session.startSession({ token: 'revoked', user: buildProfile() });
-  environment.api.addRoute('POST', '/runs', () => {
-    throw new ApiRefusal(401, 'unauthenticated');
+describe('after a 401 in mid-run', () => {
+  beforeEach(async () => {
+    await environment.services.session.startSession({ token: 'revoked', user: buildProfile() });
+    environment.api.addRoute('POST', '/runs', () => {
+      throw new ApiRefusal(401, 'unauthenticated');
+    });
+    await startRun(environment);
+    await renderApp(environment);
+    await act(() => runDistance(environment, 300));
   });
-  await startRun(environment);
-  await renderApp(environment);
 
-  await act(() => runDistance(environment, 300));
+  test('says that recording continues', async () => {
+    expect(await screen.findByText('Your run is still recording')).toBeVisible();
+  });
 
-  expect(await screen.findByText('Your run is still recording')).toBeVisible();
+  test('stops location without signing in', async () => {
+    await pressButton('Stop recording');
+    await pressButton('Finish run');
+
+    await waitFor(() => expect(environment.adapters.location.store.getState().isRegistered).toBe(false));
+  });
 });
 
 describe('password', () => {

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CourseArtwork } from '../../components/auth/CourseArtwork';
+import { RecordingNotice } from '../../components/auth/RecordingNotice';
 import { SignInForm } from '../../components/auth/SignInForm';
-import { AppText, InlineNotice, Screen, ScreenScroll, Wordmark } from '../../components/common';
+import { AppText, Screen, ScreenScroll, Wordmark } from '../../components/common';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useRunStore } from '../../hooks/useRunStore';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 
 export function SignInScreen(): ReactElement {
   const { width, height, onLayout } = useLayoutSize();
-  const isRecording = useRunStore((state) => state.isRecording);
 
   return (
     <Screen>
@@ -27,14 +26,7 @@ export function SignInScreen(): ReactElement {
             {t('auth.signIn.headlineAccent')}
           </AppText>
         </AppText>
-        {isRecording && (
-          <InlineNotice
-            tone="success"
-            icon="radio-button-on"
-            title={t('auth.signIn.recordingTitle')}
-            message={t('auth.signIn.recordingMessage')}
-          />
-        )}
+        <RecordingNotice />
         <SignInForm />
       </ScreenScroll>
     </Screen>
