@@ -45,14 +45,20 @@ export function ConsentScreen({ navigation }: StackScreenProps<'Consent'>): Reac
           </View>
         )}
         <Column gap={8}>
-          <AppText role="heading" variant="displayLg">
+          <AppText role="heading" variant={isShortScreen ? 'displayMd' : 'displayLg'}>
             {t('auth.consent.title')}
           </AppText>
           <AppText color="textMuted">{t('auth.consent.message')}</AppText>
         </Column>
         <ListCard style={styles.facts}>
           {FACTS.map(({ key, icon }) => (
-            <Row key={key} accessible gap={12} align="flex-start" style={styles.fact}>
+            <Row
+              key={key}
+              accessible
+              gap={12}
+              align="flex-start"
+              style={[styles.fact, isShortScreen && styles.compactFact]}
+            >
               <IconDisc icon={icon} tone="brand" />
               <Column flex={1} gap={2}>
                 <AppText variant="bodyStrong">{t(`auth.consent.${key}.title`)}</AppText>
@@ -98,5 +104,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   facts: { marginTop: 6 },
   fact: { paddingVertical: 14, paddingHorizontal: space.cardPadding },
+  compactFact: { paddingVertical: 10 },
   actions: { marginTop: 'auto' },
 }));
