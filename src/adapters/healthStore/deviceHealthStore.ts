@@ -1,5 +1,0 @@
-import type { HealthStoreAdapter } from './types';
-
-export function createHealthStoreAdapter(): HealthStoreAdapter {
-  return {};
-}
