@@ -1,7 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { importWorkout, type ImportWorkoutData, listRuns, type RunDetail, type RunListItem, type RunPage } from '../api/generated';
+import {
+  importWorkout,
+  type ImportWorkoutData,
+  listRuns,
+  type RunDetail,
+  type RunListItem,
+  type RunPage,
+} from '../api/generated';
 import { getRunQueryKey } from '../api/generated/@tanstack/react-query.gen';
 import { getImportPeriodStartMs } from '../domain/workoutEligibility';
 import { t } from '../i18n';

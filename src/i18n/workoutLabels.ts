@@ -10,7 +10,10 @@ import { formatSpokenDuration } from './labels';
 
 /** Formats "Sat 3 Oct · Outdoor run". */
 export function formatWorkoutTitle({ upload, activity }: MeasuredWorkout): string {
-  return joinDetails(formatDateTime(getLocalStart(upload), 'weekdayDayMonth'), t(`workoutImport.activities.${activity}`));
+  return joinDetails(
+    formatDateTime(getLocalStart(upload), 'weekdayDayMonth'),
+    t(`workoutImport.activities.${activity}`),
+  );
 }
 
 export function formatSpokenWorkout(workout: MeasuredWorkout, units: Units): string {

@@ -37,7 +37,9 @@ async function checkAccess(): Promise<HealthAccess> {
 
   await initialize();
   const permissions = await getGrantedPermissions();
-  const canRead = permissions.some(({ accessType, recordType }) => accessType === 'read' && recordType === 'ExerciseSession');
+  const canRead = permissions.some(
+    ({ accessType, recordType }) => accessType === 'read' && recordType === 'ExerciseSession',
+  );
   return canRead ? 'granted' : 'denied';
 }
 

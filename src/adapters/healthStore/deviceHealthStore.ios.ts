@@ -31,7 +31,11 @@ const ACTIVITIES: Partial<Record<WorkoutActivityType, WorkoutActivity>> = {
 };
 
 /** Pairs each `pauseType` event with the next `resumeType` event, or with the workout's end. */
-function pairEvents(sample: WorkoutProxyTyped, pauseType: WorkoutEventType, resumeType: WorkoutEventType): WorkoutPause[] {
+function pairEvents(
+  sample: WorkoutProxyTyped,
+  pauseType: WorkoutEventType,
+  resumeType: WorkoutEventType,
+): WorkoutPause[] {
   const events = (sample.events ?? [])
     .map(({ type, startDate }) => ({ type, timeMs: startDate.getTime() }))
     .sort((first, second) => first.timeMs - second.timeMs);

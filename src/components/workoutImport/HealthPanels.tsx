@@ -25,7 +25,11 @@ function useProviderName(): string {
 }
 
 /** Explains why the health store gave no workout, and leads to where the user can change that. */
-export function HealthAccessPanel({ access, isRetrying, onRetry }: RetryProps & { access: HealthAccess }): ReactElement {
+export function HealthAccessPanel({
+  access,
+  isRetrying,
+  onRetry,
+}: RetryProps & { access: HealthAccess }): ReactElement {
   const navigation = useNavigation();
   const showBanner = useBanner();
   const { healthStore } = useServices().adapters;
@@ -34,7 +38,9 @@ export function HealthAccessPanel({ access, isRetrying, onRetry }: RetryProps & 
   const actionLabel = t(`workoutImport.states.${state}.action`, { provider });
 
   function openHealthApp(): void {
-    healthStore.openHealthApp().catch(() => showBanner({ tone: 'danger', title: t('workoutImport.openFailed', { provider }) }));
+    healthStore
+      .openHealthApp()
+      .catch(() => showBanner({ tone: 'danger', title: t('workoutImport.openFailed', { provider }) }));
   }
 
   return (
@@ -44,7 +50,10 @@ export function HealthAccessPanel({ access, isRetrying, onRetry }: RetryProps & 
       message={t(`workoutImport.states.${state}.message`, { provider, count: IMPORT_PERIOD_DAYS })}
     >
       {state === 'unsupported' ? (
-        <ActionButton label={actionLabel} onPress={() => navigation.navigate('Home', { screen: 'Run' }, { pop: true })} />
+        <ActionButton
+          label={actionLabel}
+          onPress={() => navigation.navigate('Home', { screen: 'Run' }, { pop: true })}
+        />
       ) : (
         <>
           <ActionButton label={actionLabel} onPress={openHealthApp} />

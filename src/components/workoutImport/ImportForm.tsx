@@ -40,7 +40,13 @@ function ConnectionNotice({ refreshError }: Pick<ImportFormProps, 'refreshError'
   );
 }
 
-export function ImportForm({ workouts, registeredRaces, initialRaceId, refreshError, onRefresh }: ImportFormProps): ReactElement {
+export function ImportForm({
+  workouts,
+  registeredRaces,
+  initialRaceId,
+  refreshError,
+  onRefresh,
+}: ImportFormProps): ReactElement {
   const nowMs = useServices().adapters.clock.getTimeMs();
   const recentRuns = useRecentRuns();
   const workoutImport = useWorkoutImport();

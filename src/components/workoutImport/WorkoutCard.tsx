@@ -72,7 +72,13 @@ function WorkoutNote({ tone, text }: { tone: NoteTone; text: string }): ReactEle
 }
 
 /** An eligible workout is a radio button. An ineligible one shows its reason and cannot be pressed. */
-export function WorkoutCard({ workout, ineligibility, isSelected, isDisabled, onSelect }: WorkoutCardProps): ReactElement {
+export function WorkoutCard({
+  workout,
+  ineligibility,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: WorkoutCardProps): ReactElement {
   const styles = useStyles();
   const units = useUnits();
   const label = formatSpokenWorkout(workout, units);
