@@ -24,7 +24,7 @@ function ConditionChoice<const Value>({ label, options, value, onChange }: Choic
 }
 
 export function ConditionControls({ adapters, simulator }: DevEnvironment): ReactElement {
-  const { connectivity, location, runNotification } = adapters;
+  const { connectivity, healthStore, location, runNotification } = adapters;
   return (
     <>
       <ConditionChoice
@@ -76,6 +76,19 @@ export function ConditionControls({ adapters, simulator }: DevEnvironment): Reac
         ]}
         value={useStore(runNotification.store, (state) => state.isAllowed)}
         onChange={(areNotificationsAllowed) => simulator.setConditions({ areNotificationsAllowed })}
+      />
+      <ConditionChoice
+        label="Health data"
+        options={[
+          { value: 'granted', label: 'Sample workouts' },
+          { value: 'empty', label: 'No workouts' },
+          { value: 'denied', label: 'Refused' },
+          { value: 'installRequired', label: 'Not installed' },
+          { value: 'unsupported', label: 'Unsupported' },
+          { value: 'failing', label: 'Read failure' },
+        ]}
+        value={useStore(healthStore.store, (state) => state.condition)}
+        onChange={(healthCondition) => simulator.setConditions({ healthCondition })}
       />
     </>
   );

@@ -14,7 +14,7 @@ export interface SimulatedRoute {
   findPosition(distanceM: number): Coordinate;
 }
 
-function moveCoordinate({ lat, lon }: Coordinate, northM: number, eastM: number): Coordinate {
+export function moveCoordinate({ lat, lon }: Coordinate, northM: number, eastM: number): Coordinate {
   return {
     lat: lat + northM / METERS_PER_DEGREE,
     lon: lon + eastM / METERS_PER_DEGREE / Math.cos(convertToRadians(lat)),

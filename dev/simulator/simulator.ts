@@ -42,7 +42,7 @@ function calculateStepM(coveredM: number): number {
 }
 
 export function createSimulator(adapters: FakeAdapters, runStore: RunStore, speed: RunnerSpeed): Simulator {
-  const { clock, connectivity, location, runNotification } = adapters;
+  const { clock, connectivity, healthStore, location, runNotification } = adapters;
   const initialState: SimulatorState = {
     speed,
     coveredM: 0,
@@ -143,9 +143,10 @@ export function createSimulator(adapters: FakeAdapters, runStore: RunStore, spee
       enqueueSteps(async () => {
         for (let second = 0; second < durationS; second++) await takeStep(0, FIX_INTERVAL_MS);
       }),
-    setConditions({ speed: newSpeed, isOnline, areNotificationsAllowed, ...locationConditions }) {
+    setConditions({ speed: newSpeed, isOnline, areNotificationsAllowed, healthCondition, ...locationConditions }) {
       location.store.setState(locationConditions);
       if (newSpeed) store.setState({ speed: newSpeed });
+      if (healthCondition) healthStore.store.setState({ condition: healthCondition });
       if (isOnline !== undefined) connectivity.setOnline(isOnline);
       if (areNotificationsAllowed !== undefined) runNotification.store.setState({ isAllowed: areNotificationsAllowed });
     },

@@ -1,3 +1,4 @@
+import type { HealthCondition } from '../fakes/fakeHealthStore';
 import type { GpsQuality, LocationPermission } from '../fakes/fakeLocation';
 
 export type RunnerSpeed = 'still' | 'normal' | 'fast';
@@ -8,6 +9,7 @@ export interface Conditions {
   permission: LocationPermission;
   areNotificationsAllowed: boolean;
   isOnline: boolean;
+  healthCondition: HealthCondition;
 }
 
 export interface SimulatorControls {

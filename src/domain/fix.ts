@@ -2,8 +2,8 @@ import type { Coordinate } from './geo';
 import { MAX_ACCURACY_M, type TrackPoint } from './trackFilter';
 
 // The precision at which the server stores coordinates, so that both sides measure the same track.
-const COORDINATE_DECIMAL_COUNT = 7;
-const ACCURACY_DECIMAL_COUNT = 1;
+export const COORDINATE_DECIMAL_COUNT = 7;
+export const ACCURACY_DECIMAL_COUNT = 1;
 
 /** One position reading of the phone. */
 export interface Fix extends Coordinate {
