@@ -1,25 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import type { RaceDetail } from '../../src/api/generated';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
 import { createPublishedRace } from '../support/races';
-import { registerAthlete } from '../support/registrations';
+import { addAthlete, startTwoAthletes } from '../support/rankings';
 import { runRace } from '../support/runs';
-
-async function createAthlete(race: RaceDetail, displayName: string) {
-  const user = await createUser({ displayName });
-  await registerAthlete(user, race.id);
-  return user;
-}
-
-/** Both athletes are between Km 1 and Km 2, where Teo leads Nora. */
-async function startTwoAthletes() {
-  const race = await createPublishedRace(await createUser());
-  await runRace(await createAthlete(race, 'Teo Marlund'), race, { paceSPerKm: 280, distanceM: 1500 });
-  const nora = await createAthlete(race, 'Nora Velde');
-  const noraRun = await runRace(nora, race, { paceSPerKm: 300, distanceM: 1500 });
-  return { race, nora, noraRun };
-}
 
 function locateRow(page: Page, labelStart: string) {
   return page.getByRole('button', { name: new RegExp(`^${labelStart}`) });
@@ -55,7 +39,7 @@ test('times of 20:00, 21:00, 21:00 and 22:00 give positions 1, 2, 2 and 4', asyn
   const organizer = await createUser();
   const race = await createPublishedRace(organizer);
   for (const finishTimeS of [1200, 1260, 1260, 1320]) {
-    await runRace(await createAthlete(race, 'Ada Brandt'), race, { finishTimeS });
+    await runRace((await addAthlete(race, 'Ada Brandt')).user, race, { finishTimeS });
   }
 
   await openApp(page, organizer, `/races/${race.id}/results`);
@@ -68,8 +52,8 @@ test('times of 20:00, 21:00, 21:00 and 22:00 give positions 1, 2, 2 and 4', asyn
 test('a search in a virtual race leads to the splits of the athlete', async ({ page }) => {
   const organizer = await createUser();
   const race = await createPublishedRace(organizer, { mode: 'virtual' });
-  await runRace(await createAthlete(race, 'Teo Marlund'), race, { finishTimeS: 1200 });
-  await runRace(await createAthlete(race, 'Zoë Álvarez'), race, { finishTimeS: 1258 });
+  await runRace((await addAthlete(race, 'Teo Marlund')).user, race, { finishTimeS: 1200 });
+  await runRace((await addAthlete(race, 'Zoë Álvarez')).user, race, { finishTimeS: 1258 });
   await openApp(page, organizer, `/races/${race.id}/results`);
 
   await pressButton(page, 'Search athletes');

@@ -1,4 +1,4 @@
-import { calculatePageOffset, listSectionStarts } from './rankingLayout';
+import { calculatePageLimit, calculatePageOffset, listSectionStarts } from './rankingLayout';
 
 test('starts each section that has rows after the previous one', () => {
   expect(listSectionStarts({ finished: 5, onCourse: 0, underReview: 0, dnf: 2, dq: 0, notStarted: 1 })).toEqual([
@@ -20,3 +20,11 @@ test.each([
     expect(calculatePageOffset(firstVisibleIndex, totalCount)).toBe(expected);
   },
 );
+
+test.each([
+  [15, 60],
+  [34, 80],
+  [500, 200],
+])('a viewport of %i rows requests %i rows', (visibleRowCount, expected) => {
+  expect(calculatePageLimit(visibleRowCount)).toBe(expected);
+});

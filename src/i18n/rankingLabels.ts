@@ -1,11 +1,25 @@
 /** Ranking wording that the app and the public page share. */
-import type { RankingRow, Units } from '../api/generated';
-import { formatElapsedTime } from '../domain/format';
+import type { AthleteSplits, RankingRow, Units } from '../api/generated';
+import { formatElapsedTime, formatPaceValue, joinDetails } from '../domain/format';
 import { t } from '.';
 import { type CheckpointDistance, formatCheckpointName, formatOrdinal, formatSpokenDuration } from './labels';
 
+const UNKNOWN_VALUE = '--';
+
+export interface MetricText {
+  label: string;
+  value: string;
+  unit?: string;
+}
+
 export function formatGap(gapS: number): string {
   return `+${formatElapsedTime(gapS)}`;
+}
+
+export function formatGapCaption({ gapS, section }: RankingRow): string | undefined {
+  if (!gapS) return undefined;
+  const key = section === 'finished' ? 'gapToWinner' : 'gapToFastest';
+  return t(`ranking.splits.${key}`, { gap: formatGap(gapS) });
 }
 
 export function formatDataAge(ageMs: number): string {
@@ -18,6 +32,41 @@ export function formatDataAge(ageMs: number): string {
 
 export function formatLastCheckpoint(row: RankingRow, checkpoints: CheckpointDistance[], units: Units): string | null {
   return row.lastCheckpointOrder === null ? null : formatCheckpointName(checkpoints, row.lastCheckpointOrder, units);
+}
+
+function formatCategory({ row, categoryPosition }: AthleteSplits): string | null {
+  if (categoryPosition === null || row.categoryName === null) return row.categoryName;
+  return t('ranking.splits.categoryPosition', {
+    position: formatOrdinal(categoryPosition),
+    category: row.categoryName,
+  });
+}
+
+/** Formats "1st in F 18–29 · Phone GPS". */
+export function formatAthleteDetails(splits: AthleteSplits): string {
+  return joinDetails(formatCategory(splits), splits.source && t(`ranking.splits.sources.${splits.source}`));
+}
+
+/** Formats an athlete's time, average pace and overall position. */
+export function formatResultMetrics(
+  { row, rankedCount }: AthleteSplits,
+  checkpoints: CheckpointDistance[],
+  units: Units,
+): MetricText[] {
+  const checkpoint = formatLastCheckpoint(row, checkpoints, units);
+  const isPartialTime = checkpoint !== null && row.lastCheckpointOrder !== checkpoints.length - 1;
+  return [
+    {
+      label: isPartialTime ? t('ranking.splits.timeAt', { checkpoint }) : t('ranking.splits.time'),
+      value: row.timeS === null ? UNKNOWN_VALUE : formatElapsedTime(row.timeS),
+    },
+    { label: t('ranking.splits.averagePace'), value: formatPaceValue(row.paceSPerKm, units), unit: `/${units}` },
+    {
+      label: t('ranking.overall'),
+      value: String(row.position ?? UNKNOWN_VALUE),
+      unit: row.position === null ? undefined : t('ranking.splits.ofCount', { count: rankedCount }),
+    },
+  ];
 }
 
 /** Formats "11th, bib 27, Nora Velde, Km 3, 14 minutes 39 seconds", for screen readers. */

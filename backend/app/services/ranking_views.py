@@ -83,6 +83,7 @@ def build_public_race(snapshot: RankingSnapshot) -> PublicRace:
         mode=race.mode,
         status=snapshot.status,
         join_code=race.join_code,
+        athlete_limit=race.athlete_limit,
         course_distance_m=race.course_distance_m,
         lap_count=course.lap_count if course else 1,
         outline=course.outline if course else [],

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { AthleteSplits, RaceDetail, RankingRow } from '../../api/generated';
+import type { AthleteSplits, RaceDetail } from '../../api/generated';
 import { calculateLegPaces, selectPassages } from '../../domain/athleteSplits';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatDistanceMark } from '../../i18n/labels';
-import { formatGap } from '../../i18n/rankingLabels';
+import { formatGapCaption } from '../../i18n/rankingLabels';
 import { InlineNotice, SectionHeader, StatePanel } from '../common';
 import { PassageTable } from '../running/PassageTable';
 import { SplitList } from '../running/SplitList';
@@ -14,12 +14,6 @@ type NoticeName = 'manual' | 'underReview' | 'notStarted' | 'didNotStart' | 'dq'
 
 function getNoticeText(name: NoticeName): { title: string; message: string } {
   return { title: t(`ranking.splits.${name}.title`), message: t(`ranking.splits.${name}.message`) };
-}
-
-function formatGapCaption({ gapS, section }: RankingRow): string | undefined {
-  if (!gapS) return undefined;
-  const key = section === 'finished' ? 'gapToWinner' : 'gapToFastest';
-  return t(`ranking.splits.${key}`, { gap: formatGap(gapS) });
 }
 
 /** The passages and splits of one athlete, or the reason that there are none. */

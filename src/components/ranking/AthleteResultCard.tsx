@@ -2,47 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AthleteSplits, RaceCheckpoint } from '../../api/generated';
-import { formatElapsedTime, formatPaceValue, joinDetails } from '../../domain/format';
 import { useUnits } from '../../hooks/useProfile';
-import { t } from '../../i18n';
-import { formatOrdinal } from '../../i18n/labels';
-import { formatLastCheckpoint } from '../../i18n/rankingLabels';
+import { formatAthleteDetails, formatResultMetrics } from '../../i18n/rankingLabels';
 import { space } from '../../theme';
-import { AppText, BibTag, Column, ListCard, type Metric, MetricRow, Row } from '../common';
+import { AppText, BibTag, Column, ListCard, MetricRow, Row } from '../common';
 import { SectionTag } from './SectionTag';
-
-const UNKNOWN_VALUE = '--';
 
 interface AthleteResultCardProps {
   splits: AthleteSplits;
   checkpoints: RaceCheckpoint[];
 }
 
-function formatCategory({ row, categoryPosition }: AthleteSplits): string | null {
-  if (categoryPosition === null || row.categoryName === null) return row.categoryName;
-  return t('ranking.splits.categoryPosition', {
-    position: formatOrdinal(categoryPosition),
-    category: row.categoryName,
-  });
-}
-
 export function AthleteResultCard({ splits, checkpoints }: AthleteResultCardProps): ReactElement {
   const units = useUnits();
-  const { row, source, rankedCount } = splits;
-  const checkpoint = formatLastCheckpoint(row, checkpoints, units);
-  const isPartialTime = checkpoint !== null && row.lastCheckpointOrder !== checkpoints.length - 1;
-  const metrics: Metric[] = [
-    {
-      label: isPartialTime ? t('ranking.splits.timeAt', { checkpoint }) : t('ranking.splits.time'),
-      value: row.timeS === null ? UNKNOWN_VALUE : formatElapsedTime(row.timeS),
-    },
-    { label: t('ranking.splits.averagePace'), value: formatPaceValue(row.paceSPerKm, units), unit: `/${units}` },
-    {
-      label: t('ranking.overall'),
-      value: String(row.position ?? UNKNOWN_VALUE),
-      unit: row.position === null ? undefined : t('ranking.splits.ofCount', { count: rankedCount }),
-    },
-  ];
+  const { row } = splits;
 
   return (
     <ListCard>
@@ -53,12 +26,12 @@ export function AthleteResultCard({ splits, checkpoints }: AthleteResultCardProp
             {row.name}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {joinDetails(formatCategory(splits), source && t(`ranking.splits.sources.${source}`))}
+            {formatAthleteDetails(splits)}
           </AppText>
         </Column>
         <SectionTag section={row.section} />
       </Row>
-      <MetricRow metrics={metrics} />
+      <MetricRow metrics={formatResultMetrics(splits, checkpoints, units)} />
     </ListCard>
   );
 }

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { RankingRow } from '../../api/generated';
+import { MAX_SEGMENT_COUNT } from '../../domain/rankingLayout';
 import { useTheme } from '../../theme';
-
-// More segments than this are too narrow to tell apart, so the bar becomes continuous.
-const MAX_SEGMENT_COUNT = 10;
 
 interface CheckpointBarProps {
   row: RankingRow;

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RaceDetail, RankingSection, RankingView } from '../../api/generated';
-import type { RankingFilter, RankingViewState } from '../../hooks/useRankingView';
+import { findEmptyPageReason } from '../../domain/rankingLayout';
+import type { RankingFilter } from '../../hooks/useRankingPaging';
+import type { RankingViewState } from '../../hooks/useRankingView';
 import { space } from '../../theme';
 import { Separator, StaleDataNotice } from '../common';
 import { UnsentRunsNotice } from '../running/UnsentRunsNotice';
@@ -22,10 +24,9 @@ interface RankingBodyProps {
   onShowOverall: () => void;
 }
 
-function findEmptyReason({ summary, page }: RankingView, mode: RankingMode, filter: RankingFilter): EmptyReason | null {
-  if (summary.athleteCount === 0) return 'noAthletes';
-  if (filter.search) return page.totalCount === 0 ? 'noMatches' : null;
-  if (page.totalCount === 0) return 'noCategoryAthletes';
+function findEmptyReason(view: RankingView, mode: RankingMode, filter: RankingFilter): EmptyReason | null {
+  const { summary, page } = view;
+  if (page.totalCount === 0 || filter.search) return findEmptyPageReason(view, filter.search);
   const hasResult = page.sectionCounts.onCourse + page.sectionCounts.notStarted < page.totalCount;
   return mode === 'results' && summary.status !== 'closed' && !hasResult ? 'noFinishers' : null;
 }

@@ -4,6 +4,7 @@ import { type ListRenderItemInfo, type NativeScrollEvent, View, VirtualizedList 
 import type { RaceDetail, RankingPage, RankingRow, RankingSection } from '../../api/generated';
 import { calculatePageOffset, listSectionStarts } from '../../domain/rankingLayout';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { PAGE_DEBOUNCE_MS } from '../../hooks/useRankingPaging';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { t } from '../../i18n';
@@ -16,8 +17,6 @@ import { SkeletonRow } from './RankingSkeleton';
 import { PODIUM_ROW_COUNT, ResultsPodium } from './ResultsPodium';
 import { RowTransition } from './RowTransition';
 
-// A fast scroll passes many pages, and only the last one is worth a request.
-const PAGE_DEBOUNCE_MS = 150;
 const INITIAL_ROW_COUNT = 14;
 const RENDERED_SCREEN_COUNT = 5;
 

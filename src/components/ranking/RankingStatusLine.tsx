@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RankingSummary } from '../../api/generated';
 import { joinDetails } from '../../domain/format';
+import { useSystemTimeMs } from '../../hooks/useSystemTimeMs';
 import { t } from '../../i18n';
 import { formatDataAge } from '../../i18n/rankingLabels';
 import { space } from '../../theme';
-import { AppText, Row, StatusTag, type StatusTagProps, TextLink } from '../common';
+import { AppText, Row, StatusTag, TextLink } from '../common';
+import { STATUS_TAGS } from './rankingTones';
 
-const AGE_INTERVAL_MS = 1000;
-const STATUS_TAGS = {
-  startList: { tone: 'neutral' },
-  live: { tone: 'solid', hasDot: true },
-  provisional: { tone: 'warning' },
-  final: { tone: 'success' },
-} satisfies Record<string, Omit<StatusTagProps, 'label'>>;
 const LIVE_STATUSES = { draft: 'startList', open: 'startList', running: 'live', closed: 'final' } as const;
 
 interface StatusLineProps {
@@ -36,13 +31,8 @@ function StatusLine({ status, text, children }: StatusLineProps): ReactElement {
   );
 }
 
-/** TanStack Query stamps data with the system clock, so the clock adapter would give a wrong age. */
 function DataAge({ receivedAtMs }: { receivedAtMs: number }): ReactElement {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), AGE_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useSystemTimeMs();
   return (
     <AppText variant="caption" color="textMuted" style={styles.age}>
       {formatDataAge(nowMs - receivedAtMs)}

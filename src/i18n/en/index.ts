@@ -4,6 +4,7 @@ import { common, commonErrors } from './common';
 import { organizer, organizerErrors } from './organizer';
 import { profile, profileErrors } from './profile';
 import { progress, progressErrors } from './progress';
+import { publicPage } from './publicPage';
 import { raceEditor, raceEditorErrors } from './raceEditor';
 import { races, racesErrors } from './races';
 import { ranking, rankingErrors } from './ranking';
@@ -19,6 +20,7 @@ export const en = {
   organizer,
   profile,
   progress,
+  publicPage,
   raceEditor,
   races,
   ranking,

@@ -11,11 +11,10 @@ import { LiveStatusLine, ResultsStatusLine } from '../../components/ranking/Rank
 import { joinDetails } from '../../domain/format';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRace } from '../../hooks/useRace';
+import { SEARCH_DEBOUNCE_MS } from '../../hooks/useRankingPaging';
 import { useRankingView } from '../../hooks/useRankingView';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
-
-const SEARCH_DEBOUNCE_MS = 300;
 
 function RaceRanking({ race, mode }: { race: RaceDetail; mode: RankingMode }): ReactElement {
   const navigation = useNavigation();

@@ -1,0 +1,33 @@
+export const publicPage = {
+  ranking: 'Ranking',
+  details: 'Race details',
+  startWindow: 'Start window {{times}}',
+  age: {
+    connected: 'Updated {{age}} · refreshes every {{intervalS}} s',
+    disconnected: 'Updated {{age}} · reconnecting',
+  },
+  counts: { athletes: 'Athletes', running: 'Running', finished: 'Finished' },
+  columns: { checkpoint: 'Last checkpoint', gap: 'Gap', pace: 'Pace' },
+  search: { placeholder: 'Name or bib', clear: 'Clear search' },
+  units: 'Units',
+  course: {
+    title: 'Course',
+    virtualTitle: 'Virtual race',
+    checkpoints: '{{count}} checkpoints',
+    laps: '{{count}} laps',
+    map: 'Course outline: {{details}}',
+  },
+  checkpointCounts: { title: 'Last checkpoint passed' },
+  register: { action: 'Register in the app', joinCode: 'Join code' },
+  connectionLost: { title: 'Connection lost', message: 'This is the last update we have. We keep trying.' },
+  loadFailedMessage: 'Check your connection. We keep trying while this page is open.',
+  unknownRace: { title: 'Race not found', message: 'Check the link, or ask the organizer to send it again.' },
+  print: {
+    action: 'Print',
+    failed: 'Couldn’t load the ranking to print. Try again.',
+    loadedAt: 'As of {{date}}, {{time}}',
+    notLoaded: 'To print the whole ranking, use the Print button on the page.',
+    missing_one: '{{count}} athlete changed position while this list was loading and is missing from it.',
+    missing_other: '{{count}} athletes changed position while this list was loading and are missing from it.',
+  },
+} as const;
