@@ -25,9 +25,10 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run -s dev:server -- --temporary',
+      command: 'npm run -s build:web && npm run -s dev:server -- --temporary',
       env: { DEV_SERVER_PORT: API_PORT },
       url: `${API_URL}/health`,
+      timeout: 180_000,
       // SIGINT lets the server drop its temporary database.
       gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
     },

@@ -1,5 +1,7 @@
 """Server settings, read from environment variables."""
 
+from pathlib import Path
+
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -19,6 +21,8 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://")
+    # The output of `npm run build:web`.
+    public_page_directory: Path = Path(__file__).parents[3] / "web" / "dist"
 
     smtp_host: str
     smtp_port: int = 587

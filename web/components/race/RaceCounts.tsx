@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import type { RankingSummary } from '../../../src/api/generated';
+import { i18n, t } from '../../../src/i18n';
+import { MetricList } from '../common/MetricList';
+import { EMPTY_CELL } from '../ranking/badges';
+
+function formatCount(count: number | undefined): string {
+  return count?.toLocaleString(i18n.language) ?? EMPTY_CELL;
+}
+
+export function RaceCounts({ summary }: { summary: RankingSummary | undefined }): ReactElement {
+  const runningCount = summary?.sectionCounts.onCourse;
+  const metrics = [
+    { label: t('publicPage.counts.athletes'), value: formatCount(summary?.athleteCount) },
+    { label: t('publicPage.counts.running'), value: formatCount(runningCount), isHighlighted: Boolean(runningCount) },
+    { label: t('publicPage.counts.finished'), value: formatCount(summary?.sectionCounts.finished) },
+  ];
+  return <MetricList metrics={metrics} />;
+}

@@ -1,0 +1,20 @@
+import { resolve } from 'node:path';
+
+import { defineConfig } from 'vite';
+
+// backend/app/services/public_page.py looks up these paths and the logo in the manifest.
+const ENTRY_PATHS = ['main.tsx', '../assets/icon.png'];
+
+export default defineConfig({
+  base: '/r/',
+  build: {
+    manifest: true,
+    // The Content-Security-Policy forbids data: URLs.
+    assetsInlineLimit: 0,
+    rolldownOptions: {
+      input: ENTRY_PATHS.map((path) => resolve(import.meta.dirname, path)),
+      // TanStack Query's "use client" directives have no meaning without server components.
+      checks: { moduleLevelDirective: false },
+    },
+  },
+});
