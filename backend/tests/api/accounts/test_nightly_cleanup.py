@@ -2,7 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from app.tasks import scheduler
 from app.tasks.nightly_cleanup import CLEANUP_LOCK_KEY, run_nightly_cleanup
@@ -33,6 +33,19 @@ async def test_no_table_holds_a_coordinate_of_a_run_after_expiry(context, clock,
 
 async def test_abandoned_run_loses_its_coordinates_in_one_cleanup(context, clock, race_run, find_tables):
     await race_run.upload_track(400, lon=5.0001234)
+    clock.advance_time(days=91)
+
+    await run_nightly_cleanup(context)
+
+    assert await find_tables(LONGITUDE_DIGITS) == set()
+
+
+async def test_failure_in_an_earlier_step_keeps_no_expired_track(context, clock, race_run, find_tables, monkeypatch):
+    async def divide_by_zero(db, now):
+        await db.execute(text("SELECT 1 / 0"))
+
+    monkeypatch.setattr("app.tasks.nightly_cleanup.end_abandoned_runs", divide_by_zero)
+    await race_run.complete_run(400, lon=5.0001234)
     clock.advance_time(days=91)
 
     await run_nightly_cleanup(context)
