@@ -1,5 +1,4 @@
 from collections.abc import AsyncIterator
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from http import HTTPStatus
 from typing import Annotated
@@ -24,16 +23,15 @@ from app.schemas.auth import (
 from app.schemas.user import SignInResult
 from app.services import email_sign_in, platform_sign_in
 from app.services.email_codes import restart_verification
-from app.services.passwords import HASHING_THREAD_COUNT, PasswordHasher
+from app.services.passwords import PasswordHasher
 from app.services.sessions import revoke_session
 
 
 @asynccontextmanager
 async def manage_auth_state(app: FastAPI) -> AsyncIterator[None]:
     app.state.limiter = create_limiter()
-    with ThreadPoolExecutor(HASHING_THREAD_COUNT, thread_name_prefix="password_hashing") as executor:
-        app.state.password_hasher = PasswordHasher(executor)
-        yield
+    app.state.password_hasher = PasswordHasher()
+    yield
 
 
 async def get_password_hasher(request: Request) -> PasswordHasher:
@@ -43,12 +41,11 @@ async def get_password_hasher(request: Request) -> PasswordHasher:
 
 Hasher = Annotated[PasswordHasher, Depends(get_password_hasher)]
 
-router = APIRouter(
-    prefix="/auth", tags=["auth"], dependencies=[Depends(limit_auth_requests)], lifespan=manage_auth_state
-)
+router = APIRouter(prefix="/auth", tags=["auth"], lifespan=manage_auth_state)
+limited_router = APIRouter(dependencies=[Depends(limit_auth_requests)])
 
 
-@router.post("/login")
+@limited_router.post("/login")
 async def sign_in_with_password(body: PasswordSignIn, context: Context, hasher: Hasher) -> SignInResult:
     return await email_sign_in.authenticate_password(context, hasher, body)
 
@@ -58,29 +55,29 @@ async def sign_out(session_id: CurrentSessionId, db: Database) -> None:
     await revoke_session(db, session_id)
 
 
-@router.post("/sign-up")
+@limited_router.post("/sign-up")
 async def start_sign_up(body: SignUp, context: Context, hasher: Hasher) -> PendingVerification:
     """Mail a code. The account is created when the code is confirmed."""
     return await email_sign_in.send_sign_up_code(context, hasher, body)
 
 
-@router.post("/codes")
+@limited_router.post("/codes")
 async def request_code(body: CodeRequest, context: Context) -> PendingVerification:
     """The response is the same whether or not the address has an account."""
     return await email_sign_in.send_account_code(context, body)
 
 
-@router.post("/codes/resend")
+@limited_router.post("/codes/resend")
 async def resend_code(body: VerificationReference, context: Context) -> PendingVerification:
     return await restart_verification(context, body.verification_id)
 
 
-@router.post("/codes/confirm")
+@limited_router.post("/codes/confirm")
 async def confirm_code(body: CodeConfirmation, context: Context) -> SignInResult:
     return await email_sign_in.authenticate_code(context, body)
 
 
-@router.post("/password-reset")
+@limited_router.post("/password-reset")
 async def reset_password(body: PasswordReset, context: Context, hasher: Hasher) -> SignInResult:
     return await email_sign_in.replace_password(context, hasher, body)
 
@@ -91,17 +88,20 @@ async def list_identity_providers(context: Context) -> list[ConfiguredProvider]:
     return [ConfiguredProvider(provider=provider, client_id=client_id) for provider, client_id in client_ids.items()]
 
 
-@router.post("/apple/nonce")
+@limited_router.post("/apple/nonce")
 async def create_apple_nonce(db: Database, now: Now) -> IssuedNonce:
     return IssuedNonce(nonce=platform_sign_in.issue_nonce(db, now))
 
 
-@router.post("/apple")
+@limited_router.post("/apple")
 async def sign_in_with_apple(body: AppleSignIn, context: Context) -> SignInResult:
     return await platform_sign_in.authenticate_apple_token(context, body)
 
 
-@router.post("/google")
+@limited_router.post("/google")
 async def sign_in_with_google(body: GoogleSignIn, context: Context) -> SignInResult | PendingVerification:
     """Answers with a PendingVerification if the address must first be confirmed by a code."""
     return await platform_sign_in.authenticate_google_token(context, body)
+
+
+router.include_router(limited_router)

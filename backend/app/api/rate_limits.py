@@ -19,8 +19,8 @@ from app.core.errors import RateLimitError
 WINDOW_MINUTES = 10
 GPX_UPLOADS_PER_USER = RateLimitItemPerMinute(20, WINDOW_MINUTES, namespace="gpx_upload")
 FAILED_JOIN_CODES_PER_USER = RateLimitItemPerMinute(20, WINDOW_MINUTES, namespace="join_code")
-# 200 runners behind one Wi-Fi address, with 10 requests each.
-AUTH_REQUESTS_PER_IP_ADDRESS = RateLimitItemPerMinute(2000, WINDOW_MINUTES, namespace="auth")
+# 200 runners behind one Wi-Fi address, with 20 requests each, repeats after a full hashing queue included.
+AUTH_REQUESTS_PER_IP_ADDRESS = RateLimitItemPerMinute(4000, WINDOW_MINUTES, namespace="auth")
 
 
 @dataclass(frozen=True)

@@ -13,8 +13,16 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 MAX_PROVIDER_TOKEN_LENGTH = 8192
 
+
+def normalize_email(email: str) -> str:
+    # A mail header decodes an RFC 2047 encoded word, so the message would go to a different address.
+    if "=?" in email:
+        raise ValueError('the address must not contain "=?"')
+    return email.lower()
+
+
 # EmailStr removes surrounding spaces.
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 ProviderToken = Annotated[str, Field(min_length=1, max_length=MAX_PROVIDER_TOKEN_LENGTH)]
 

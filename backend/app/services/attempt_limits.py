@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from math import ceil
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -54,6 +54,17 @@ async def record_attempt(context: AppContext, limit: AttemptLimit, email: str) -
     if attempt_count > limit.max_attempt_count:
         message = f"The limit is {limit.max_attempt_count} attempts in {limit.window}"
         raise RateLimitError(limit.error_code, message, ceil((expires_at - now).total_seconds()))
+
+
+async def undo_attempt(context: AppContext, email: str, *limits: AttemptLimit) -> None:
+    """Reverse record_attempt for a request that the server could not process."""
+    keys = [limit.build_key(context.settings, email) for limit in limits]
+    async with context.engine.begin() as connection:
+        await connection.execute(
+            update(AttemptCounter)
+            .where(AttemptCounter.key.in_(keys), AttemptCounter.attempt_count > 0)
+            .values(attempt_count=AttemptCounter.attempt_count - 1)
+        )
 
 
 async def clear_attempts(db: AsyncSession, settings: Settings, email: str, *limits: AttemptLimit) -> None:

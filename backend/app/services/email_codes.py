@@ -1,19 +1,18 @@
 """Mails and checks the single-use codes that prove ownership of an e-mail address."""
 
-import hmac
 import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import case, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.context import AppContext
-from app.core.errors import RuleViolationError
+from app.core.errors import RuleViolationError, UnavailableError
 from app.core.settings import Settings
 from app.models.user import EmailVerification, User, VerificationPurpose
 from app.schemas.auth import CODE_LENGTH, CodeConfirmation, PendingVerification
-from app.services.attempt_limits import CODE_LIMIT, DAILY_CODE_LIMIT, record_attempt
+from app.services.attempt_limits import CODE_LIMIT, DAILY_CODE_LIMIT, record_attempt, undo_attempt
 from app.services.code_messages import CODE_LIFETIME_MINUTES, build_code_message
 from app.services.secret_hashing import calculate_keyed_hash
 
@@ -36,7 +35,12 @@ async def start_verification(context: AppContext, verification: EmailVerificatio
     code = _assign_code(context, verification)
     async with context.session_factory.begin() as db:
         db.add(verification)
-    return await _send_code(context, verification, code)
+    try:
+        return await _send_code(context, verification, code)
+    except UnavailableError:
+        # The caller gets no verificationId, so the uncounted code allows no guess.
+        await undo_attempt(context, verification.email, CODE_LIMIT, DAILY_CODE_LIMIT)
+        raise
 
 
 async def restart_verification(context: AppContext, verification_id: UUID) -> PendingVerification:
@@ -51,9 +55,10 @@ async def restart_verification(context: AppContext, verification_id: UUID) -> Pe
 
 
 async def validate_code(context: AppContext, confirmation: CodeConfirmation, *purposes: VerificationPurpose) -> None:
-    """Raise unless the code is correct. The attempt has its own transaction, so it counts when it is refused."""
+    """Raise unless the code is correct. A wrong code is counted in its own transaction, which the refusal keeps."""
+    is_match = EmailVerification.code_hash == _hash_code(context.settings, confirmation.code)
     async with context.engine.begin() as connection:
-        rows = await connection.execute(
+        is_correct = await connection.scalar(
             update(EmailVerification)
             .where(
                 EmailVerification.id == confirmation.verification_id,
@@ -61,13 +66,12 @@ async def validate_code(context: AppContext, confirmation: CodeConfirmation, *pu
                 EmailVerification.expires_at > context.get_time(),
                 EmailVerification.attempt_count < MAX_CODE_ATTEMPT_COUNT,
             )
-            .values(attempt_count=EmailVerification.attempt_count + 1)
-            .returning(EmailVerification.code_hash)
+            .values(attempt_count=EmailVerification.attempt_count + case((is_match, 0), else_=1))
+            .returning(is_match)
         )
-        code_hash = rows.scalar_one_or_none()
-    if code_hash is None:
+    if is_correct is None:
         raise ExpiredCodeError
-    if not hmac.compare_digest(code_hash, _hash_code(context.settings, confirmation.code)):
+    if not is_correct:
         raise RuleViolationError("code_incorrect", "The code does not match")
 
 

@@ -7,12 +7,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.context import AppContext
-from app.core.errors import RuleViolationError
+from app.core.errors import RuleViolationError, UnavailableError
 from app.models.user import EmailVerification, IdentityProvider, User, VerificationPurpose
 from app.schemas.auth import CodeConfirmation, CodeRequest, PasswordReset, PasswordSignIn, PendingVerification, SignUp
 from app.schemas.user import SignInResult
 from app.services.accounts import Account, find_or_create_account, link_identity
-from app.services.attempt_limits import PASSWORD_LIMIT, clear_attempts, record_attempt
+from app.services.attempt_limits import PASSWORD_LIMIT, clear_attempts, record_attempt, undo_attempt
 from app.services.email_codes import (
     ExpiredCodeError,
     consume_verification,
@@ -37,7 +37,12 @@ async def authenticate_password(context: AppContext, hasher: PasswordHasher, req
     await record_attempt(context, PASSWORD_LIMIT, request.email)
     async with context.session_factory() as db:
         password_hash = await db.scalar(select(User.password_hash).where(User.email == request.email))
-    if not await hasher.verify_password(request.password, password_hash):
+    try:
+        is_password_correct = await hasher.verify_password(request.password, password_hash)
+    except UnavailableError:
+        await undo_attempt(context, request.email, PASSWORD_LIMIT)
+        raise
+    if not is_password_correct:
         raise InvalidCredentialsError
 
     async with context.session_factory.begin() as db:

@@ -3,7 +3,6 @@
 import asyncio
 import unicodedata
 from collections.abc import Callable
-from concurrent.futures import Executor
 from typing import TypeVar
 
 from passlib.context import CryptContext
@@ -12,11 +11,11 @@ from app.core.errors import UnavailableError
 
 # Plain bcrypt refuses NUL and any password above 72 bytes.
 CRYPT_CONTEXT = CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=12)
-# One hash takes about 0.3 s of CPU. A single thread leaves the worker's event loop its share for uploads.
-HASHING_THREAD_COUNT = 1
-# A longer queue would outlast the app's 20 s request timeout.
-MAX_PENDING_HASH_COUNT = 60
-OVERLOAD_RETRY_AFTER_S = 10
+# One hash takes about 0.3 s of CPU, so more threads would take the event loop's share for uploads.
+MAX_CONCURRENT_HASH_COUNT = 2
+# With the hash and the 10 s SMTP timeout, a request stays within the app's 20 s timeout.
+QUEUE_TIMEOUT_S = 7
+QUEUE_RETRY_AFTER_S = 2
 
 Output = TypeVar("Output")
 
@@ -31,26 +30,29 @@ def calculate_password_hash(password: str) -> str:
 
 
 class PasswordHasher:
-    def __init__(self, executor: Executor) -> None:
-        self._executor = executor
-        self._pending_count = 0
+    """Raises UnavailableError after QUEUE_TIMEOUT_S in the queue. The app then repeats the request."""
+
+    def __init__(self) -> None:
+        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASH_COUNT)
 
     async def hash_password(self, password: str) -> str:
-        return await self._run_in_executor(lambda: calculate_password_hash(password))
+        return await self._run_in_thread(lambda: calculate_password_hash(password))
 
     async def verify_password(self, password: str, password_hash: str | None) -> bool:
         if password_hash is None:
             # Equal work keeps the response time from revealing whether the account exists.
             await self.hash_password(password)
             return False
-        return await self._run_in_executor(lambda: CRYPT_CONTEXT.verify(normalize_password(password), password_hash))
+        return await self._run_in_thread(lambda: CRYPT_CONTEXT.verify(normalize_password(password), password_hash))
 
-    async def _run_in_executor(self, function: Callable[[], Output]) -> Output:
-        if self._pending_count >= MAX_PENDING_HASH_COUNT:
-            message = f"{MAX_PENDING_HASH_COUNT} password hashes are pending"
-            raise UnavailableError("unavailable", message, OVERLOAD_RETRY_AFTER_S)
-        self._pending_count += 1
+    async def _run_in_thread(self, function: Callable[[], Output]) -> Output:
         try:
-            return await asyncio.get_running_loop().run_in_executor(self._executor, function)
+            async with asyncio.timeout(QUEUE_TIMEOUT_S):
+                await self._semaphore.acquire()
+        except TimeoutError:
+            message = f"No hashing thread was free within {QUEUE_TIMEOUT_S} s"
+            raise UnavailableError("unavailable", message, QUEUE_RETRY_AFTER_S) from None
+        try:
+            return await asyncio.to_thread(function)
         finally:
-            self._pending_count -= 1
+            self._semaphore.release()

@@ -48,9 +48,13 @@ def decode_session_id(token: str, settings: Settings) -> UUID:
 
 
 async def load_session_user_id(db: AsyncSession | AsyncConnection, session_id: UUID, now: datetime) -> UUID:
-    user_id: UUID | None = await db.scalar(SELECT_SESSION_USER_ID, {"session_id": session_id, "now": now})
-    if user_id is None:
+    rows = await db.execute(SELECT_SESSION_USER_ID, {"session_id": session_id, "now": now})
+    session = rows.one_or_none()
+    if session is None:
         raise UnauthenticatedError("unauthenticated", "The session is expired or revoked")
+    user_id: UUID | None = session.user_id
+    if user_id is None:
+        raise UnauthenticatedError("account_deleted", "The session's account is deleted")
     return user_id
 
 

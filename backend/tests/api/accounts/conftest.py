@@ -1,10 +1,12 @@
 import json
 import re
+from contextlib import contextmanager
 from datetime import date
 
 import pytest
 from sqlalchemy import text
 
+from app.api.auth import get_password_hasher
 from app.db.base import Base
 from app.models.challenge import Challenge, ChallengeEntry
 from app.services import passwords
@@ -71,6 +73,21 @@ def auth(client, gateways):
 async def user(create_user):
     password_hash = passwords.calculate_password_hash("correct horse")
     return await create_user(display_name="Ada Brandt", email="ada@example.com", password_hash=password_hash)
+
+
+@pytest.fixture
+def block_hashing(app, monkeypatch):
+    """Inside the returned context, no hashing thread is free and the queue times out at once."""
+
+    @contextmanager
+    def block_hashing():
+        with monkeypatch.context() as patch:
+            patch.setattr(passwords, "QUEUE_TIMEOUT_S", 0)
+            patch.setattr(passwords, "MAX_CONCURRENT_HASH_COUNT", 0)
+            patch.setitem(app.dependency_overrides, get_password_hasher, passwords.PasswordHasher)
+            yield
+
+    return block_hashing
 
 
 @pytest.fixture

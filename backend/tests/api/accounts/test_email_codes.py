@@ -136,3 +136,11 @@ async def test_reset_invalidates_other_codes(auth):
     await auth.reset_password(await auth.receive_code("password_reset"))
 
     assert get_error(await auth.confirm_code(sign_in_confirmation)) == (422, "code_expired")
+
+
+async def test_queue_timeouts_do_not_use_up_a_correct_reset_code(auth, block_hashing):
+    confirmation = await auth.receive_code("password_reset")
+    with block_hashing():
+        await asyncio.gather(*(auth.reset_password(confirmation) for _ in range(5)))
+
+    assert (await auth.reset_password(confirmation)).status_code == 200

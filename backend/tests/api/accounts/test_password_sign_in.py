@@ -90,12 +90,18 @@ async def test_reset_during_verification_refuses_the_old_password(auth, user, mo
     assert get_error(await auth.sign_in()) == (422, "invalid_credentials")
 
 
-async def test_full_hashing_queue_returns_503(auth, user, monkeypatch):
-    monkeypatch.setattr(passwords, "MAX_PENDING_HASH_COUNT", 0)
+async def test_queue_timeout_returns_503(auth, user, block_hashing):
+    with block_hashing():
+        response = await auth.sign_in()
 
-    response = await auth.sign_in()
+    assert (*get_error(response), response.headers["Retry-After"]) == (503, "unavailable", "2")
 
-    assert (response.status_code, response.headers["Retry-After"]) == (503, "10")
+
+async def test_queue_timeouts_do_not_count_as_wrong_passwords(auth, user, block_hashing):
+    with block_hashing():
+        await asyncio.gather(*(auth.sign_in() for _ in range(10)))
+
+    assert (await auth.sign_in()).status_code == 200
 
 
 async def test_ten_failures_block_the_correct_password(auth, user):

@@ -78,13 +78,23 @@ async def test_mail_does_not_contain_the_requested_name(auth, gateways):
     assert "example.org" not in gateways.mail.messages[-1].body
 
 
-async def test_mail_failure_is_reported(client, gateways, monkeypatch):
-    async def refuse_message(*_):
-        raise UnavailableError("mail_unavailable", "The message could not be sent", 30)
+async def refuse_message(*_):
+    raise UnavailableError("mail_unavailable", "The message could not be sent", 30)
 
+
+async def test_mail_failure_is_reported(client, gateways, monkeypatch):
     monkeypatch.setattr(gateways.mail, "send_message", refuse_message)
 
     assert get_error(await client.post("/auth/sign-up", json=SIGN_UP)) == (503, "mail_unavailable")
+
+
+async def test_unsent_mail_does_not_count_toward_the_code_limit(client, gateways, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(gateways.mail, "send_message", refuse_message)
+        for _ in range(20):
+            await client.post("/auth/sign-up", json=SIGN_UP)
+
+    assert (await client.post("/auth/sign-up", json=SIGN_UP)).status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -95,6 +105,7 @@ async def test_mail_failure_is_reported(client, gateways, monkeypatch):
         ("email", "ada@example"),
         ("email", "ada@example.com\r\nBcc: eve@example.com"),
         pytest.param("email", "ada\ud800@example.com", id="email-surrogate"),
+        pytest.param("email", "=?utf-8?q?ada?=@example.com", id="email-encoded-word"),
         ("password", "1234567"),
         ("password", "x" * 129),
         pytest.param("password", "password\ud800", id="password-surrogate"),
