@@ -12,9 +12,15 @@ from app.context import AppContext, Gateways
 from app.core.clock import Clock, get_system_time
 from app.core.limits import DEFAULT_MAX_BODY_BYTES
 from app.core.settings import Settings
+from app.core.work_queue import WorkQueue
 from app.db.engine import create_engine
 from app.services.ranking_cache import RankingCache
+from app.services.socket_limits import SocketCounter
 from app.tasks.scheduler import run_scheduler
+
+# Each slot can hold a connection. Together they leave most of the default pool to other requests.
+BACKLOG_CONCURRENCY = 1
+TRACK_CONCURRENCY = 3
 
 
 @asynccontextmanager
@@ -45,6 +51,9 @@ def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_sys
         engine=engine,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         ranking_cache=RankingCache(engine, get_time),
+        socket_counter=SocketCounter(),
+        backlog_queue=WorkQueue(BACKLOG_CONCURRENCY),
+        track_queue=WorkQueue(TRACK_CONCURRENCY),
     )
     add_error_handlers(app)
     app.include_router(router)

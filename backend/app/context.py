@@ -6,10 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from app.core.clock import Clock
 from app.core.settings import Settings
+from app.core.work_queue import WorkQueue
 from app.gateways.identity import IdentityGateway
 from app.gateways.mail import MailGateway
 from app.gateways.payment import PaymentGateway
 from app.services.ranking_cache import RankingCache
+from app.services.socket_limits import SocketCounter
 
 
 @dataclass(frozen=True)
@@ -27,3 +29,8 @@ class AppContext:
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
     ranking_cache: RankingCache
+    socket_counter: SocketCounter
+    # Large batches from phones that were offline.
+    backlog_queue: WorkQueue
+    # Requests that compute over a whole track: ending, submitting and importing a run.
+    track_queue: WorkQueue

@@ -43,7 +43,7 @@ def create_production_app() -> FastAPI:
     return app
 
 
-def main() -> None:
+def main(factory_path: str = "app.main:create_production_app") -> None:
     parser = argparse.ArgumentParser(description="Runs the Chipless server.")
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
@@ -51,7 +51,7 @@ def main() -> None:
     arguments = parser.parse_args()
 
     asyncio.run(exit_if_unreachable(load_settings().database_url))
-    run_server("app.main:create_production_app", arguments.host, arguments.port, arguments.workers)
+    run_server(factory_path, arguments.host, arguments.port, arguments.workers)
 
 
 if __name__ == "__main__":

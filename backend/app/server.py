@@ -1,6 +1,7 @@
 """Runs an application factory under uvicorn, with the options that a race in progress needs."""
 
 import gc
+import resource
 
 import uvicorn
 
@@ -9,11 +10,13 @@ KEEP_ALIVE_TIMEOUT_S = 75
 SHUTDOWN_TIMEOUT_S = 5
 # Ranking sockets only push, so a client has nothing large to send.
 MAX_SOCKET_MESSAGE_BYTES = 1024
+OPEN_FILE_LIMIT = 65_536
 GC_THRESHOLDS = (50_000, 20, 100)
 
 
 def run_server(factory_path: str, host: str, port: int, worker_count: int = 1) -> None:
     """factory_path has the form "module:function". Each worker process imports it and calls it."""
+    raise_open_file_limit()
     uvicorn.run(
         factory_path,
         factory=True,
@@ -29,6 +32,13 @@ def run_server(factory_path: str, host: str, port: int, worker_count: int = 1) -
         access_log=False,
         log_level="warning",
     )
+
+
+def raise_open_file_limit() -> None:
+    """Every phone and spectator holds a socket, and the usual soft limit is 1,024. Child processes inherit it."""
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
+    allowed_limit = OPEN_FILE_LIMIT if hard_limit == resource.RLIM_INFINITY else min(OPEN_FILE_LIMIT, hard_limit)
+    resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, allowed_limit), hard_limit))
 
 
 def tune_garbage_collector() -> None:

@@ -71,8 +71,17 @@ async def get_public_athlete_splits(slug: str, bib: int, context: Context, reque
 @router.websocket("/public/{slug}/ranking/live")
 async def push_ranking(slug: str, query: ViewQuery, context: Context, websocket: WebSocket) -> None:
     await websocket.accept()
+    ip_address = websocket.client.host if websocket.client else "unknown"
+    if not context.socket_counter.has_capacity(ip_address):
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "too_many_sockets")
+        return
+    with context.socket_counter.count_socket(ip_address):
+        await send_until_disconnected(websocket, stream_view_messages(context.ranking_cache, slug, query))
+
+
+async def send_until_disconnected(websocket: WebSocket, messages: AsyncIterator[str]) -> None:
     async with asyncio.TaskGroup() as tasks:
-        sender = tasks.create_task(send_messages(websocket, stream_view_messages(context.ranking_cache, slug, query)))
+        sender = tasks.create_task(send_messages(websocket, messages))
         # Clients send nothing, so the first event is the disconnection or a protocol violation.
         await websocket.receive()
         sender.cancel()

@@ -10,6 +10,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.api.dependencies import Context, CurrentSessionId
+from app.api.route_classes import BatchRoute
+from app.api.track_limits import SUBMISSION_LIMIT, TRACK_SLOT
 from app.api.workout_body import MAX_WORKOUT_BODY_BYTES, WorkoutBody, describe_workout_body
 from app.schemas.run import RunDetail, RunPage
 from app.schemas.run_upload import NewRun, PointBatch, RunEnd, RunSubmission, UploadStatus
@@ -26,9 +28,11 @@ MAX_PAGE_SIZE = 50
 router = APIRouter(tags=["runs"])
 
 
-@router.post("/runs/{run_id}/points")
 async def upload_points(run_id: UUID, body: PointBatch, session_id: CurrentSessionId, context: Context) -> UploadStatus:
     return await store_batch(context, session_id, run_id, body)
+
+
+router.add_api_route("/runs/{run_id}/points", upload_points, methods=["POST"], route_class_override=BatchRoute)
 
 
 @router.post("/runs")
@@ -36,12 +40,12 @@ async def create_run(body: NewRun, session_id: CurrentSessionId, context: Contex
     return await start_run(context, session_id, body)
 
 
-@router.post("/runs/{run_id}/finish")
+@router.post("/runs/{run_id}/finish", dependencies=[TRACK_SLOT])
 async def finish_run(run_id: UUID, body: RunEnd, session_id: CurrentSessionId, context: Context) -> UploadStatus:
     return await complete_run(context, session_id, run_id, body)
 
 
-@router.post("/runs/{run_id}/submit")
+@router.post("/runs/{run_id}/submit", dependencies=[SUBMISSION_LIMIT, TRACK_SLOT])
 async def submit_run(run_id: UUID, body: RunSubmission, session_id: CurrentSessionId, context: Context) -> RunDetail:
     return await submit_own_run(context, session_id, run_id, body)
 
@@ -51,7 +55,12 @@ async def discard_run(run_id: UUID, session_id: CurrentSessionId, context: Conte
     await discard_own_run(context, session_id, run_id)
 
 
-@router.post("/runs/import", max_body_size=MAX_WORKOUT_BODY_BYTES, openapi_extra=describe_workout_body())
+@router.post(
+    "/runs/import",
+    dependencies=[SUBMISSION_LIMIT],
+    max_body_size=MAX_WORKOUT_BODY_BYTES,
+    openapi_extra=describe_workout_body(),
+)
 async def import_workout(workout: WorkoutBody, session_id: CurrentSessionId, context: Context) -> RunDetail:
     return await store_workout(context, session_id, workout)
 

@@ -1,16 +1,16 @@
 """Reads the body of a workout import. FastAPI would parse it on the event loop, and before authentication."""
 
+from collections.abc import AsyncIterator
 from functools import partial
-from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import Depends, HTTPException, Request
+from fastapi import Depends, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.openapi.constants import REF_TEMPLATE
 from pydantic import ValidationError
-from starlette.requests import ClientDisconnect
 
-from app.api.dependencies import CurrentSessionId
+from app.api.dependencies import Context, CurrentSessionId
+from app.api.route_classes import read_body
 from app.core.limits import MAX_RUN_POINT_COUNT
 from app.db.base import JsonObject
 from app.schemas.run_upload import Workout, WorkoutImport
@@ -41,12 +41,13 @@ def parse_workout(body: bytes) -> PackedWorkout:
     )
 
 
-async def read_workout(request: Request, _session_id: CurrentSessionId) -> PackedWorkout:
-    try:
-        body = await request.body()
-    except ClientDisconnect as error:
-        raise HTTPException(HTTPStatus.BAD_REQUEST, "The connection closed before the body was complete") from error
-    return await offload_computation(partial(parse_workout, body), point_count=len(body) // TYPICAL_POINT_BYTES)
+async def read_workout(
+    request: Request, _session_id: CurrentSessionId, context: Context
+) -> AsyncIterator[PackedWorkout]:
+    """Hold a track slot until the route returns. It is taken after the body has arrived, which can be slow."""
+    body = await read_body(request)
+    async with context.track_queue.hold_slot():
+        yield await offload_computation(partial(parse_workout, body), point_count=len(body) // TYPICAL_POINT_BYTES)
 
 
-WorkoutBody = Annotated[PackedWorkout, Depends(read_workout)]
+WorkoutBody = Annotated[PackedWorkout, Depends(read_workout, scope="function")]

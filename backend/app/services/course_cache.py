@@ -1,5 +1,6 @@
 """Keeps each race's prepared course in the worker's memory, so that a batch does not read the course."""
 
+import asyncio
 from collections import OrderedDict
 from uuid import UUID
 
@@ -16,12 +17,16 @@ MAX_CACHED_COURSE_COUNT = 64
 
 # Keyed by race id and Race.course_version, least recently used first. An entry is never stale.
 _courses: OrderedDict[tuple[UUID, int], PreparedCourse] = OrderedDict()
+# At the start of a race many batches miss the cache at once, and only the first should prepare the course.
+_load_lock = asyncio.Lock()
 
 
 async def get_prepared_course(connection: AsyncConnection, race_id: UUID, course_version: int) -> PreparedCourse:
     key = (race_id, course_version)
     if key not in _courses:
-        _courses[key] = await _load_prepared_course(connection, race_id)
+        async with _load_lock:
+            if key not in _courses:
+                _courses[key] = await _load_prepared_course(connection, race_id)
     _courses.move_to_end(key)
     if len(_courses) > MAX_CACHED_COURSE_COUNT:
         _courses.popitem(last=False)
@@ -42,4 +47,4 @@ async def _load_prepared_course(connection: AsyncConnection, race_id: UUID) -> P
     if live_course is None:
         return prepare_virtual_course([checkpoint.distance_from_start_m for checkpoint in checkpoints])
     lap_points = [Coordinate(lat, lon) for lat, lon in live_course.points]
-    return prepare_live_course(repeat_laps(lap_points, live_course.lap_count), checkpoints)
+    return await asyncio.to_thread(prepare_live_course, repeat_laps(lap_points, live_course.lap_count), checkpoints)

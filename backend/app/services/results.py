@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, case, func, null, or_, select
 
 from app.db.base import JsonObject
 from app.models.registration import Registration, RegistrationStatus
@@ -13,6 +13,12 @@ from app.models.run import Run
 from app.models.user import User
 
 ATHLETE_NAME = func.coalesce(User.display_name, Registration.guest_name).label("name")
+# derive_result in SQL: the race time of a finish that is not under review, and NULL for any other result.
+RANKED_FINISH_TIME_S = case(
+    (Registration.dq_reason.is_not(None), null()),
+    (Registration.manual_time_s.is_not(None), Registration.manual_time_s),
+    (or_(func.jsonb_array_length(Run.review_flags) == 0, Registration.accepted_run_id == Run.id), Run.race_time_s),
+)
 
 
 class ResultRow(Protocol):

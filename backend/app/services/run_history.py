@@ -8,6 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, aliased, selectinload
 
 from app.context import AppContext
@@ -19,8 +20,9 @@ from app.schemas.base import Coordinate
 from app.schemas.race import RaceCheckpoint
 from app.schemas.review_flag import RunReviewFlag
 from app.schemas.run import RunDetail, RunFigures, RunListItem, RunPage, RunRace, RunRaceDetail, RunSplit
+from app.services.finish_standings import Standing, load_finish_standings
 from app.services.run_access import MissingRunError, RunRow, select_runs
-from app.services.run_results import build_run_result
+from app.services.run_results import build_run_result, find_standing
 from app.services.sessions import load_session_user_id
 from app.timing.track_filter import METERS_PER_KM, METERS_PER_MILE
 
@@ -47,16 +49,18 @@ RACE = aliased(Race, Race.__table__, name="race")
 async def load_run_detail(context: AppContext, session_id: UUID, run_id: UUID) -> RunDetail:
     now = context.get_time()
     statement = _select_history(Run.route).where(Run.id == run_id).options(selectinload(RACE.checkpoints))
-    runs = await _load_own_runs(context, session_id, statement, now)
+    async with context.session_factory() as db:
+        runs = await _load_own_runs(db, session_id, statement, now)
     if not runs:
         raise MissingRunError(run_id)
     (run,) = runs
+    standing = await find_standing(context.ranking_cache.get_fresh_encoder, run, now)
     return RunDetail(
         **vars(_build_figures(run, now)),
         km_splits=_build_splits(run, run.km_times_s, METERS_PER_KM),
         mile_splits=_build_splits(run, run.mile_times_s, METERS_PER_MILE),
         segments=_build_segments(run, now),
-        race=await _build_race_detail(context, run, now),
+        race=_build_race_detail(run, standing, now),
     )
 
 
@@ -73,12 +77,14 @@ async def load_run_page(context: AppContext, session_id: UUID, cursor: UUID | No
         cursor_run = aliased(Run)
         cursor_started_at = select(cursor_run.started_at).where(cursor_run.id == cursor).scalar_subquery()
         statement = statement.where(tuple_(Run.started_at, Run.id) < tuple_(cursor_started_at, cursor))
-    runs = await _load_own_runs(context, session_id, statement, now)
+    async with context.session_factory() as db:
+        runs = await _load_own_runs(db, session_id, statement, now)
+        standings = await load_finish_standings(db, [run.run_id for run in runs[:limit] if run.is_counted])
     items = [
         RunListItem(
             **vars(_build_figures(run, now)),
             thumbnail=_build_segments(run, now),
-            race=await _build_race(context, run, now),
+            race=_build_race(run, standings.get(run.run_id), now),
         )
         for run in runs[:limit]
     ]
@@ -106,12 +112,11 @@ def _select_history(segments_column: InstrumentedAttribute[Segments | None]) -> 
 
 
 async def _load_own_runs(
-    context: AppContext, session_id: UUID, statement: Select[*tuple[Any, ...]], now: datetime
+    db: AsyncSession, session_id: UUID, statement: Select[*tuple[Any, ...]], now: datetime
 ) -> list[HistoryRun]:
-    async with context.session_factory() as db:
-        user_id = await load_session_user_id(db, session_id, now)
-        rows = await db.execute(statement.where(Run.user_id == user_id))
-        return [HistoryRun(**row._asdict()) for row in rows]
+    user_id = await load_session_user_id(db, session_id, now)
+    rows = await db.execute(statement.where(Run.user_id == user_id))
+    return [HistoryRun(**row._asdict()) for row in rows]
 
 
 def _build_figures(run: HistoryRun, now: datetime) -> RunFigures:
@@ -159,8 +164,8 @@ def _build_segments(run: HistoryRun, now: datetime) -> list[list[Coordinate]]:
     return [[Coordinate(lat=lat, lon=lon) for lat, lon in segment] for segment in run.segments]
 
 
-async def _build_race(context: AppContext, run: HistoryRun, now: datetime) -> RunRace | None:
-    result = await build_run_result(context.ranking_cache.get_fresh_encoder, run, now)
+def _build_race(run: HistoryRun, standing: Standing | None, now: datetime) -> RunRace | None:
+    result = build_run_result(run, standing, now)
     if result is None or run.race is None:
         return None
     return RunRace(
@@ -175,8 +180,8 @@ async def _build_race(context: AppContext, run: HistoryRun, now: datetime) -> Ru
     )
 
 
-async def _build_race_detail(context: AppContext, run: HistoryRun, now: datetime) -> RunRaceDetail | None:
-    race = await _build_race(context, run, now)
+def _build_race_detail(run: HistoryRun, standing: Standing | None, now: datetime) -> RunRaceDetail | None:
+    race = _build_race(run, standing, now)
     if race is None or run.race is None:
         return None
     is_virtual_dnf = race.mode is RaceMode.VIRTUAL and race.status is RegistrationStatus.DNF

@@ -1,7 +1,4 @@
-"""Builds a run's result and position for its owner.
-
-Callers must hold no connection: loading a ranking takes one from the same pool.
-"""
+"""Builds a run's result and position for its owner."""
 
 import logging
 from collections.abc import Awaitable, Callable
@@ -11,6 +8,7 @@ from uuid import UUID
 from app.context import AppContext
 from app.schemas.run import RunResult
 from app.schemas.run_upload import RaceProgress, UploadStatus
+from app.services.finish_standings import Standing
 from app.services.ranking import SECTIONS_WITH_POSITION, derive_section
 from app.services.ranking_encoder import RankingEncoder
 from app.services.ranking_snapshot import RankingSnapshot
@@ -23,14 +21,24 @@ RankingGetter = Callable[[UUID], Awaitable[RankingEncoder]]
 logger = logging.getLogger(__name__)
 
 
-async def build_run_result(get_ranking: RankingGetter, run: RunRow, now: datetime) -> RunResult | None:
+async def find_standing(get_ranking: RankingGetter, run: RunRow, now: datetime) -> Standing | None:
+    """Return None for a run without a position. Hold no connection: loading a ranking takes one from the same pool."""
+    if run.race_id is None or run.registration_id is None or not run.is_counted:
+        return None
+    result = derive_result(run, run.is_race_closed(now))
+    if derive_section(result) not in SECTIONS_WITH_POSITION:
+        return None
+    snapshot = await _get_snapshot_if_available(get_ranking, run.race_id)
+    position = snapshot.find_position(run.registration_id, result, run.passage_times_s) if snapshot else None
+    # The snapshot can predate the athlete's own registration.
+    return Standing(position, max(snapshot.athlete_count, position)) if snapshot and position else None
+
+
+def build_run_result(run: RunRow, standing: Standing | None, now: datetime) -> RunResult | None:
     """Return None outside a race."""
     if run.race_id is None or run.registration_id is None:
         return None
     result = derive_result(run, run.is_race_closed(now))
-    has_position = run.is_counted and derive_section(result) in SECTIONS_WITH_POSITION
-    snapshot = await _get_snapshot_if_available(get_ranking, run.race_id) if has_position else None
-    position = snapshot.find_position(run.registration_id, result, run.passage_times_s) if snapshot else None
     return RunResult(
         status=result.status,
         is_counted=run.is_counted,
@@ -38,14 +46,13 @@ async def build_run_result(get_ranking: RankingGetter, run: RunRow, now: datetim
         is_manual=result.is_manual,
         race_time_s=result.race_time_s,
         passage_times_s=run.passage_times_s,
-        position=position,
-        # The snapshot can predate the athlete's own registration.
-        athlete_count=max(snapshot.athlete_count, position) if snapshot and position else None,
+        position=standing.position if standing else None,
+        athlete_count=standing.athlete_count if standing else None,
     )
 
 
 async def build_upload_status(context: AppContext, run: LockedRun, now: datetime) -> UploadStatus:
-    result = await build_run_result(context.ranking_cache.get_encoder, run, now)
+    result = build_run_result(run, await find_standing(context.ranking_cache.get_encoder, run, now), now)
     return UploadStatus(
         next_point_index=run.point_count,
         is_complete=run.is_complete or not run.has_track(now),

@@ -11,6 +11,7 @@ from websockets import ConnectionClosed, connect
 
 from app.application import create_app
 from app.schemas.ranking import RankingQuery
+from app.services import socket_limits
 from app.services.ranking_stream import stream_view_messages
 from tests.run_client import RunClient
 
@@ -118,3 +119,14 @@ async def test_slow_consumer_skips_to_the_newest_view(context, race, create_regi
         await fetch_view()
 
     assert json.loads(await anext(messages))["page"]["rows"][0]["timeS"] == 600
+
+
+@pytest.mark.parametrize("limit_name", ["MAX_SOCKET_COUNT", "MAX_SOCKET_COUNT_PER_ADDRESS"])
+async def test_socket_past_a_limit_is_told_to_try_later(race, open_socket, monkeypatch, limit_name):
+    monkeypatch.setattr(socket_limits, limit_name, 1)
+
+    async with open_socket(race), open_socket(race) as refused_socket:
+        with pytest.raises(ConnectionClosed):
+            await receive_change(refused_socket)
+
+    assert refused_socket.close_code == 1013

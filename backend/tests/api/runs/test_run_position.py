@@ -1,8 +1,9 @@
 import asyncio
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, Mock
 
 import pytest
 
+from app.services import course_cache
 from app.services.ranking_events import RANKING_CHANNEL
 from tests.run_client import RunClient
 
@@ -92,3 +93,14 @@ async def test_dnf_notifies_workers(start_run, race, count_ranking_events):
     await run.finish_run(point_count=0, elapsed_s=60)
 
     assert await count_ranking_events() - previous_count == 1
+
+
+async def test_concurrent_first_batches_prepare_the_course_once(client, race, create_registration, monkeypatch):
+    prepare_course = Mock(wraps=course_cache.prepare_live_course)
+    monkeypatch.setattr(course_cache, "prepare_live_course", prepare_course)
+    runs = [RunClient(client, (await create_registration(race)).user, race) for _ in range(5)]
+    await asyncio.gather(*(run.create_run() for run in runs))
+
+    await asyncio.gather(*(run.upload_track(36) for run in runs))
+
+    assert prepare_course.call_count == 1

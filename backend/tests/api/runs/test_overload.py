@@ -1,0 +1,92 @@
+from contextlib import AsyncExitStack
+
+import pytest
+from sqlalchemy import text
+
+from app.core import work_queue
+from app.services import point_upload
+from tests.run_client import build_points, get_error
+
+
+@pytest.fixture
+async def fill_queue(monkeypatch):
+    """Take every slot of a queue, and make requests time out in it at once."""
+    async with AsyncExitStack() as stack:
+
+        async def fill_queue(queue):
+            for _ in range(queue.concurrency):
+                await stack.enter_async_context(queue.hold_slot())
+            monkeypatch.setattr(work_queue, "QUEUE_TIMEOUT_S", 0)
+
+        yield fill_queue
+
+
+async def test_backlog_gets_503_with_retry_after_when_its_queue_is_full(context, start_run, fill_queue):
+    run = await start_run()
+    await fill_queue(context.backlog_queue)
+
+    response = await run.upload_points(build_points(3000))
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "10")
+
+
+async def test_live_batch_does_not_wait_behind_backlogs(context, start_run, fill_queue):
+    run = await start_run()
+    await fill_queue(context.backlog_queue)
+
+    response = await run.upload_points(build_points(36))
+
+    assert response.json()["nextPointIndex"] == 10
+
+
+async def test_refused_backlog_releases_its_slot(start_run):
+    run = await start_run()
+    await run.upload_points(build_points(3000, lat=91))
+
+    response = await run.upload_points(build_points(3000))
+
+    assert response.json()["nextPointIndex"] == 751
+
+
+async def test_backlog_without_a_token_is_not_queued(context, client, start_run, fill_queue):
+    run = await start_run()
+    await fill_queue(context.backlog_queue)
+
+    response = await client.post(f"/runs/{run.id}/points", json={"points": build_points(3000)})
+
+    assert get_error(response) == (401, "unauthenticated")
+
+
+async def test_finish_gets_503_when_the_track_queue_is_full(context, start_run, fill_queue):
+    run = await start_run()
+    await fill_queue(context.track_queue)
+
+    response = await run.finish_run(point_count=0, elapsed_s=60)
+
+    assert get_error(response) == (503, "unavailable")
+
+
+async def test_import_is_not_parsed_when_the_track_queue_is_full(context, client, athlete, fill_queue):
+    await fill_queue(context.track_queue)
+
+    response = await client.post("/runs/import", json={}, headers=athlete.auth_headers)
+
+    assert get_error(response) == (503, "unavailable")
+
+
+async def test_imports_are_limited_per_user(client, athlete):
+    responses = [await client.post("/runs/import", json={}, headers=athlete.auth_headers) for _ in range(31)]
+
+    assert [get_error(response) for response in responses[-2:]] == [(422, "invalid_request"), (429, "rate_limited")]
+
+
+async def test_connection_cut_during_an_upload_gets_503(start_run, monkeypatch):
+    async def terminate_connection(connection, *_):
+        await connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+
+    run = await start_run()
+    monkeypatch.setattr(point_upload, "lock_run", terminate_connection)
+
+    response = await run.upload_points(build_points(36))
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
