@@ -8,11 +8,13 @@ import { z } from 'zod';
 
 import { parseApiFailure } from '../../api/apiFailure';
 import { type CodeRequest, type PasswordSignIn, signInWithPassword } from '../../api/generated';
+import { useBusyRetry } from '../../hooks/useBusyRetry';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { MIN_TARGET_SIZE } from '../../theme';
 import { ActionButton, AppText, Column, ErrorNotice, Row, TextLink } from '../common';
 import { buildNextKeyProps, EmailField, PasswordField } from './AccountFields';
+import { BusyNotice } from './BusyNotice';
 import { emailSchema, passwordSchema } from './fieldSchemas';
 import { PlatformSignInButton } from './PlatformSignInButton';
 
@@ -26,6 +28,7 @@ export function SignInForm(): ReactElement {
     defaultValues: { email: '', password: '' },
   });
   const signIn = useMutation({
+    ...useBusyRetry(),
     mutationFn: async (body: PasswordSignIn) => session.startSession((await signInWithPassword({ body })).data),
   });
   const isPasswordRefused = parseApiFailure(signIn.error).code === 'invalid_credentials';
@@ -53,6 +56,7 @@ export function SignInForm(): ReactElement {
       ) : (
         <ErrorNotice title={t('auth.signIn.failed')} error={signIn.error} />
       )}
+      <BusyNotice mutation={signIn} />
       <Column gap={8} style={styles.actions}>
         <ActionButton label={t('auth.signIn.submit')} isBusy={signIn.isPending} onPress={submitForm} />
         <PlatformSignInButton />

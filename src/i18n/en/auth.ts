@@ -28,6 +28,10 @@ export const auth = {
     newHere: 'New here?',
     createAccount: 'Create an account',
   },
+  busy: {
+    title: 'Lots of people are signing in',
+    message: 'Stay on this screen. We’ll keep trying.',
+  },
   recording: {
     title: 'Your run is still recording',
     message: 'Nothing is lost. Sign in again to see it and send your result.',

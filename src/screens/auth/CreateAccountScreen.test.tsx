@@ -53,3 +53,27 @@ test('says when the e-mail could not be sent', async () => {
 
   expect(await screen.findByText(/The e-mail didn’t go out/)).toBeVisible();
 });
+
+describe('while the server is busy', () => {
+  const BUSY_REFUSAL = new ApiRefusal(503, 'unavailable');
+
+  test('repeats the request without another tap', async () => {
+    const verification = { verificationId: 'sign_up', email: 'ada@example.com' };
+    const handleRequest = jest.fn().mockRejectedValueOnce(BUSY_REFUSAL).mockResolvedValue(verification);
+    environment.api.addRoute('POST', '/auth/sign-up', handleRequest);
+
+    await submitSignUp();
+
+    expect(await screen.findByText('Check your e-mail')).toBeVisible();
+  });
+
+  test('explains the wait', async () => {
+    const pendingResponse = new Promise(() => {});
+    const handleRequest = jest.fn().mockRejectedValueOnce(BUSY_REFUSAL).mockReturnValue(pendingResponse);
+    environment.api.addRoute('POST', '/auth/sign-up', handleRequest);
+
+    await submitSignUp();
+
+    expect(await screen.findByText('Lots of people are signing in')).toBeVisible();
+  });
+});

@@ -7,8 +7,10 @@ import { z } from 'zod';
 import { startSignUpMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { buildNextKeyProps, EmailField, NameField, NewPasswordField } from '../../components/auth/AccountFields';
 import { AuthPage } from '../../components/auth/AuthPage';
+import { BusyNotice } from '../../components/auth/BusyNotice';
 import { emailSchema, nameSchema, newPasswordSchema } from '../../components/auth/fieldSchemas';
 import { ActionButton, ErrorNotice } from '../../components/common';
+import { useBusyRetry } from '../../hooks/useBusyRetry';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
 
@@ -19,7 +21,7 @@ export function CreateAccountScreen({ navigation, route }: StackScreenProps<'Cre
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '', email: route.params.email, password: '' },
   });
-  const signUp = useMutation(startSignUpMutation());
+  const signUp = useMutation({ ...startSignUpMutation(), ...useBusyRetry() });
 
   const submitForm = handleSubmit((body) => {
     if (signUp.isPending) return;
@@ -32,6 +34,7 @@ export function CreateAccountScreen({ navigation, route }: StackScreenProps<'Cre
       <EmailField control={control} name="email" {...buildNextKeyProps(() => setFocus('password'))} />
       <NewPasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
       <ErrorNotice title={t('auth.createAccount.failed')} error={signUp.error} />
+      <BusyNotice mutation={signUp} />
       <ActionButton label={t('auth.createAccount.submit')} isBusy={signUp.isPending} onPress={submitForm} />
     </AuthPage>
   );

@@ -8,9 +8,11 @@ import { isRetryableError } from '../../api/apiFailure';
 import { confirmCode, resetPassword } from '../../api/generated';
 import { NewPasswordField } from '../../components/auth/AccountFields';
 import { AuthPage } from '../../components/auth/AuthPage';
+import { BusyNotice } from '../../components/auth/BusyNotice';
 import { codeSchema, newPasswordSchema } from '../../components/auth/fieldSchemas';
 import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
 import { ActionButton, CodeInput, ErrorNotice } from '../../components/common';
+import { useBusyRetry } from '../../hooks/useBusyRetry';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/errorText';
@@ -30,6 +32,7 @@ export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): React
   });
   const { field: codeField, fieldState: codeState } = useController({ control, name: 'code' });
   const confirmation = useMutation({
+    ...useBusyRetry(),
     async mutationFn({ code, password }: z.infer<typeof signInSchema>) {
       const response = isPasswordReset
         ? await resetPassword({ body: { verificationId, code, password } })
@@ -80,6 +83,7 @@ export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): React
         />
       )}
       {!isCodeRefused && <ErrorNotice title={t('auth.enterCode.failed')} error={confirmation.error} />}
+      <BusyNotice mutation={confirmation} />
       <ActionButton
         label={t(isPasswordReset ? 'auth.enterCode.submitPassword' : 'auth.enterCode.submit')}
         isBusy={confirmation.isPending}

@@ -5,7 +5,7 @@ const MAX_BACKOFF_MS = 60_000;
 const MAX_RETRY_AFTER_MS = 15 * 60_000;
 
 /** Returns 0 without a valid Retry-After header, which holds either seconds or an HTTP date. */
-function parseRetryAfterMs(error: unknown, nowMs: number): number {
+export function parseRetryAfterMs(error: unknown, nowMs: number): number {
   const header = String(isAxiosError(error) ? error.response?.headers['retry-after'] : undefined);
   const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - nowMs;
   return delayMs > 0 ? Math.min(delayMs, MAX_RETRY_AFTER_MS) : 0;
