@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useActiveRunNavigation } from '../hooks/useActiveRunNavigation';
+import { useConsentEnforcement } from '../hooks/useConsentEnforcement';
 import { useConsentPrompt } from '../hooks/useConsentPrompt';
 import { usePushBanner } from '../hooks/usePushBanner';
 import { ChallengesScreen } from '../screens/challenges/ChallengesScreen';
@@ -17,6 +18,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function HomeTabs(): ReactElement {
   useActiveRunNavigation();
   useConsentPrompt();
+  useConsentEnforcement();
   usePushBanner();
 
   return (

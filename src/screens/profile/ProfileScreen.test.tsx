@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { createSignedInEnvironment, getRequestBodies } from '../../../tests/accountEnvironment';
+import { buildProfile } from '../../../tests/builders';
 import { fillField, pressButton, renderApp } from '../../../tests/renderApp';
 import { finishRun, runDistance, startRun } from '../../../tests/runner';
 import type { TestEnvironment } from '../../../tests/testEnvironment';
@@ -123,6 +124,16 @@ describe('consent', () => {
     expect(await screen.findByText('Run summary')).toBeVisible();
     expect(environment.adapters.location.store.getState().isRegistered).toBe(false);
     expect(environment.adapters.runNotification.store.getState().content).toBeNull();
+  });
+
+  test('a withdrawal from another phone stops location', async () => {
+    await act(() => startRun(environment));
+    environment.api.addRoute('GET', '/me', () => buildProfile({ consentAt: null }));
+
+    await act(() => environment.services.queryClient.refetchQueries());
+
+    expect(await screen.findByText('Run summary')).toBeVisible();
+    expect(environment.adapters.location.store.getState().isRegistered).toBe(false);
   });
 });
 
