@@ -1,5 +1,6 @@
 import { type AxiosAdapter, create as createAxios, HttpStatusCode, isAxiosError } from 'axios';
 
+import { parseApiFailure } from './apiFailure';
 import { client } from './generated/client.gen';
 
 // Android applies no timeout by default.
@@ -13,17 +14,22 @@ export interface ApiConfig {
 
 interface TokenSource {
   getToken(): Promise<string | undefined>;
-  /** Called with the token of a request that the server answered with 401. */
-  handleRejectedToken(token: string): Promise<void>;
+  getAbortSignal(): AbortSignal;
+  /** Called with the token and the error code of a request that the server answered with 401. */
+  handleRejectedToken(token: string, errorCode: string): Promise<void>;
 }
 
 /** Configures the client behind every generated API function. */
 export function configureHttpClient({ baseUrl, transport }: ApiConfig, tokenSource: TokenSource): void {
   const axios = createAxios({ timeout: REQUEST_TIMEOUT_MS, adapter: transport });
 
+  // No response may arrive after its session has ended. A query has its own signal, which its removal aborts.
+  axios.interceptors.request.use((config) => ({ ...config, signal: config.signal ?? tokenSource.getAbortSignal() }));
+
   axios.interceptors.response.use(undefined, async (error: unknown) => {
     if (isAxiosError(error) && error.response?.status === HttpStatusCode.Unauthorized) {
-      await tokenSource.handleRejectedToken(String(error.config?.headers.Authorization).replace('Bearer ', ''));
+      const token = String(error.config?.headers.Authorization).replace('Bearer ', '');
+      await tokenSource.handleRejectedToken(token, parseApiFailure(error).code);
     }
     throw error;
   });

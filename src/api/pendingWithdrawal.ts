@@ -21,11 +21,11 @@ export function deletePendingWithdrawal(userId: string): Promise<void> {
   return AsyncStorage.removeItem(buildStorageKey(userId));
 }
 
-/** Resolves to the updated profile, or to null if no withdrawal is pending. */
-export async function sendPendingWithdrawal(userId: string): Promise<Profile | null> {
+/** Resolves to the updated profile, or to null if no withdrawal is pending. `auth` replaces the session's token. */
+export async function sendPendingWithdrawal(userId: string, options?: { auth: string }): Promise<Profile | null> {
   const withdrawnAt = await loadPendingWithdrawal(userId);
   if (withdrawnAt === null) return null;
-  const { data: profile } = await withdrawConsent({ body: { withdrawnAt } });
+  const { data: profile } = await withdrawConsent({ ...options, body: { withdrawnAt } });
   await deletePendingWithdrawal(userId);
   return profile;
 }

@@ -6,12 +6,12 @@ import { flushPromises } from '../../tests/runner';
 import type { RunPage } from './generated';
 import { listRunsInfiniteQueryKey } from './generated/@tanstack/react-query.gen';
 import { createQueryClient } from './queryClient';
-import { PERSISTED_QUERY_OPTIONS, startQueryPersistence } from './queryPersistence';
+import { deleteStoredCaches, PERSISTED_QUERY_OPTIONS, startQueryPersistence } from './queryPersistence';
 
 /** Loads `pageCount` pages of one run each into a persisted cache. */
 async function storeHistory(pageCount: number) {
   const queryClient = createQueryClient();
-  const persistence = await startQueryPersistence(queryClient, 'user-1');
+  await startQueryPersistence(queryClient, 'user-1');
   await queryClient.prefetchInfiniteQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: listRunsInfiniteQueryKey(),
@@ -21,7 +21,6 @@ async function storeHistory(pageCount: number) {
     pages: pageCount,
   });
   await flushPromises();
-  return persistence;
 }
 
 async function restoreHistory(userId = 'user-1') {
@@ -51,10 +50,13 @@ test('restores nothing for another user', async () => {
   expect(await restoreHistory('user-2')).toBeUndefined();
 });
 
-test('leaves nothing in storage after deleteCache', async () => {
-  const persistence = await storeHistory(1);
+test.each([
+  ['user-1', ['queries:user-1']],
+  ['user-2', []],
+])('deleteStoredCaches except for %s leaves %j', async (exceptUserId, expectedKeys) => {
+  await storeHistory(1);
 
-  await persistence.deleteCache();
+  await deleteStoredCaches({ exceptUserId });
 
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await AsyncStorage.getAllKeys()).toEqual(expectedKeys);
 });

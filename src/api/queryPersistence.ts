@@ -14,14 +14,15 @@ import { listRunsInfiniteQueryKey } from './generated/@tanstack/react-query.gen'
 
 // Increment when a persisted response changes shape. The cache is then dropped and fetched again.
 const CACHE_VERSION = '1';
+const STORAGE_KEY_PREFIX = 'queries:';
 const MAX_STORED_HISTORY_PAGE_COUNT = 5;
 
 /** Spread into the options of a query that must be readable offline. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
 export interface QueryPersistence {
-  /** Stops saving and deletes the stored cache. */
-  deleteCache(): Promise<void>;
+  /** Takes effect at once, and resolves when the last save has been written. */
+  stopSaving(): Promise<void>;
 }
 
 /** Drops every thumbnail: if the app is not opened again, nothing could delete a stored one when its track expires. */
@@ -57,7 +58,7 @@ function serializeCache(cache: PersistedClient): string {
 export async function startQueryPersistence(queryClient: QueryClient, userId: string): Promise<QueryPersistence> {
   const persister = createAsyncStoragePersister({
     storage: AsyncStorage,
-    key: `queries:${userId}`,
+    key: STORAGE_KEY_PREFIX + userId,
     serialize: serializeCache,
     throttleTime: 0,
   });
@@ -79,10 +80,16 @@ export async function startQueryPersistence(queryClient: QueryClient, userId: st
   });
 
   return {
-    async deleteCache() {
+    stopSaving() {
       unsubscribe();
-      await pendingSave;
-      await persister.removeClient();
+      return pendingSave;
     },
   };
+}
+
+export async function deleteStoredCaches({ exceptUserId }: { exceptUserId: string | null }): Promise<void> {
+  for (const key of await AsyncStorage.getAllKeys()) {
+    const isCacheKey = key.startsWith(STORAGE_KEY_PREFIX);
+    if (isCacheKey && key.slice(STORAGE_KEY_PREFIX.length) !== exceptUserId) await AsyncStorage.removeItem(key);
+  }
 }

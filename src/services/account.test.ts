@@ -5,7 +5,7 @@ import { createAccountEnvironment, createSignedInEnvironment, getRequestBodies }
 import { buildProfile } from '../../tests/builders';
 import { renderApp } from '../../tests/renderApp';
 import { advanceClock, flushPromises, runDistance, startRun } from '../../tests/runner';
-import type { TestEnvironment } from '../../tests/testEnvironment';
+import { createTestEnvironment, type TestEnvironment } from '../../tests/testEnvironment';
 import { buildProfileQuery } from '../api/profileQuery';
 import { giveLocationConsent, signOutUser, withdrawLocationConsent } from './account';
 
@@ -96,13 +96,57 @@ describe('signOutUser', () => {
 
     expect(environment.adapters.location.store.getState().isRegistered).toBe(false);
   });
+});
 
-  test('deletes the token while offline', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+describe('a sign-out made offline', () => {
+  function recordRevokedTokens({ api }: TestEnvironment) {
+    const tokens: unknown[] = [];
+    api.addRoute('POST', '/auth/logout', ({ token }) => void tokens.push(token));
+    return tokens;
+  }
+
+  async function restoreConnection() {
+    environment.adapters.connectivity.setOnline(true);
+    await flushPromises();
+  }
+
+  beforeEach(async () => {
     environment.adapters.connectivity.setOnline(false);
-
+    await withdrawLocationConsent(environment.services, 'user-1');
     await signOutUser(environment.services);
+    await flushPromises();
+  });
 
+  test('deletes the credentials at once', async () => {
     expect(await environment.adapters.tokenStorage.loadCredentials()).toBeNull();
+  });
+
+  test('revokes its own token on reconnection, after another account has signed in', async () => {
+    const revokedTokens = recordRevokedTokens(environment);
+    await environment.services.session.startSession({ token: 'token-user-2', user: buildProfile({ id: 'user-2' }) });
+
+    await restoreConnection();
+
+    expect(revokedTokens).toEqual(['token-user-1']);
+  });
+
+  test('revokes the token after a relaunch', async () => {
+    const revokedTokens = recordRevokedTokens(await createTestEnvironment(null));
+
+    await flushPromises();
+
+    expect(revokedTokens).toEqual(['token-user-1']);
+  });
+
+  test('delivers a pending withdrawal before the revocation', async () => {
+    await restoreConnection();
+
+    expect(environment.api.requests.map(({ path }) => path)).toEqual(['/me/consent/withdraw', '/auth/logout']);
+  });
+
+  test('keeps no copy of the revoked token', async () => {
+    await restoreConnection();
+
+    expect(await environment.adapters.tokenStorage.loadSignOuts()).toEqual([]);
   });
 });

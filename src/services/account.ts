@@ -1,12 +1,10 @@
 /** The account actions that involve both the server and what the phone stores or records. */
 
-import { parseApiFailure } from '../api/apiFailure';
-import { deleteAccount, exportAccountData, giveConsent, signOut } from '../api/generated';
+import { deleteAccount, exportAccountData, giveConsent } from '../api/generated';
 import { deletePendingWithdrawal, savePendingWithdrawal, sendPendingWithdrawal } from '../api/pendingWithdrawal';
 import { applyPendingWithdrawal, buildProfileQuery } from '../api/profileQuery';
 import type { Services } from './createServices';
 
-const SIGN_OUT_TIMEOUT_MS = 5_000;
 // Ninety days of tracks can be tens of megabytes.
 const EXPORT_TIMEOUT_MS = 180_000;
 
@@ -35,20 +33,31 @@ export async function shareAccountData({ adapters }: Services): Promise<void> {
   });
 }
 
-/** Also works offline: the phone then deletes the only copy of a token that the server has not revoked. */
-export async function signOutUser(services: Services): Promise<void> {
-  await services.recorder.finishRun();
-  await signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch((error: unknown) => {
-    console.warn(`The session was not revoked: code=${parseApiFailure(error).code}`);
-  });
-  services.adapters.sharing.deleteSharedFiles();
-  await services.session.endSession();
+/** Takes effect on the phone without waiting for the server. */
+export async function signOutUser({ recorder, session, signOutQueue }: Services): Promise<void> {
+  await recorder.finishRun();
+  const credentials = await session.getCredentials();
+  if (credentials) await signOutQueue.addSignOut(credentials);
+  await session.endSession();
+  void signOutQueue.sendSignOuts();
+}
+
+/** The token goes last: if the process dies before that, the next request leads here again. */
+async function deleteLocalData({ runActions, session }: Services, userId: string): Promise<void> {
+  await runActions.deleteUserRuns(userId);
+  await deletePendingWithdrawal(userId);
+  await session.endSession();
 }
 
 export async function deleteUserAccount(services: Services, userId: string): Promise<void> {
   await deleteAccount();
-  await services.runActions.deleteUserRuns(userId);
-  await deletePendingWithdrawal(userId);
-  services.adapters.sharing.deleteSharedFiles();
-  await services.session.endSession();
+  await deleteLocalData(services, userId);
+}
+
+export async function handleRejectedToken(services: Services, token: string, errorCode: string): Promise<void> {
+  const credentials = await services.session.getCredentials();
+  // A response to an earlier session must not end the current one.
+  if (token !== credentials?.token) return;
+  if (errorCode === 'account_deleted') await deleteLocalData(services, credentials.userId);
+  else await services.session.endSession();
 }

@@ -29,3 +29,9 @@ test('loads null from an empty store', async () => {
 
   expect(await adapter.loadCredentials()).toBeNull();
 });
+
+test('loads no sign-outs from an empty store', async () => {
+  jest.mocked(getItemAsync).mockResolvedValue(null);
+
+  expect(await adapter.loadSignOuts()).toEqual([]);
+});

@@ -8,4 +8,7 @@ export interface TokenStorageAdapter {
   loadCredentials(): Promise<Credentials | null>;
   saveCredentials(credentials: Credentials): Promise<void>;
   deleteCredentials(): Promise<void>;
+  /** Resolves to the credentials of signed-out sessions that the server has not revoked yet. */
+  loadSignOuts(): Promise<Credentials[]>;
+  saveSignOuts(signOuts: Credentials[]): Promise<void>;
 }

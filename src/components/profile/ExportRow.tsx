@@ -14,10 +14,13 @@ export function ExportRow(): ReactElement {
   const { colors } = useTheme();
   const services = useServices();
   const showBanner = useBanner();
-  const { mutate: exportData, isPending } = useMutation({
-    mutationFn: () => shareAccountData(services),
-    onError: (error) => showBanner({ tone: 'danger', title: t('profile.export.failed'), message: getErrorText(error) }),
-  });
+  const { mutate, isPending } = useMutation({ mutationFn: () => shareAccountData(services) });
+
+  // A callback of mutate is skipped after unmounting, so an export that a sign-out aborts shows no banner.
+  function exportData(): void {
+    const title = t('profile.export.failed');
+    mutate(undefined, { onError: (error) => showBanner({ tone: 'danger', title, message: getErrorText(error) }) });
+  }
 
   return (
     <ListRow
