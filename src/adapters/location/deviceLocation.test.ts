@@ -46,7 +46,11 @@ beforeEach(() => {
 });
 
 function buildLocation(accuracy: number | null, fields: Partial<Location.LocationObject> = {}) {
-  return { timestamp: 1000, coords: { latitude: 52, longitude: 5, accuracy }, ...fields } as Location.LocationObject;
+  return {
+    timestamp: 1_791_619_800_000,
+    coords: { latitude: 52, longitude: 5, accuracy },
+    ...fields,
+  } as Location.LocationObject;
 }
 
 /** Runs the task's executor, and returns the fixes that its handler received. */
@@ -108,9 +112,17 @@ test('stopping twice does not throw', async () => {
 });
 
 test('rounds a fractional timestamp', async () => {
-  expect(await emitTaskEvent({ locations: [buildLocation(4.7, { timestamp: 1000.62 })] })).toEqual([
-    { timestampMs: 1001, lat: 52, lon: 5, accuracyM: 4.7, isMocked: false },
+  expect(await emitTaskEvent({ locations: [buildLocation(4.7, { timestamp: 1_791_619_800_000.62 })] })).toEqual([
+    { timestampMs: 1_791_619_800_001, lat: 52, lon: 5, accuracyM: 4.7, isMocked: false },
   ]);
+});
+
+test('corrects a date that a GPS week rollover moved 1,024 weeks back', async () => {
+  const [fix] = await emitTaskEvent({
+    locations: [buildLocation(5, { timestamp: Date.parse('2007-02-24T08:10:00Z') })],
+  });
+
+  expect(new Date(fix.timestampMs).toISOString()).toBe('2026-10-10T08:10:00.000Z');
 });
 
 test('keeps the flag of a mock location', async () => {

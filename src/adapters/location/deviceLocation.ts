@@ -1,3 +1,4 @@
+import { milliseconds } from 'date-fns';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
@@ -6,11 +7,13 @@ import type { Fix } from '../../domain/fix';
 import { t } from '../../i18n';
 import { lightColors } from '../../theme/colors';
 import { LOCATION_TASK_NAME } from './taskName';
-import type { ForegroundPermission, LocationAdapter } from './types';
+import { FIX_INTERVAL_MS, type ForegroundPermission, type LocationAdapter } from './types';
 
-const FIX_INTERVAL_MS = 1000;
 // Android runs each background batch as a job with a quota, so it gets fewer and larger batches.
 const ANDROID_BATCH_INTERVAL_MS = 3000;
+// The GPS week number has 10 bits, and last overflowed on 7 April 2019.
+const GPS_ROLLOVER_PERIOD_MS = milliseconds({ weeks: 1024 });
+const LAST_GPS_ROLLOVER_MS = Date.UTC(2019, 3, 7);
 
 const READING_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -36,10 +39,15 @@ const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   },
 };
 
+/** Some Android receivers report a date 1,024 weeks in the past, which would expire the track at once. */
+function correctWeekRollover(timestampMs: number): number {
+  return timestampMs < LAST_GPS_ROLLOVER_MS ? timestampMs + GPS_ROLLOVER_PERIOD_MS : timestampMs;
+}
+
 function convertToFix({ coords, timestamp, mocked }: Location.LocationObject): Fix {
   return {
     // iOS reports fractional milliseconds.
-    timestampMs: Math.round(timestamp),
+    timestampMs: correctWeekRollover(Math.round(timestamp)),
     lat: coords.latitude,
     lon: coords.longitude,
     // A negative accuracy means invalid on iOS, and 0 means absent on Android.

@@ -1,5 +1,7 @@
 import type { Fix } from '../../domain/fix';
 
+export const FIX_INTERVAL_MS = 1000;
+
 export type ForegroundPermission = 'precise' | 'approximate' | 'denied';
 
 /** The operating system keeps a background process alive until the promise settles. */
