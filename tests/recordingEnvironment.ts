@@ -7,10 +7,10 @@ import { createFakeAdapters } from '../dev/fakeAdapters';
 import { createInMemoryApi } from '../dev/inMemoryApi/inMemoryApi';
 import { addRunRoutes } from '../dev/inMemoryApi/runRoutes';
 import type { Profile } from '../src/api/generated';
-import { buildRaceTarget } from '../src/domain/runTarget';
+import { buildRaceTarget, type RunTarget } from '../src/domain/runTarget';
 import { createServices, type Services } from '../src/services/createServices';
 import { buildProfile, buildRace, TEST_TIME_MS } from './builders';
-import { flushPromises } from './runner';
+import { finishRun, flushPromises, moveRunner, startRun } from './runner';
 
 export const RACE_TARGET = buildRaceTarget(buildRace(), 27);
 
@@ -36,6 +36,11 @@ export function failStorageWrites() {
 
 export async function listRunStorageKeys() {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('run'));
+}
+
+/** Returns the time of each point that the server holds for the first run. */
+export function listUploadedTimesS({ server }: Phone) {
+  return server.runs[0]?.points.map((point) => (point.t - TEST_TIME_MS) / 1000) ?? [];
 }
 
 afterEach(() => {
@@ -101,4 +106,16 @@ export async function createPhone(profile = buildProfile()) {
   };
   await phone.signIn(profile);
   return phone;
+}
+
+export async function setOnline(phone: Phone, isOnline: boolean) {
+  phone.adapters.connectivity.setOnline(isOnline);
+  await flushPromises();
+}
+
+export async function recordOfflineRun(phone: Phone, target?: RunTarget, durationS = 30) {
+  await setOnline(phone, false);
+  await startRun(phone, target);
+  await moveRunner(phone, durationS, 3);
+  return finishRun(phone);
 }

@@ -83,3 +83,9 @@ export async function finishRun({ services }: Device) {
   await flushPromises();
   return runId;
 }
+
+/** Returns the phone's own figures for the run. The device must be offline, or the run would leave it. */
+export async function finishAndSummarize(device: Device) {
+  await finishRun(device);
+  return device.services.runStore.getState().unsentRuns[0]!.summary;
+}

@@ -10,6 +10,7 @@ export type AcquisitionState = 'searching' | 'weak' | 'ready' | 'beforeWindow' |
 interface AcquisitionProgress {
   target: RunTarget;
   startedAtMs: number;
+  clockOffsetMs: number | null;
   isReady: boolean;
 }
 
@@ -20,9 +21,11 @@ export function calculateCountdownS({ startedAtMs }: AcquisitionProgress, nowMs:
 
 /** The window comes first, so that nobody runs a race that the server will refuse. */
 export function getAcquisitionState(progress: AcquisitionProgress, nowMs: number): AcquisitionState {
-  const { target, isReady } = progress;
-  if (target.kind === 'race' && !isInStartWindow(target.race, nowMs, PHONE_WINDOW_TOLERANCE_MS)) {
-    return nowMs < Date.parse(target.race.windowStart) ? 'beforeWindow' : 'afterWindow';
+  const { target, clockOffsetMs, isReady } = progress;
+  // The server checks the run's start, which is on the clock of the fixes.
+  const runStartMs = nowMs + (clockOffsetMs ?? 0);
+  if (target.kind === 'race' && !isInStartWindow(target.race, runStartMs, PHONE_WINDOW_TOLERANCE_MS)) {
+    return runStartMs < Date.parse(target.race.windowStart) ? 'beforeWindow' : 'afterWindow';
   }
   if (isReady) return 'ready';
   return calculateCountdownS(progress, nowMs) > 0 ? 'searching' : 'weak';

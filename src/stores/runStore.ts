@@ -11,6 +11,8 @@ export interface Acquisition {
   target: RunTarget;
   /** Device time. */
   startedAtMs: number;
+  /** The clock of the fixes minus the device clock. Null until it has been measured. */
+  clockOffsetMs: number | null;
   /** Null without a recent reading. */
   accuracyM: number | null;
   /** The latest reading is accurate enough to start. */

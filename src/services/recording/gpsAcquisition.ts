@@ -58,7 +58,8 @@ export function createGpsAcquisition(adapters: AcquisitionAdapters, store: RunSt
       const accuracyM = fix?.accuracyM ?? null;
       const isReady = fix !== null && isAccurateFix(fix);
       const startLineDistanceM = fix && calculateStartLineDistanceM(target, fix);
-      store.setState({ acquisition: { target, startedAtMs, accuracyM, isReady, startLineDistanceM } });
+      const clockOffsetMs = estimateClockOffsetMs(clockSamples);
+      store.setState({ acquisition: { target, startedAtMs, clockOffsetMs, accuracyM, isReady, startLineDistanceM } });
     }
 
     function handleReading(fix: Fix): void {

@@ -20,8 +20,14 @@ export interface RunRecord extends Omit<RunTimeline, 'lastPointTimeMs'> {
   units: Units;
   /** Offset from the start. Null while the run is recording or paused. */
   endMs: number | null;
-  /** The upload cursor. Null until the server has created the run. */
+  /** Added to the timestamp of each fix, after the clock that stamps them was set back. */
+  fixShiftMs: number;
+  /** The server's upload cursor. Null until the server has answered a request to create the run. */
   nextPointIndex: number | null;
+  /** The count of stored points at a restart in mid-run. Null once it has been compared with the server's cursor. */
+  restoredPointCount: number | null;
+  /** Points that only the server has, because the process died before it could store them. */
+  serverOnlyPointCount: number;
   /** Device time. Null makes the next upload due at once. */
   lastUploadAtMs: number | null;
   standing: RaceStanding | null;
@@ -56,7 +62,10 @@ export function buildRunRecord(deviceTimeMs: number, clockOffsetMs: number | nul
     utcOffsetMinutes: -new Date(deviceTimeMs).getTimezoneOffset(),
     units,
     endMs: null,
+    fixShiftMs: 0,
     nextPointIndex: null,
+    restoredPointCount: null,
+    serverOnlyPointCount: 0,
     lastUploadAtMs: null,
     standing: null,
     refusal: null,
@@ -77,6 +86,16 @@ export function buildLocalRun({ id, userId, target, record, points }: StoredRun)
     clockSamples: [],
     pendingFixes: [],
   };
+}
+
+/** The server can have more points of a run in progress than storage does, so its cursor is requested again. */
+export function restoreLocalRun(storedRun: StoredRun): LocalRun {
+  const { target, record, points } = storedRun;
+  const run = { ...buildLocalRun(storedRun), saved: { target, record, pointCount: points.length } };
+  if (isActiveRun(run)) {
+    updateRecord(run, { nextPointIndex: null, restoredPointCount: record.restoredPointCount ?? points.length });
+  }
+  return run;
 }
 
 export function updateRecord(run: LocalRun, changes: Partial<RunRecord>): void {

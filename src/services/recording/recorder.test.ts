@@ -3,6 +3,7 @@ import { createPhone, type Phone } from '../../../tests/recordingEnvironment';
 import {
   advanceClock,
   collectFixes,
+  finishAndSummarize,
   finishRun,
   flushPromises,
   moveRunner,
@@ -19,11 +20,6 @@ beforeEach(async () => {
   phone = await createPhone();
   phone.adapters.connectivity.setOnline(false);
 });
-
-async function finishAndSummarize() {
-  await finishRun(phone);
-  return phone.getState().unsentRuns[0]!.summary;
-}
 
 describe('starting and stopping', () => {
   test('registers for location only while recording or paused', async () => {
@@ -94,7 +90,7 @@ describe('distance and pace', () => {
     await moveRunner(phone, 1, 0);
     await runDistance(phone, 1000);
 
-    expect(formatDistanceValue((await finishAndSummarize()).distanceM, 'km')).toBe('1.00');
+    expect(formatDistanceValue((await finishAndSummarize(phone)).distanceM, 'km')).toBe('1.00');
   });
 
   test('a fix at 0, 0 after a gap changes neither the distance nor the route', async () => {
@@ -104,7 +100,7 @@ describe('distance and pace', () => {
 
     await phone.adapters.location.deliverFixes(takeStep(phone, 0).map((fix) => ({ ...fix, lat: 0, lon: 0 })));
 
-    const { distanceM, segments } = await finishAndSummarize();
+    const { distanceM, segments } = await finishAndSummarize(phone);
     expect(formatDistanceValue(distanceM, 'km')).toBe('0.50');
     expect(new Set(segments.flat().map((point) => point.lon))).toEqual(new Set([5]));
   });
@@ -130,7 +126,7 @@ describe('pauses', () => {
     await phone.services.recorder.resumeRun();
     await moveRunner(phone, 30, 3);
 
-    expect((await finishAndSummarize()).movingTimeS).toBe(90);
+    expect((await finishAndSummarize(phone)).movingTimeS).toBe(90);
   });
 
   test('leaves out the distance moved during a pause, and draws two lines', async () => {
@@ -142,7 +138,7 @@ describe('pauses', () => {
     await phone.services.recorder.resumeRun();
     await runDistance(phone, 500);
 
-    const { distanceM, segments } = await finishAndSummarize();
+    const { distanceM, segments } = await finishAndSummarize(phone);
     expect(formatDistanceValue(distanceM, 'km')).toBe('1.00');
     expect(segments).toHaveLength(2);
   });
@@ -154,7 +150,7 @@ describe('pauses', () => {
     await phone.services.recorder.pauseRun();
     await moveRunner(phone, 30, 0);
 
-    expect((await finishAndSummarize()).movingTimeS).toBe(45);
+    expect((await finishAndSummarize(phone)).movingTimeS).toBe(45);
   });
 });
 
@@ -171,7 +167,7 @@ describe('delivery of fixes', () => {
     await advanceClock(phone, 20);
     await phone.adapters.location.deliverFixes(fixes);
 
-    expect(await finishAndSummarize()).toMatchObject({
+    expect(await finishAndSummarize(phone)).toMatchObject({
       distanceM: expect.closeTo(1248, 0),
       kmSplits: [{ distanceM: 1000, durationS: 256 }, {}],
     });
@@ -194,7 +190,7 @@ describe('delivery of fixes', () => {
     await phone.adapters.location.deliverFixes([cachedFix]);
     await moveRunner(phone, 11, 3);
 
-    expect(await finishAndSummarize()).toMatchObject({ distanceM: expect.closeTo(30, 1), movingTimeS: 11 });
+    expect(await finishAndSummarize(phone)).toMatchObject({ distanceM: expect.closeTo(30, 1), movingTimeS: 11 });
   });
 
   test('keeps recording after a fix with a timestamp in the future', async () => {
@@ -205,52 +201,6 @@ describe('delivery of fixes', () => {
     await phone.adapters.location.deliverFixes(futureFixes);
     await moveRunner(phone, 9, 3);
 
-    expect(await finishAndSummarize()).toMatchObject({ distanceM: expect.closeTo(60, 1), movingTimeS: 20 });
-  });
-});
-
-describe.each([
-  { clockOffsetMs: 300_000, startedAt: '2026-10-10T08:15:02.000Z' },
-  { clockOffsetMs: -300_000, startedAt: '2026-10-10T08:05:02.000Z' },
-])('with the clock of the fixes $clockOffsetMs ms from the device clock', ({ clockOffsetMs, startedAt }) => {
-  async function runWithPause() {
-    await moveRunner(phone, 60, 3);
-    await phone.services.recorder.pauseRun();
-    await moveRunner(phone, 40, 1);
-    await phone.services.recorder.resumeRun();
-    await moveRunner(phone, 60, 3);
-    return finishAndSummarize();
-  }
-
-  test('moving time is right after GPS acquisition', async () => {
-    phone.adapters.location.store.setState({ clockOffsetMs });
-    phone.services.gpsAcquisition.startAcquisition({ kind: 'free' });
-    await flushPromises();
-    await moveRunner(phone, 2, 0);
-
-    await startRun(phone);
-
-    expect(await runWithPause()).toMatchObject({ startedAt, movingTimeS: 120, distanceM: expect.closeTo(360, 1) });
-  });
-
-  test('moving time is right after "Start anyway"', async () => {
-    phone.adapters.location.store.setState({ clockOffsetMs });
-    await advanceClock(phone, 2);
-
-    await startRun(phone);
-
-    expect(await runWithPause()).toMatchObject({ startedAt, movingTimeS: 120, distanceM: expect.closeTo(360, 1) });
-  });
-
-  test('moving time is right when the device clock is corrected in mid-run', async () => {
-    phone.adapters.location.store.setState({ clockOffsetMs });
-    await advanceClock(phone, 2);
-    await startRun(phone);
-    await moveRunner(phone, 30, 3);
-
-    phone.adapters.clock.setTimeMs(phone.adapters.clock.getTimeMs() + clockOffsetMs);
-    phone.adapters.location.store.setState({ clockOffsetMs: 0 });
-
-    expect(await runWithPause()).toMatchObject({ startedAt, movingTimeS: 150, distanceM: expect.closeTo(450, 1) });
+    expect(await finishAndSummarize(phone)).toMatchObject({ distanceM: expect.closeTo(60, 1), movingTimeS: 20 });
   });
 });

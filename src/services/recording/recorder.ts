@@ -136,30 +136,43 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
   /** A registration that Android restored in the background has no foreground service until it is renewed. */
   async function renewUpdates(): Promise<void> {
+    if (repository.getActiveRun() && location.isInForeground()) await location.startUpdates();
+  }
+
+  async function renewUpdatesWithPermission(): Promise<void> {
     try {
-      await location.startUpdates();
+      await enqueueTask(renewUpdates);
     } catch (error) {
       // A one-time permission ends with the process. One request only: each dialog causes another return to the foreground.
-      if (hasRequestedPermission) throw error;
+      if (hasRequestedPermission || !location.isInForeground()) throw error;
       hasRequestedPermission = true;
+      // Outside the queue, because fixes must be stored while the dialog is unanswered.
       await location.requestForegroundPermission();
-      await location.startUpdates();
+      await enqueueTask(renewUpdates);
     }
   }
 
-  function restoreRecording(userId: string | null): Promise<void> {
-    return enqueueAfterLoad(async () => {
+  async function restoreRecording(userId: string | null): Promise<void> {
+    await enqueueAfterLoad(async () => {
       finishAbandonedRuns(userId);
       repository.getRuns().forEach((run) => expireTrackIfDue(run, clock.getTimeMs()));
-      if (repository.getActiveRun() && location.isInForeground()) await logFailure('renewUpdates', renewUpdates());
       await commitChanges({ isUploadUrgent: location.isInForeground() });
     });
+    await logFailure('renewUpdates', renewUpdatesWithPermission());
+  }
+
+  async function finishRun(): Promise<string | null> {
+    const runId = await changeActiveRun(applyFinish);
+    // With location stopped, a locked phone runs no retry timer, so this can be the last attempt for hours.
+    void uploader.uploadNow();
+    return runId;
   }
 
   location.setFixHandler(handleFixes);
 
   return {
     startRun,
+    finishRun,
     restoreRecording,
     async pauseRun() {
       await changeActiveRun(applyPause);
@@ -167,6 +180,5 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     async resumeRun() {
       await changeActiveRun(applyResume);
     },
-    finishRun: () => changeActiveRun(applyFinish),
   };
 }

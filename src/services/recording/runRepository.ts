@@ -2,7 +2,7 @@ import type { ClockAdapter } from '../../adapters/clock/types';
 import type { QueuedAction, RunStore } from '../../stores/runStore';
 import type { SessionStore } from '../../stores/sessionStore';
 import { createTaskQueue } from './asyncTasks';
-import { buildLocalRun, isActiveRun, type LocalRun } from './localRun';
+import { isActiveRun, type LocalRun, restoreLocalRun } from './localRun';
 import { deleteStoredRun, readActions, readRuns, writeActions, writeRunChanges } from './runStorage';
 import { publishRuns } from './runViews';
 
@@ -53,10 +53,7 @@ export function createRunRepository(store: RunStore, sessionStore: SessionStore,
     if (isLoaded) return;
     try {
       actions = savedActions = await readActions();
-      runs = (await readRuns()).map((run) => ({
-        ...buildLocalRun(run),
-        saved: { target: run.target, record: run.record, pointCount: run.points.length },
-      }));
+      runs = (await readRuns()).map(restoreLocalRun);
       isLoaded = true;
     } finally {
       setStorageError(!isLoaded);

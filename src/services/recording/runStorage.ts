@@ -61,7 +61,7 @@ async function readPoints(runKey: RunKey): Promise<RecordedPoint[]> {
   return points;
 }
 
-/** Reads the runs of every account, oldest first, and removes what an interrupted deletion left behind. */
+/** Reads the runs of every account, oldest first, and removes the keys that have no valid record. */
 export async function readRuns(): Promise<StoredRun[]> {
   const storageKeys = await listStorageKeys(RUN_KEY_PREFIX);
   const recordKeys = storageKeys.filter((key) => key.endsWith(':record'));
@@ -72,7 +72,7 @@ export async function readRuns(): Promise<StoredRun[]> {
     if (record) runs.push({ ...runKey, record, target: target ?? { kind: 'free' }, points: await readPoints(runKey) });
   }
 
-  const orphanKeys = storageKeys.filter((key) => !recordKeys.includes(buildStorageKey(parseStorageKey(key), 'record')));
+  const orphanKeys = storageKeys.filter((key) => !runs.some((run) => key.startsWith(buildStorageKey(run, ''))));
   if (orphanKeys.length > 0) await AsyncStorage.multiRemove(orphanKeys);
   return runs.sort((first, second) => first.record.startedAtMs - second.record.startedAtMs);
 }

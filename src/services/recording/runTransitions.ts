@@ -1,44 +1,18 @@
 /** The changes that fixes and the runner's taps make to a run in memory. */
 
 import { hasReachedCheckpoint } from '../../domain/checkpointEstimate';
-import { addClockSample, estimateClockOffsetMs, findSteadyClockOffsetMs } from '../../domain/clockOffset';
 import { type AccurateFix, convertToPoint, type Fix, isAccurateFix, type RecordedPoint } from '../../domain/fix';
 import { advanceLiveTrack } from '../../domain/liveTrack';
 import { calculateElapsedMs, calculateTimeSinceLastPointMs, closePauses, hasOpenPause } from '../../domain/runTimeline';
 import { getTimeline, type LocalRun, updateRecord } from './localRun';
+import { compensateClockRollback, updateClockOffset } from './runClock';
 
 // The server refuses a run above either count.
 const MAX_POINT_COUNT = 200_000;
 const MAX_PAUSE_COUNT = 1000;
 const INACTIVITY_TIMEOUT_MS = 12 * 3_600_000;
-// A smaller change of the clock offset is delivery latency.
-const MIN_CLOCK_CHANGE_MS = 5000;
 // A point from further in the future would make every correct fix after it look out of order.
 const MAX_FIX_LEAD_MS = 30_000;
-
-/** Moves the start to the clock of the fixes, for a run that started before any accurate reading. */
-function initializeClockOffset(run: LocalRun, fixes: AccurateFix[], deviceTimeMs: number): void {
-  run.clockSamples = fixes
-    .map((fix) => ({ fixTimeMs: fix.timestampMs, deviceTimeMs }))
-    .reduce(addClockSample, run.clockSamples);
-  const clockOffsetMs = estimateClockOffsetMs(run.clockSamples);
-  if (clockOffsetMs !== null) updateRecord(run, { clockOffsetMs, startedAtMs: run.record.startedAtMs + clockOffsetMs });
-}
-
-/** Measures the clock offset if it is unknown, and follows a device clock that is adjusted during the run. */
-function updateClockOffset(run: LocalRun, fixes: AccurateFix[], deviceTimeMs: number): void {
-  const newestFix = fixes.at(-1);
-  if (!newestFix) return;
-  if (run.record.clockOffsetMs === null) {
-    initializeClockOffset(run, fixes, deviceTimeMs);
-    return;
-  }
-  run.clockSamples = addClockSample(run.clockSamples, { fixTimeMs: newestFix.timestampMs, deviceTimeMs });
-  const clockOffsetMs = findSteadyClockOffsetMs(run.clockSamples);
-  if (clockOffsetMs !== null && Math.abs(clockOffsetMs - run.record.clockOffsetMs) >= MIN_CLOCK_CHANGE_MS) {
-    updateRecord(run, { clockOffsetMs });
-  }
-}
 
 /** Returns whether the point reaches a checkpoint. */
 function appendPoint(run: LocalRun, point: RecordedPoint): boolean {
@@ -51,7 +25,8 @@ function appendPoint(run: LocalRun, point: RecordedPoint): boolean {
 /** Appends the accurate, new fixes of a batch that arrived at `deviceTimeMs`. Returns whether one reaches a checkpoint. */
 export function applyFixes(run: LocalRun, batch: Fix[], deviceTimeMs: number): boolean {
   if (batch.length === 0) return false;
-  const fixes = [...run.pendingFixes, ...batch].sort((first, second) => first.timestampMs - second.timestampMs);
+  const fixes = [...run.pendingFixes, ...compensateClockRollback(run, batch, deviceTimeMs)];
+  fixes.sort((first, second) => first.timestampMs - second.timestampMs);
   const accurateFixes = fixes.filter(isAccurateFix);
   run.latestAccuracyM = fixes.at(-1)?.accuracyM ?? null;
 

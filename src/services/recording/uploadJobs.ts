@@ -12,7 +12,7 @@ import type { QueuedAction } from '../../stores/runStore';
 import { isActiveRun, type LocalRun, updateRecord } from './localRun';
 import type { RunFeedback } from './runFeedback';
 import type { RunRepository } from './runRepository';
-import { hasUploadBacklog, isUploadDue, sendNextRequest } from './runRequests';
+import { applyUploadCursor, hasUnsentPoints, hasUploadBacklog, isUploadDue, sendNextRequest } from './runRequests';
 
 const zUploadCursor = zUploadStatus.pick({ nextPointIndex: true, isComplete: true });
 
@@ -36,10 +36,22 @@ function buildStanding(progress: RaceProgress, previous: RaceStanding | null, ru
   return { ...progress, runDistanceM, positionGain };
 }
 
+/** Caches the server's copy first, so that an open summary switches to it without a loading state. */
+async function removeUploadedRun(
+  { repository, queryClient }: UploadContext,
+  run: LocalRun,
+  token: string,
+): Promise<void> {
+  await queryClient.prefetchQuery({ ...getRunOptions({ auth: token, path: { run_id: run.id } }), retry: false });
+  repository.removeRun(run);
+  void queryClient.invalidateQueries();
+}
+
 async function uploadRun(context: UploadContext, run: LocalRun, token: string): Promise<void> {
-  const { clock, repository, queryClient, feedback } = context;
+  const { clock, feedback } = context;
   const hasBacklog = hasUploadBacklog(run);
   const isProgressExpected = hasBacklog || !isActiveRun(run);
+  const { nextPointIndex: previousPointIndex, restoredPointCount } = run.record;
   const { distanceM } = run.track.state;
   // Set before the request, so that a checkpoint that is reached meanwhile makes the next upload due again.
   updateRecord(run, { lastUploadAtMs: hasBacklog ? null : clock.getTimeMs() });
@@ -47,24 +59,21 @@ async function uploadRun(context: UploadContext, run: LocalRun, token: string): 
   const { data } = await sendNextRequest(run, token);
   // A captive portal can answer 200 with any body.
   const { nextPointIndex, isComplete } = zUploadCursor.parse(data);
-  const isConfirmed = isComplete && !isActiveRun(run) && nextPointIndex >= run.points.length;
-  // The error makes the uploader back off, where it would otherwise repeat the request in a tight loop.
-  if (isProgressExpected && !isConfirmed && nextPointIndex === run.record.nextPointIndex) {
-    throw new Error(`The server did not advance nextPointIndex=${nextPointIndex}`);
-  }
-  updateRecord(run, { nextPointIndex });
+  // A restored run that is already complete was finished and uploaded while storage could not be written.
+  if (isComplete && restoredPointCount !== null) return removeUploadedRun(context, run, token);
+
+  applyUploadCursor(run, nextPointIndex);
+  updateRecord(run, { refusal: null });
   if (!hasBacklog) {
     const { standing } = run.record;
     if (data.race && isActiveRun(run)) feedback.announcePassage(data.race, standing);
     updateRecord(run, { standing: data.race && buildStanding(data.race, standing, distanceM) });
   }
 
-  if (isConfirmed) {
-    // With the server's copy cached first, an open summary switches to it without a loading state.
-    const runQuery = getRunOptions({ auth: token, path: { run_id: run.id } });
-    await queryClient.prefetchQuery({ ...runQuery, retry: false });
-    repository.removeRun(run);
-    void queryClient.invalidateQueries();
+  if (isComplete && !isActiveRun(run) && !hasUnsentPoints(run)) return removeUploadedRun(context, run, token);
+  // The error makes the uploader back off, where it would otherwise repeat the request in a tight loop.
+  if (isProgressExpected && nextPointIndex === previousPointIndex) {
+    throw new Error(`The server did not advance nextPointIndex=${nextPointIndex}`);
   }
 }
 
@@ -72,7 +81,7 @@ function buildRunJob(context: UploadContext, run: LocalRun): UploadJob {
   return {
     runId: run.id,
     sendRequest: (token) => uploadRun(context, run, token),
-    recordRefusal: (refusal) => updateRecord(run, { refusal }),
+    recordRefusal: (refusal) => updateRecord(run, { refusal, lastUploadAtMs: context.clock.getTimeMs() }),
   };
 }
 

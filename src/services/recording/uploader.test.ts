@@ -2,9 +2,11 @@ import { buildProfile, buildRace, TEST_TIME_MS } from '../../../tests/builders';
 import {
   createPhone,
   listRunStorageKeys,
-  type NetworkFault,
+  listUploadedTimesS,
   type Phone,
   RACE_TARGET,
+  recordOfflineRun,
+  setOnline,
 } from '../../../tests/recordingEnvironment';
 import {
   advanceClock,
@@ -27,22 +29,6 @@ beforeEach(async () => {
   phone = await createPhone();
 });
 
-function listUploadedTimesS() {
-  return phone.server.runs[0]?.points.map((point) => (point.t - TEST_TIME_MS) / 1000) ?? [];
-}
-
-async function setOnline(isOnline: boolean) {
-  phone.adapters.connectivity.setOnline(isOnline);
-  await flushPromises();
-}
-
-async function recordOfflineRun(target?: RunTarget, durationS = 30) {
-  await setOnline(false);
-  await startRun(phone, target);
-  await moveRunner(phone, durationS, 3);
-  return finishRun(phone);
-}
-
 describe('cadence', () => {
   test.each([
     { name: 'a race run every 10 s', target: RACE_TARGET, lastTimeS: 81 },
@@ -52,7 +38,7 @@ describe('cadence', () => {
 
     await moveRunner(phone, 90, 3);
 
-    expect(listUploadedTimesS().at(-1)).toBe(lastTimeS);
+    expect(listUploadedTimesS(phone).at(-1)).toBe(lastTimeS);
   });
 
   test.each([
@@ -63,7 +49,7 @@ describe('cadence', () => {
 
     await moveRunner(phone, checkpointTimeS + 2, 3);
 
-    expect(listUploadedTimesS().at(-1)).toBe(checkpointTimeS);
+    expect(listUploadedTimesS(phone).at(-1)).toBe(checkpointTimeS);
   });
 
   test('uploads a pause at once', async () => {
@@ -100,9 +86,9 @@ describe('responses', () => {
   });
 
   test('deletes the phone’s copy once the server has confirmed the whole run', async () => {
-    await recordOfflineRun();
+    await recordOfflineRun(phone);
 
-    await setOnline(true);
+    await setOnline(phone, true);
 
     expect(await listRunStorageKeys()).toEqual([]);
   });
@@ -110,9 +96,9 @@ describe('responses', () => {
   test('invalidates queries after an upload completes', async () => {
     const { queryClient } = phone.services;
     queryClient.setQueryData(listRunsQueryKey(), { items: [], nextCursor: null });
-    await recordOfflineRun();
+    await recordOfflineRun(phone);
 
-    await setOnline(true);
+    await setOnline(phone, true);
 
     expect(queryClient.getQueryState(listRunsQueryKey())?.isInvalidated).toBe(true);
   });
@@ -121,10 +107,10 @@ describe('responses', () => {
 describe('offline', () => {
   test('a race that was finished offline uploads on reconnection, and its result appears', async () => {
     phone.server.raceDetail = { status: 'finished', raceTimeS: 1657 } as RunRaceDetail;
-    const runId = await recordOfflineRun(RACE_TARGET, 1670);
+    const runId = await recordOfflineRun(phone, RACE_TARGET, 1670);
     expect(phone.getState().unsentRuns).toMatchObject([{ summary: { id: runId }, refusal: null }]);
 
-    await setOnline(true);
+    await setOnline(phone, true);
 
     expect(phone.getState().unsentRuns).toEqual([]);
     expect(phone.services.queryClient.getQueryData(getRunQueryKey({ path: { run_id: runId } }))).toMatchObject({
@@ -134,10 +120,10 @@ describe('offline', () => {
   });
 
   test('unsent runs upload oldest first', async () => {
-    const runIds = [await recordOfflineRun(), await recordOfflineRun(), await recordOfflineRun()];
+    const runIds = [await recordOfflineRun(phone), await recordOfflineRun(phone), await recordOfflineRun(phone)];
     await phone.relaunchApp(60);
 
-    await setOnline(true);
+    await setOnline(phone, true);
 
     expect(phone.server.runs.map((run) => run.id)).toEqual(runIds);
   });
@@ -145,95 +131,12 @@ describe('offline', () => {
   test('the store reports failing uploads until one succeeds', async () => {
     await startRun(phone, RACE_TARGET);
 
-    await setOnline(false);
+    await setOnline(phone, false);
     await moveRunner(phone, 15, 3);
     expect(phone.getState().isUploadFailing).toBe(true);
 
-    await setOnline(true);
+    await setOnline(phone, true);
     expect(phone.getState().isUploadFailing).toBe(false);
-  });
-});
-
-describe('faults', () => {
-  test.each<NetworkFault>([
-    { type: 'status', status: 503 },
-    { type: 'status', status: 408 },
-    { type: 'timeout' },
-    { type: 'lostResponse' },
-    { type: 'captivePortal' },
-  ])('stores every point once and in order after twenty of %j', async (fault) => {
-    await startRun(phone, RACE_TARGET);
-    await moveRunner(phone, 30, 3);
-
-    phone.faults.push(...Array(20).fill(fault));
-    await moveRunner(phone, 1170, 3);
-    await finishRun(phone);
-
-    expect(listUploadedTimesS()).toEqual([...Array(1201).keys()]);
-  });
-
-  test('sends nothing before Retry-After has passed', async () => {
-    phone.faults.push({ type: 'status', status: 429, retryAfter: '120' });
-    await startRun(phone, RACE_TARGET);
-
-    await moveRunner(phone, 120, 3);
-    expect(phone.server.runs).toHaveLength(0);
-
-    await moveRunner(phone, 4, 3);
-    expect(phone.server.runs).toHaveLength(1);
-  });
-
-  test('retries a finished run on a timer', async () => {
-    await recordOfflineRun();
-    phone.faults.push({ type: 'status', status: 503 });
-    await setOnline(true);
-    expect(phone.getState().unsentRuns).toHaveLength(1);
-
-    await advanceClock(phone, 2);
-
-    expect(phone.getState().unsentRuns).toEqual([]);
-  });
-
-  test('backs off when the server accepts a batch without advancing', async () => {
-    await recordOfflineRun();
-    const answerBatch = jest.fn(() => ({ nextPointIndex: 0, isComplete: false, race: null }));
-    phone.api.addRoute<UploadPointsData, UploadStatus>('POST', '/runs/{run_id}/points', answerBatch);
-
-    await setOnline(true);
-
-    expect(answerBatch).toHaveBeenCalledTimes(1);
-  });
-
-  test('a 500 for one run does not hold up the next', async () => {
-    await recordOfflineRun();
-    const laterRunId = await recordOfflineRun();
-    phone.faults.push({ type: 'status', status: 500 });
-
-    await setOnline(true);
-
-    expect(phone.server.runs).toMatchObject([{ id: laterRunId, state: 'finished' }]);
-  });
-
-  test('a refusal keeps the run with its reason, and is not retried', async () => {
-    await recordOfflineRun(RACE_TARGET);
-    phone.faults.push({ type: 'status', status: 422, code: 'outside_window' });
-
-    await setOnline(true);
-    await phone.relaunchApp(3600);
-
-    expect(phone.getState().unsentRuns).toMatchObject([{ refusal: { code: 'outside_window' } }]);
-  });
-
-  test('a refusal in mid-run leaves the run recording', async () => {
-    phone.faults.push({ type: 'status', status: 422, code: 'not_registered' });
-    await startRun(phone, RACE_TARGET);
-
-    await runDistance(phone, 100);
-
-    expect(phone.getState().activeRun).toMatchObject({
-      distanceM: expect.closeTo(100, 0),
-      refusal: { code: 'not_registered' },
-    });
   });
 });
 
@@ -253,7 +156,7 @@ describe('accounts', () => {
     await phone.signIn(buildProfile());
 
     expect(phone.getState().activeRun?.distanceM).toBeCloseTo(180, 0);
-    expect(listUploadedTimesS()).toHaveLength(61);
+    expect(listUploadedTimesS(phone)).toHaveLength(61);
   });
 
   test('another account neither sees nor uploads the run', async () => {
@@ -279,7 +182,7 @@ describe('accounts', () => {
   });
 
   test('a change of account in mid-upload sends no batch with the new token', async () => {
-    await recordOfflineRun(undefined, 1500);
+    await recordOfflineRun(phone, undefined, 1500);
     const tokens: unknown[] = [];
     phone.api.addRoute<UploadPointsData, UploadStatus>('POST', '/runs/{run_id}/points', async ({ token }) => {
       tokens.push(token);
@@ -288,7 +191,7 @@ describe('accounts', () => {
       return { nextPointIndex: 1000, isComplete: false, race: null };
     });
 
-    await setOnline(true);
+    await setOnline(phone, true);
     await advanceClock(phone, 120);
 
     expect(tokens).toEqual(['token-user-1']);

@@ -1,4 +1,4 @@
-import { HttpStatusCode } from 'axios';
+import { HttpStatusCode, isAxiosError } from 'axios';
 
 import { isRetryableError, parseApiFailure } from '../../api/apiFailure';
 import type { RunStore } from '../../stores/runStore';
@@ -21,8 +21,13 @@ interface Backoff {
   failureCount: number;
   failedAtMs: number;
   delayMs: number;
-  /** False for a 500, which can be specific to one run and must not hold up a race behind it. */
+  /** Later jobs wait, so that runs arrive in order. The run in progress never waits. */
   isBlockingQueue: boolean;
+}
+
+/** Tells whether the failure is likely to be specific to one run: a 500, or an unusable answer. */
+function isRunSpecificError(error: unknown): boolean {
+  return !isAxiosError(error) || error.response?.status === HttpStatusCode.InternalServerError;
 }
 
 function markUploadDue(run: LocalRun): void {
@@ -35,10 +40,12 @@ export function createUploader(context: UploadContext, session: Session, store: 
   const backoffsByRunId = new Map<string, Backoff>();
 
   function findNextJob(userId: string): UploadJob | null {
+    let isQueueBlocked = false;
     for (const job of listUploadJobs(context, userId)) {
+      if (isQueueBlocked && job.runId !== repository.getActiveRun()?.id) continue;
       const backoff = backoffsByRunId.get(job.runId);
       if (!backoff || Math.abs(clock.getTimeMs() - backoff.failedAtMs) >= backoff.delayMs) return job;
-      if (backoff.isBlockingQueue) return null;
+      if (backoff.isBlockingQueue) isQueueBlocked = true;
     }
     return null;
   }
@@ -50,7 +57,7 @@ export function createUploader(context: UploadContext, session: Session, store: 
       failureCount,
       failedAtMs,
       delayMs: calculateRetryDelayMs(error, failureCount, failedAtMs),
-      isBlockingQueue: parseApiFailure(error).status !== HttpStatusCode.InternalServerError,
+      isBlockingQueue: !isRunSpecificError(error),
     };
     backoffsByRunId.set(runId, backoff);
     const run = repository.findRun(runId);
@@ -68,13 +75,16 @@ export function createUploader(context: UploadContext, session: Session, store: 
       await job.sendRequest(token);
       backoffsByRunId.delete(job.runId);
     } catch (error) {
+      if (!isAxiosError(error)) console.warn(`The upload of runId=${job.runId} failed: ${String(error)}`);
       const failure = parseApiFailure(error);
       // A 401 ends the session, and the job continues when its account signs in again.
       isUploadFailing = isRetryableError(error) || failure.status === HttpStatusCode.Unauthorized;
       if (isUploadFailing) scheduleRetry(job.runId, error);
       else job.recordRefusal(failure);
     }
-    store.setState({ isUploadFailing });
+    const activeRun = repository.getActiveRun();
+    // The failure of an earlier run must not show the rank as offline.
+    if (!activeRun || activeRun.id === job.runId) store.setState({ isUploadFailing });
     await repository.saveChanges();
   }
 
