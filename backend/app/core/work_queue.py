@@ -12,8 +12,9 @@ RETRY_AFTER_S = 10
 
 
 class WorkQueue:
-    def __init__(self, concurrency: int) -> None:
+    def __init__(self, concurrency: int, retry_after_s: int = RETRY_AFTER_S) -> None:
         self.concurrency = concurrency
+        self._retry_after_s = retry_after_s
         self._semaphore = asyncio.Semaphore(concurrency)
 
     @asynccontextmanager
@@ -24,7 +25,7 @@ class WorkQueue:
                 await self._semaphore.acquire()
         except TimeoutError:
             message = f"The server is overloaded: no slot was free within {QUEUE_TIMEOUT_S} s"
-            raise UnavailableError("unavailable", message, RETRY_AFTER_S) from None
+            raise UnavailableError("unavailable", message, self._retry_after_s) from None
         try:
             yield
         finally:
