@@ -70,6 +70,7 @@ export function buildRace(overrides: Partial<RaceDetail> = {}): RaceDetail {
       id: `checkpoint-${order}`,
       order,
       distanceFromStartM: order * 1000,
+      lapIndex: 0,
       radiusM: 30,
       ...locateOnCourse(order * 1000),
     })),

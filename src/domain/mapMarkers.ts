@@ -13,9 +13,15 @@ export interface MapMarker {
 export interface CheckpointLocation {
   lat: number | null;
   lon: number | null;
+  /** Defaults to the first lap. */
+  lapIndex?: number;
 }
 
 const MIN_MARKER_SPACING = 24;
+
+function isCourseEnd(kind: MarkerKind): boolean {
+  return kind === 'start' || kind === 'finish';
+}
 
 export function getMarkerKind(order: number, finishOrder: number, passageTimesS?: PassageTimesS): MarkerKind {
   if (order === 0) return 'start';
@@ -25,16 +31,22 @@ export function getMarkerKind(order: number, finishOrder: number, passageTimesS?
   return state === 'missed' ? 'missed' : 'upcoming';
 }
 
+/**
+ * Marks the start, the finish and one lap, because the numbers of several laps would interleave.
+ * That lap is the one of the next checkpoint, or the first if no checkpoint is next.
+ */
 export function buildCheckpointMarkers(checkpoints: CheckpointLocation[], passageTimesS?: PassageTimesS): MapMarker[] {
-  return checkpoints.flatMap(({ lat, lon }, order) => {
-    if (lat === null || lon === null) return [];
-    return { order, kind: getMarkerKind(order, checkpoints.length - 1, passageTimesS), coordinate: { lat, lon } };
+  const markedLapIndex = checkpoints[passageTimesS?.length ?? 0]?.lapIndex ?? 0;
+  return checkpoints.flatMap(({ lat, lon, lapIndex = 0 }, order) => {
+    const kind = getMarkerKind(order, checkpoints.length - 1, passageTimesS);
+    const isMarked = lapIndex === markedLapIndex || isCourseEnd(kind);
+    return isMarked && lat !== null && lon !== null ? { order, kind, coordinate: { lat, lon } } : [];
   });
 }
 
-/** Drops each marker that an earlier one would cover, as on laps. The start and finish win, and merge when they overlap. */
+/** Drops each marker that an earlier one would cover. The start and finish win, and merge when they overlap. */
 export function removeOverlappingMarkers(markers: MapMarker[], project: Projection): MapMarker[] {
-  const endMarkers = markers.filter(({ kind }) => kind === 'start' || kind === 'finish');
+  const endMarkers = markers.filter(({ kind }) => isCourseEnd(kind));
   const otherMarkers = markers.filter((marker) => !endMarkers.includes(marker));
   const visibleMarkers: MapMarker[] = [];
   for (const marker of [...endMarkers, ...otherMarkers]) {

@@ -39,6 +39,8 @@ class Checkpoint(Base):
     # 0 is the start; the highest order is the finish.
     order: Mapped[int]
     distance_from_start_m: Mapped[float]
+    # 0 on the first lap. A map shows the checkpoints of one lap at a time.
+    lap_index: Mapped[int] = mapped_column(default=0)
     # None in a virtual race that has only a distance.
     lat: Mapped[float | None]
     lon: Mapped[float | None]

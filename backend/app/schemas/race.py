@@ -15,6 +15,7 @@ class RaceCheckpoint(Schema):
     id: UUID
     order: int
     distance_from_start_m: float
+    lap_index: int
     lat: float | None
     lon: float | None
     radius_m: float

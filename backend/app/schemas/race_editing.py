@@ -14,7 +14,6 @@ from app.timing.checkpoints import DEFAULT_RADIUS_M
 from app.timing.course import MAX_COURSE_DISTANCE_M, MIN_COURSE_DISTANCE_M
 
 MAX_LAP_COUNT = 200
-MAX_CATEGORY_COUNT = 40
 MIN_RADIUS_M = 15
 MAX_RADIUS_M = 100
 TIME_ZONE_NAMES = available_timezones()
@@ -84,7 +83,7 @@ class CategoryBand(Schema):
 
 
 class CategoryBands(Schema):
-    categories: Annotated[list[CategoryBand], Field(max_length=MAX_CATEGORY_COUNT)]
+    categories: list[CategoryBand]
 
 
 class CategoryPresetId(StrEnum):

@@ -13,8 +13,13 @@ from app.schemas.race_editing import CategoryBand
 from app.services.categories import calculate_age, match_category
 from app.services.ranking_events import notify_ranking_changed
 
+MAX_CATEGORY_COUNT = 40
+
 
 async def replace_categories(db: AsyncSession, race: Race, bands: Sequence[CategoryBand]) -> None:
+    if len(bands) > MAX_CATEGORY_COUNT:
+        message = f"categories has {len(bands)} items, maximum is {MAX_CATEGORY_COUNT}"
+        raise RuleViolationError("too_many_categories", message, {"limit": MAX_CATEGORY_COUNT})
     _validate_unique_names(bands)
     race.categories = build_categories(bands, race.categories)
     await db.flush()

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import MissingResourceError, RuleViolationError
 from app.models.race import Checkpoint, Race
 from app.schemas.race_editing import CheckpointUpdate, NewCheckpoint
-from app.services.course_editing import begin_course_change, load_lap_points, measure_laps
+from app.services.course_editing import begin_course_change, calculate_lap_index, load_lap_points, measure_laps
 from app.timing.course import find_position
 
 MAX_CHECKPOINT_COUNT = 300
@@ -76,6 +76,7 @@ async def _set_distance(db: AsyncSession, race: Race, checkpoint: Checkpoint, di
     if race.course is not None:
         geometry = await measure_laps(await load_lap_points(db, race.id), race.course.lap_count)
         checkpoint.lat, checkpoint.lon = find_position(geometry, distance_m)
+        checkpoint.lap_index = calculate_lap_index(geometry, race.course.lap_count, distance_m)
     checkpoint.distance_from_start_m = distance_m
 
 

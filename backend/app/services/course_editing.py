@@ -51,7 +51,7 @@ async def replace_course(db: AsyncSession, race: Race, course: ImportedCourse, f
     race.course.lap_count = 1
     race.course.points = [list(point) for point in course.points]
     race.course.outline = [list(point) for point in course.outline]
-    _apply_geometry(race, await measure_laps(course.points, lap_count=1))
+    _apply_geometry(race, await measure_laps(course.points, lap_count=1), lap_count=1)
 
 
 async def change_lap_count(db: AsyncSession, race: Race, lap_count: int, now: datetime) -> None:
@@ -69,7 +69,7 @@ async def change_lap_count(db: AsyncSession, race: Race, lap_count: int, now: da
         message = f"lapCount={lap_count} gives {geometry.distance_m:.0f} m, maximum is {MAX_COURSE_DISTANCE_M} m"
         raise RuleViolationError("course_too_long", message, {"limit": MAX_COURSE_DISTANCE_M})
     race.course.lap_count = lap_count
-    _apply_geometry(race, geometry)
+    _apply_geometry(race, geometry, lap_count)
 
 
 async def change_virtual_distance(db: AsyncSession, race: Race, course_distance_m: float, now: datetime) -> None:
@@ -105,9 +105,18 @@ async def measure_laps(lap_points: list[Coordinate], lap_count: int) -> CourseGe
     return await offload_computation(partial(measure_course, points), point_count=len(points))
 
 
-def _apply_geometry(race: Race, geometry: CourseGeometry) -> None:
+def calculate_lap_index(geometry: CourseGeometry, lap_count: int, distance_m: float) -> int:
+    """The finish belongs to the last lap."""
+    return min(int(distance_m / geometry.distance_m * lap_count), lap_count - 1)
+
+
+def _apply_geometry(race: Race, geometry: CourseGeometry, lap_count: int) -> None:
     race.course_distance_m = geometry.distance_m
     race.checkpoints = [
-        Checkpoint(order=order, **checkpoint._asdict())
+        Checkpoint(
+            order=order,
+            lap_index=calculate_lap_index(geometry, lap_count, checkpoint.distance_from_start_m),
+            **checkpoint._asdict(),
+        )
         for order, checkpoint in enumerate(generate_checkpoints(geometry))
     ]

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { getAwardsQueryKey, updateAwardSettingsMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { t } from '../../i18n';
-import { ErrorNotice, ListCard } from '../common';
-import { SwitchRow } from '../common/SwitchRow';
+import { ErrorNotice, ListCard, SwitchRow } from '../common';
 
 export function OnePrizeSwitch({ raceId, value }: { raceId: string; value: boolean }): ReactElement {
   const queryClient = useQueryClient();

@@ -7,7 +7,7 @@ import type { ChallengeDates } from '../../domain/challenges';
 import { METERS_PER_UNIT } from '../../domain/units';
 import { t } from '../../i18n';
 import { formatRequiredDistance, formatTarget } from '../../i18n/challengeLabels';
-import { buildParsedField, collapseWhitespace } from '../raceEditor/formFields';
+import { buildParsedField, collapseWhitespace } from '../common/formFields';
 
 interface ChallengeFormValues {
   name: string;

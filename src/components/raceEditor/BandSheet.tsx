@@ -12,9 +12,8 @@ import { useRaceMutation } from '../../hooks/useRaceMutation';
 import { t } from '../../i18n';
 import { suggestBandName } from '../../i18n/raceEditorLabels';
 import { space } from '../../theme';
-import { ActionButton, Column, FormTextField, Row, SegmentedControl } from '../common';
-import { buildParsedField, collapseWhitespace, splitSaveError } from './formFields';
-import { FormSheet } from './FormSheet';
+import { ActionButton, Column, FormSheet, FormTextField, Row, SegmentedControl } from '../common';
+import { buildParsedField, collapseWhitespace, splitSaveError } from '../common/formFields';
 
 const SEX_OPTIONS = zCategorySex.options.map((sex) => ({ value: sex, label: t(`raceEditor.categories.sexes.${sex}`) }));
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { openRaceEditor, selectOption } from '../../../tests/raceEditor';
 import { fillField, pressButton } from '../../../tests/renderApp';
-import type { SetRegistrationSettingsData } from '../../api/generated';
+import type { SetCategoriesData, SetRegistrationSettingsData } from '../../api/generated';
 
 test('a band without a typed name is named by its sex and ages', async () => {
   await openRaceEditor('categories');
@@ -44,6 +44,17 @@ test('asks before closing a band sheet with unsaved text', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('names the limit when there are too many bands', async () => {
+  const { api } = await openRaceEditor('categories');
+  const refusal = new ApiRefusal(422, 'too_many_categories', { limit: 40 });
+  api.addRoute<SetCategoriesData, never>('PUT', '/races/{race_id}/categories', () => Promise.reject(refusal));
+
+  await pressButton('Add band');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/^A race can have up to 40 category bands/)).toBeOnTheScreen();
 });
 
 test('removes a band', async () => {

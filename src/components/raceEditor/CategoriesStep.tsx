@@ -10,11 +10,10 @@ import { isPaymentRequired } from '../../domain/raceEditing';
 import { useBanner } from '../../hooks/useBanner';
 import { useRaceMutation } from '../../hooks/useRaceMutation';
 import { t } from '../../i18n';
-import { ActionButton, ErrorNotice, ListCard } from '../common';
-import { SwitchRow } from '../common/SwitchRow';
+import { ActionButton, ErrorNotice, ListCard, SwitchRow } from '../common';
 import { AthleteLimitSection } from './AthleteLimitSection';
 import { CategorySection } from './CategorySection';
-import { buildWholeNumberField, splitSaveError } from './formFields';
+import { buildWholeNumberField, splitSaveError } from '../common/formFields';
 import { StepLayout } from './StepLayout';
 
 const settingsSchema = zRegistrationSettings.extend({
@@ -60,7 +59,7 @@ export function CategoriesStep({ race, onBack }: { race: RaceDetail; onBack: () 
   const footer = (
     <>
       <ErrorNotice
-        title={t(action === 'publish' ? 'raceEditor.submit.publishFailed' : 'raceEditor.saveFailed')}
+        title={t(action === 'publish' ? 'raceEditor.submit.publishFailed' : 'common.saveFailed')}
         error={formError}
       />
       <ActionButton

@@ -27,10 +27,9 @@ import { useRaceMutation } from '../../hooks/useRaceMutation';
 import { t } from '../../i18n';
 import { formatCheckpointName } from '../../i18n/labels';
 import { radius } from '../../theme';
-import { ActionButton, FormTextField } from '../common';
+import { ActionButton, FormSheet, FormTextField } from '../common';
 import { CoursePreview } from './CoursePreview';
-import { buildParsedField, splitSaveError } from './formFields';
-import { FormSheet } from './FormSheet';
+import { buildParsedField, splitSaveError } from '../common/formFields';
 import { NumberStepper } from './NumberStepper';
 
 // In kilometers or miles.

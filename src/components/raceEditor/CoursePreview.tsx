@@ -18,7 +18,6 @@ interface CoursePreviewProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** Marks only the first lap and the finish, because the numbers of later laps would interleave. */
 export function CoursePreview({
   race,
   highlightedDistanceM,
@@ -30,10 +29,7 @@ export function CoursePreview({
   if (!course || courseDistanceM === null) return null;
 
   const lapDistanceM = courseDistanceM / course.lapCount;
-  const firstLapCount = checkpoints.filter(({ distanceFromStartM }) => distanceFromStartM <= lapDistanceM).length;
-  const markers = buildCheckpointMarkers(checkpoints)
-    .filter(({ order, kind }) => order < firstLapCount || kind === 'finish')
-    .filter(({ order }) => order !== hiddenOrder);
+  const markers = buildCheckpointMarkers(checkpoints).filter(({ order }) => order !== hiddenOrder);
   const position =
     highlightedDistanceM === undefined ? null : locateOnOutline(course.outline, highlightedDistanceM / lapDistanceM);
   const label = t('raceEditor.course.map', { distance: formatDistanceWithUnit(courseDistanceM, units) });

@@ -16,7 +16,7 @@ import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { space } from '../../theme';
 import { ActionButton, AppText, Column, ErrorNotice, FormTextField } from '../common';
-import { buildParsedField, collapseWhitespace, splitSaveError } from './formFields';
+import { buildParsedField, collapseWhitespace, splitSaveError } from '../common/formFields';
 import { LockNotice } from './LockNotice';
 import { ModeCards } from './ModeCards';
 import { ScheduleFields } from './ScheduleFields';
@@ -87,7 +87,7 @@ export function DetailsStep({ race, onSaved }: DetailsStepProps): ReactElement {
 
   const footer = (
     <>
-      <ErrorNotice title={t('raceEditor.saveFailed')} error={formError} />
+      <ErrorNotice title={t('common.saveFailed')} error={formError} />
       <ActionButton
         label={t('raceEditor.details.next')}
         isBusy={formState.isSubmitting || save.isPending}

@@ -13,9 +13,8 @@ import { METERS_PER_UNIT } from '../../domain/units';
 import { useUnits } from '../../hooks/useProfile';
 import { useRaceMutation } from '../../hooks/useRaceMutation';
 import { t } from '../../i18n';
-import { ChoiceChip, FormTextField, Row } from '../common';
-import { buildParsedField } from './formFields';
-import { FormSheet } from './FormSheet';
+import { ChoiceChip, FormSheet, FormTextField, Row } from '../common';
+import { buildParsedField } from '../common/formFields';
 
 const PRESETS = [
   { id: 'fiveK', distanceM: 5000 },

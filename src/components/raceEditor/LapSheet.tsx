@@ -10,9 +10,8 @@ import { parseWholeNumber } from '../../domain/parseInput';
 import { useUnits } from '../../hooks/useProfile';
 import { useRaceMutation } from '../../hooks/useRaceMutation';
 import { t } from '../../i18n';
-import { AppText, ListCard, ListRow } from '../common';
-import { buildWholeNumberField, splitSaveError } from './formFields';
-import { FormSheet } from './FormSheet';
+import { AppText, FormSheet, ListCard, ListRow } from '../common';
+import { buildWholeNumberField, splitSaveError } from '../common/formFields';
 import { NumberStepper } from './NumberStepper';
 
 const lapCountRule = zCourseLaps.shape.lapCount;

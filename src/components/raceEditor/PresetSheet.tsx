@@ -59,7 +59,7 @@ export function PresetSheet({ race, onClose }: { race: RaceDetail; onClose: () =
           {categories.map(({ name }) => name).join(', ')}
         </AppText>
       )}
-      <ErrorNotice title={t('raceEditor.saveFailed')} error={save.error} />
+      <ErrorNotice title={t('common.saveFailed')} error={save.error} />
       <ActionButton
         label={t('raceEditor.presets.apply')}
         isDisabled={!selectedPreset}

@@ -3,9 +3,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { RaceDetail } from '../../api/generated';
 import { t } from '../../i18n';
-import { ActionFooter, Screen, ScreenScroll, TopBar } from '../common';
+import { ActionFooter, DiscardChangesSheet, Screen, ScreenScroll, TopBar } from '../common';
 import { DeleteDraftButton } from './DeleteDraftButton';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { type EditorStep, StepIndicator } from './StepIndicator';
 
 // The top bar and Android's back button dispatch GO_BACK; the iOS swipe dispatches POP.

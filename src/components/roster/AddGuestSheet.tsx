@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { addGuestMutation } from '../../api/generated/@tanstack/react-query.gen';
+import type { RaceWithRoster } from '../../hooks/useRoster';
 import { t } from '../../i18n';
-import { FormTextField, InlineNotice } from '../common';
-import { FormSheet } from '../raceEditor/FormSheet';
+import { FormSheet, FormTextField, InlineNotice } from '../common';
 import { AthleteFields, isBirthDateError } from '../races/AthleteFields';
 import { guestFormSchema, MAX_GUEST_NAME_LENGTH } from './rosterForms';
 
 /** Stays open after a save, to show the new bib and take the next entrant. */
-export function AddGuestSheet({ raceId, onClose }: { raceId: string; onClose: () => void }): ReactElement {
+export function AddGuestSheet({ race, entries, onClose }: RaceWithRoster & { onClose: () => void }): ReactElement {
   const form = useForm({
     resolver: zodResolver(guestFormSchema),
     defaultValues: { name: '', birthDate: undefined, sex: undefined },
@@ -25,7 +25,7 @@ export function AddGuestSheet({ raceId, onClose }: { raceId: string; onClose: ()
       hasUnsavedChanges={form.formState.isDirty}
       isSaving={addition.isPending}
       error={isBirthDateError(addition.error) ? null : addition.error}
-      onSave={form.handleSubmit((body) => addition.mutate({ path: { race_id: raceId }, body }))}
+      onSave={form.handleSubmit((body) => addition.mutate({ path: { race_id: race.id }, body }))}
       onClose={onClose}
     >
       {addition.data && (
@@ -34,6 +34,14 @@ export function AddGuestSheet({ raceId, onClose }: { raceId: string; onClose: ()
           icon="checkmark-circle"
           title={t('organizer.guest.addedTitle', { name: addition.data.name, bib: addition.data.bib })}
           message={t('organizer.guest.addedMessage')}
+        />
+      )}
+      {entries.length >= race.effectiveAthleteLimit && (
+        <InlineNotice
+          tone="warning"
+          icon="people-outline"
+          title={t('organizer.guest.fullTitle', { limit: race.effectiveAthleteLimit })}
+          message={t('organizer.guest.fullMessage')}
         />
       )}
       <FormTextField

@@ -12,20 +12,40 @@ import { AppText, BibTag, Column, ConfirmationSheet, InlineNotice, Row } from '.
 
 const MAX_NAMED_ATHLETE_COUNT = 10;
 
-function AthleteNames({ entries }: { entries: RosterEntry[] }): ReactElement {
+const NOTICE_STYLES = {
+  onCourse: { tone: 'danger', icon: 'walk-outline' },
+  review: { tone: 'warning', icon: 'alert-circle' },
+  untimed: { tone: 'warning', icon: 'stopwatch-outline' },
+} as const;
+
+interface PendingResultsNoticeProps {
+  kind: keyof typeof NOTICE_STYLES;
+  entries: RosterEntry[];
+}
+
+function PendingResultsNotice({ kind, entries }: PendingResultsNoticeProps): ReactElement | null {
+  if (entries.length === 0) return null;
   const omittedCount = entries.length - MAX_NAMED_ATHLETE_COUNT;
   return (
-    <Column gap={6}>
-      {entries.slice(0, MAX_NAMED_ATHLETE_COUNT).map(({ bib, name }) => (
-        <Row key={bib} accessible gap={10}>
-          <BibTag bib={bib} />
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {name}
-          </AppText>
-        </Row>
-      ))}
-      {omittedCount > 0 && <AppText variant="caption">{t('organizer.closing.more', { total: omittedCount })}</AppText>}
-    </Column>
+    <InlineNotice
+      {...NOTICE_STYLES[kind]}
+      title={t(`organizer.closing.${kind}Title`, { count: entries.length })}
+      message={t(`organizer.closing.${kind}Message`)}
+    >
+      <Column gap={6}>
+        {entries.slice(0, MAX_NAMED_ATHLETE_COUNT).map(({ bib, name }) => (
+          <Row key={bib} accessible gap={10}>
+            <BibTag bib={bib} />
+            <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {name}
+            </AppText>
+          </Row>
+        ))}
+        {omittedCount > 0 && (
+          <AppText variant="caption">{t('organizer.closing.more', { total: omittedCount })}</AppText>
+        )}
+      </Column>
+    </InlineNotice>
   );
 }
 
@@ -44,8 +64,7 @@ export function CloseRaceSheet({ race, entries, onClose }: RaceWithRoster & { on
       });
     },
   });
-  const onCourseEntries = filterRoster(entries, 'started');
-  const reviewEntries = filterRoster(entries, 'review');
+  const untimedGuests = filterRoster(entries, 'registered').filter(({ isGuest }) => isGuest);
 
   return (
     <ConfirmationSheet
@@ -68,26 +87,9 @@ export function CloseRaceSheet({ race, entries, onClose }: RaceWithRoster & { on
           message={t('organizer.closing.notStartedMessage')}
         />
       )}
-      {onCourseEntries.length > 0 && (
-        <InlineNotice
-          tone="danger"
-          icon="walk-outline"
-          title={t('organizer.closing.onCourseTitle', { count: onCourseEntries.length })}
-          message={t('organizer.closing.onCourseMessage')}
-        >
-          <AthleteNames entries={onCourseEntries} />
-        </InlineNotice>
-      )}
-      {reviewEntries.length > 0 && (
-        <InlineNotice
-          tone="warning"
-          icon="alert-circle"
-          title={t('organizer.closing.reviewTitle', { count: reviewEntries.length })}
-          message={t('organizer.closing.reviewMessage')}
-        >
-          <AthleteNames entries={reviewEntries} />
-        </InlineNotice>
-      )}
+      <PendingResultsNotice kind="onCourse" entries={filterRoster(entries, 'started')} />
+      <PendingResultsNotice kind="review" entries={filterRoster(entries, 'review')} />
+      <PendingResultsNotice kind="untimed" entries={untimedGuests} />
     </ConfirmationSheet>
   );
 }

@@ -5,8 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { disqualifyAthleteMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { t } from '../../i18n';
-import { ConfirmationSheet, FormTextField } from '../common';
-import { DiscardChangesSheet } from '../raceEditor/DiscardChangesSheet';
+import { ConfirmationSheet, DiscardChangesSheet, FormTextField } from '../common';
 import type { EntrySheetProps } from './entrySheetProps';
 import { disqualificationFormSchema, MAX_REASON_LENGTH } from './rosterForms';
 

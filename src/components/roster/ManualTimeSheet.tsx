@@ -6,9 +6,8 @@ import { useForm } from 'react-hook-form';
 import { setManualTimeMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { formatElapsedTime, joinDetails } from '../../domain/format';
 import { t } from '../../i18n';
-import { FormTextField } from '../common';
-import { splitSaveError } from '../raceEditor/formFields';
-import { FormSheet } from '../raceEditor/FormSheet';
+import { FormSheet, FormTextField } from '../common';
+import { splitSaveError } from '../common/formFields';
 import type { EntrySheetProps } from './entrySheetProps';
 import { manualTimeFormSchema, MAX_REASON_LENGTH } from './rosterForms';
 

@@ -74,7 +74,7 @@ export function RosterContent({
       {hasEntries && searchText === null && <RosterFooter race={race} entries={entries} />}
       {menuEntry && <EntryMenuSheet {...sheetProps} entry={menuEntry} />}
       {disqualifyEntry && <DisqualifySheet {...sheetProps} entry={disqualifyEntry} />}
-      {isAddingGuest && <AddGuestSheet raceId={race.id} onClose={() => setIsAddingGuest(false)} />}
+      {isAddingGuest && <AddGuestSheet race={race} entries={entries} onClose={() => setIsAddingGuest(false)} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { zDisqualification, zManualTime, zNewGuest } from '../../api/generated/zod.gen';
 import { parseDurationS } from '../../domain/parseInput';
 import { t } from '../../i18n';
-import { buildParsedField, collapseWhitespace } from '../raceEditor/formFields';
+import { buildParsedField, collapseWhitespace } from '../common/formFields';
 import { athleteFormSchema } from '../races/AthleteFields';
 
 export const MAX_REASON_LENGTH = zDisqualification.shape.reason.maxLength ?? undefined;

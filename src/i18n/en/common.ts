@@ -29,6 +29,14 @@ export const common = {
     message: 'This is the last update we have.',
   },
   actionFailed: 'That didn’t work',
+  saveFailed: 'Couldn’t save',
+  wholeNumberInvalid: 'Enter a whole number from {{min, number}} to {{max, number}}.',
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'They haven’t been saved yet.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   profileLoadFailed: 'Couldn’t load your account',
   checkpoint: {
     start: 'Start',

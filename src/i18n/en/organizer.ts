@@ -139,6 +139,8 @@ const guest = {
   subtitle: 'No phone? You type their time afterwards.',
   name: 'Name',
   nameInvalid: 'Enter their name.',
+  fullTitle: 'All {{limit, number}} places are taken',
+  fullMessage: 'Raise the athlete limit under Edit race, or remove someone who isn’t coming.',
   addedTitle: '{{name}} has bib {{bib}}',
   addedMessage: 'Add the next person, or close this sheet.',
 } as const;
@@ -156,6 +158,9 @@ const closing = {
   reviewTitle_one: '{{count}} result is still under review',
   reviewTitle_other: '{{count}} results are still under review',
   reviewMessage: 'No position or award until you accept.',
+  untimedTitle_one: '{{count}} entrant without a phone has no time',
+  untimedTitle_other: '{{count}} entrants without a phone have no time',
+  untimedMessage: 'No position or award until you enter it.',
   more: 'and {{total, number}} more',
   closedTitle: 'Race closed',
   closedMessage: 'The results are final.',

@@ -2,14 +2,12 @@ export const raceEditor = {
   createTitle: 'Create race',
   editTitle: 'Edit race',
   loadFailed: 'Couldn’t load the race',
-  saveFailed: 'Couldn’t save',
   notOrganizer: 'This isn’t your race',
   add: 'Add',
   edit: 'Edit {{label}}',
   change: 'Change',
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
-  wholeNumberInvalid: 'Enter a whole number from {{min, number}} to {{max, number}}.',
   steps: {
     details: 'Details',
     course: 'Course',
@@ -23,12 +21,6 @@ export const raceEditor = {
     mode: 'The mode is fixed, so that everyone is timed the same way.',
     schedule: 'Its date, start window and mode are final. You can still rename it.',
     course: 'The course and checkpoints are fixed, so that all times compare.',
-  },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'They haven’t been saved yet.',
-    confirm: 'Discard changes',
-    cancel: 'Keep editing',
   },
   deleteDraft: {
     action: 'Delete draft',
@@ -225,8 +217,10 @@ export const raceEditorErrors = {
   checkpoint_past_finish: 'That is past the finish.',
   checkpoint_too_close: 'Keep checkpoints at least {{limit}} m apart.',
   too_many_checkpoints: 'A race can have up to {{limit}} checkpoints.',
+  too_many_categories: 'A race can have up to {{limit}} category bands. Remove one to add another.',
   duplicate_category_name: 'There is already a band called “{{name}}”.',
   limit_below_registrations: '{{registrationCount}} athletes have registered, so the limit can’t be lower.',
   payment_required: 'A race for more than {{limit}} athletes must be paid before it is published.',
+  payment_submitted: 'You’ve sent a payment for this race. See it under “Continue to payment” before you delete.',
   race_published: 'This race is published, so it can’t be deleted.',
 } as const;

@@ -15,14 +15,14 @@ import {
   ActionFooter,
   ChoiceChips,
   Column,
+  DiscardChangesSheet,
   ErrorNotice,
   FormTextField,
   Screen,
   ScreenScroll,
   TopBar,
 } from '../../components/common';
-import { DiscardChangesSheet } from '../../components/raceEditor/DiscardChangesSheet';
-import { splitSaveError } from '../../components/raceEditor/formFields';
+import { splitSaveError } from '../../components/common/formFields';
 import { buildPresetDates } from '../../domain/challengeForm';
 import type { ChallengeDates } from '../../domain/challenges';
 import { useUnits } from '../../hooks/useProfile';

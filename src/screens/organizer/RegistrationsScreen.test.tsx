@@ -92,6 +92,22 @@ test('closing first names the results under review', async () => {
   expect(screen.getAllByText('Cal Wexford')).toHaveLength(2);
 });
 
+test('closing first names an entrant without a phone who has no time', async () => {
+  await renderRegistrations([buildRosterEntry(), buildRosterEntry({ bib: 8, name: 'Edith Moor', isGuest: true })]);
+
+  await pressButton('Close race');
+
+  expect(await screen.findByText('1 entrant without a phone has no time')).toBeOnTheScreen();
+});
+
+test('Add entrant explains a full race before anything is typed', async () => {
+  await renderRegistrations([buildRosterEntry(), ON_COURSE_ENTRY], { effectiveAthleteLimit: 2 });
+
+  await pressButton('Add entrant');
+
+  expect(await screen.findByText('All 2 places are taken')).toBeOnTheScreen();
+});
+
 test('closing warns that the race has not started', async () => {
   await renderRegistrations([buildRosterEntry()], { status: 'open' });
 

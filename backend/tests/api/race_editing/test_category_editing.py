@@ -33,6 +33,18 @@ async def test_race_may_have_no_categories(editor):
     assert (await editor.get_race())["categories"] == []
 
 
+async def test_race_may_have_40_categories(editor):
+    response = await editor.set_categories([build_band(f"Band {index}") for index in range(40)])
+
+    assert response.status_code == 200
+
+
+async def test_41st_category_is_refused_with_the_limit(editor):
+    error = (await editor.set_categories([build_band(f"Band {index}") for index in range(41)])).json()
+
+    assert (error["code"], error["details"]) == ("too_many_categories", {"limit": 40})
+
+
 async def test_names_that_differ_only_in_case_are_refused(editor):
     response = await editor.set_categories([build_band("Open"), build_band("open", "F")])
 

@@ -12,6 +12,23 @@ async def test_laps_multiply_the_distance_and_regenerate_checkpoints(editor):
     assert (race["courseDistanceM"], len(race["checkpoints"])) == (pytest.approx(5010, abs=1), 6)
 
 
+async def test_generated_checkpoints_have_the_index_of_their_lap(editor):
+    await editor.upload_points(build_circular_loop(1670))
+
+    race = (await editor.set_lap_count(3)).json()
+
+    assert [checkpoint["lapIndex"] for checkpoint in race["checkpoints"]] == [0, 0, 1, 1, 2, 2]
+
+
+async def test_added_checkpoint_has_the_index_of_its_lap(editor):
+    await editor.upload_points(build_circular_loop(1670))
+    await editor.set_lap_count(3)
+
+    race = (await editor.add_checkpoint(3500)).json()
+
+    assert race["checkpoints"][4]["lapIndex"] == 2
+
+
 async def test_unchanged_lap_count_keeps_edited_checkpoints(editor):
     await editor.remove_checkpoint(2)
 

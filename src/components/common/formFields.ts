@@ -22,7 +22,7 @@ export function buildParsedField<Value>(
 }
 
 export function buildWholeNumberField(rule: z.ZodNumber): z.ZodType<number, string> {
-  const message = t('raceEditor.wholeNumberInvalid', { min: Number(rule.minValue), max: Number(rule.maxValue) });
+  const message = t('common.wholeNumberInvalid', { min: Number(rule.minValue), max: Number(rule.maxValue) });
   return buildParsedField(parseWholeNumber, rule, message);
 }
 

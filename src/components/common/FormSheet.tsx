@@ -1,8 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { t } from '../../i18n';
-import { ActionButton, AppText, BottomSheet, Column, ErrorNotice } from '../common';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
 import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { ErrorNotice } from './InlineNotice';
+import { Column } from './Layout';
 
 interface FormSheetProps {
   title: string;
@@ -32,7 +36,7 @@ export function FormSheet(props: FormSheetProps): ReactElement {
           {props.saveHint}
         </AppText>
       ) : null}
-      <ErrorNotice title={t('raceEditor.saveFailed')} error={props.error} />
+      <ErrorNotice title={t('common.saveFailed')} error={props.error} />
       <Column gap={8}>
         <ActionButton label={t('common.save')} isBusy={props.isSaving} onPress={props.onSave} />
         {props.secondaryAction}

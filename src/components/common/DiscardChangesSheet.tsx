@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { ConfirmationSheet } from '../common';
+import { ConfirmationSheet } from './ConfirmationSheet';
 
 interface DiscardChangesSheetProps {
   onConfirm: () => void;
@@ -14,10 +14,10 @@ export function DiscardChangesSheet(props: DiscardChangesSheetProps): ReactEleme
       {...props}
       icon="create-outline"
       tone="danger"
-      title={t('raceEditor.discard.title')}
-      message={t('raceEditor.discard.message')}
-      confirmLabel={t('raceEditor.discard.confirm')}
-      cancelLabel={t('raceEditor.discard.cancel')}
+      title={t('common.discardChanges.title')}
+      message={t('common.discardChanges.message')}
+      confirmLabel={t('common.discardChanges.confirm')}
+      cancelLabel={t('common.discardChanges.cancel')}
     />
   );
 }
