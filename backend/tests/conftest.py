@@ -11,7 +11,7 @@ from dev.database import create_temporary_database
 from dev.fake_gateways import create_fake_gateways
 from dev.settings import create_dev_settings
 
-pytest_plugins = ["tests.factories"]
+pytest_plugins = ["tests.factories", "tests.ranking_events"]
 
 
 class FakeClock:

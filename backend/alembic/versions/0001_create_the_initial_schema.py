@@ -164,6 +164,7 @@ def upgrade() -> None:
         sa.Column("race_id", sa.Uuid(), nullable=False),
         sa.Column("order", sa.Integer(), nullable=False),
         sa.Column("distance_from_start_m", sa.Double(), nullable=False),
+        sa.Column("lap_index", sa.Integer(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lon", sa.Double(), nullable=True),
         sa.Column("radius_m", sa.Double(), nullable=False),

@@ -9,7 +9,7 @@ from fastapi.templating import Jinja2Templates
 
 from app.api.dependencies import Context, CurrentUserId, Database, Now
 from app.schemas.payment import RacePayment
-from app.services.payments import abandon_checkout, load_race_payment, open_checkout, record_checkout
+from app.services.payments import load_race_payment, open_checkout, record_checkout
 
 router = APIRouter(tags=["payments"])
 templates = Jinja2Templates(Path(__file__).parents[1] / "templates")
@@ -23,11 +23,6 @@ async def get_payment(race_id: UUID, user_id: CurrentUserId, db: Database, conte
 @router.post("/races/{race_id}/checkout")
 async def start_checkout(race_id: UUID, user_id: CurrentUserId, db: Database, context: Context) -> RacePayment:
     return await open_checkout(db, context, race_id, user_id)
-
-
-@router.delete("/races/{race_id}/checkout")
-async def cancel_checkout(race_id: UUID, user_id: CurrentUserId, db: Database, context: Context) -> RacePayment:
-    return await abandon_checkout(db, context, race_id, user_id)
 
 
 @router.get("/races/{race_id}/checkout/return", include_in_schema=False)

@@ -132,9 +132,9 @@ async def set_categories(
 
 @router.put("/races/{race_id}/registration-settings")
 async def set_registration_settings(
-    race: LockedRace, settings: RegistrationSettings, user_id: CurrentUserId, db: Database, now: Now
+    race: LockedRace, settings: RegistrationSettings, user_id: CurrentUserId, db: Database, context: Context, now: Now
 ) -> RaceDetail:
-    await change_registration_settings(db, race, settings)
+    await change_registration_settings(db, context.gateways.payment, race, settings)
     return await build_race_detail(db, race, user_id, now)
 
 

@@ -49,21 +49,19 @@ async def open_checkout(db: AsyncSession, context: AppContext, race_id: UUID, us
     return _build_race_payment(context, payment)
 
 
-async def abandon_checkout(db: AsyncSession, context: AppContext, race_id: UUID, user_id: UUID) -> RacePayment:
-    race = await load_organized_race(db, race_id, user_id, lock=True)
-    await expire_open_checkout(db, context.gateways.payment, race)
-    return _build_race_payment(context, await _find_payment(db, race_id))
+async def expire_open_checkout(db: AsyncSession, gateway: PaymentGateway, race: Race) -> CheckoutStatus | None:
+    """Prevent a payment that is no longer needed. `race` must be locked.
 
-
-async def expire_open_checkout(db: AsyncSession, gateway: PaymentGateway, race: Race) -> None:
-    """Prevent a payment that is no longer needed. `race` must be locked."""
+    Return the checkout's resulting status, or None if no payment was pending.
+    """
     payment = await _find_payment(db, race.id)
     if payment is None or payment.status is not PaymentStatus.PENDING:
-        return
+        return None
     checkout = await gateway.retrieve_checkout(payment.provider_ref)
     if checkout.status is CheckoutStatus.OPEN:
         checkout = await gateway.expire_checkout(checkout.id)
     _apply_checkout(race, payment, checkout)
+    return checkout.status
 
 
 async def record_checkout(db: AsyncSession, checkout: Checkout) -> None:

@@ -1,5 +1,6 @@
 """Creates, edits, publishes and deletes a race. Every `race` parameter is locked by the caller."""
 
+import logging
 import secrets
 from datetime import datetime
 from uuid import UUID
@@ -10,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RuleViolationError
 from app.core.limits import FREE_ATHLETE_LIMIT
-from app.gateways.payment import PaymentGateway
+from app.gateways.payment import CheckoutStatus, PaymentGateway, ProcessorUnavailableError
 from app.models.race import Race
 from app.models.registration import Registration
 from app.schemas.race_editing import RaceBasics, RegistrationSettings
@@ -25,6 +26,8 @@ from app.services.start_windows import StartWindow, build_start_window, validate
 MAX_SLUG_NAME_LENGTH = 40
 # The suffix is all that protects the public page of an unlisted race.
 SLUG_SUFFIX_BYTES = 6
+
+logger = logging.getLogger(__name__)
 
 
 async def create_draft(db: AsyncSession, organizer_id: UUID, basics: RaceBasics, now: datetime) -> Race:
@@ -64,7 +67,9 @@ async def change_basics(db: AsyncSession, race: Race, basics: RaceBasics, now: d
     await notify_ranking_changed(db, race.id)
 
 
-async def change_registration_settings(db: AsyncSession, race: Race, settings: RegistrationSettings) -> None:
+async def change_registration_settings(
+    db: AsyncSession, payment_gateway: PaymentGateway, race: Race, settings: RegistrationSettings
+) -> None:
     """A limit above the free limit is stored; Race.effective_athlete_limit applies it once the race is paid."""
     count_rows = await db.execute(select(func.count()).where(Registration.race_id == race.id))
     registration_count = count_rows.scalar_one()
@@ -73,6 +78,13 @@ async def change_registration_settings(db: AsyncSession, race: Race, settings: R
         raise RuleViolationError("limit_below_registrations", message, {"registrationCount": registration_count})
     race.athlete_limit = settings.athlete_limit
     race.is_listed = settings.is_listed
+    if race.athlete_limit > FREE_ATHLETE_LIMIT:
+        return
+    try:
+        await expire_open_checkout(db, payment_gateway, race)
+    except ProcessorUnavailableError:
+        # A free race must not depend on the card processor.
+        logger.error("The checkout of free race id=%s stays open until it expires", race.id)
 
 
 async def publish_draft(db: AsyncSession, race: Race, now: datetime) -> None:
@@ -92,7 +104,10 @@ async def publish_draft(db: AsyncSession, race: Race, now: datetime) -> None:
 async def delete_draft(db: AsyncSession, payment_gateway: PaymentGateway, race: Race) -> None:
     if race.published_at is not None:
         raise RuleViolationError("race_published", f"Race id={race.id} is published, so it cannot be deleted")
-    await expire_open_checkout(db, payment_gateway, race)
+    checkout_status = await expire_open_checkout(db, payment_gateway, race)
+    # The app warns before deleting a paid draft, but this payment was still pending when it loaded the race.
+    if checkout_status in (CheckoutStatus.PROCESSING, CheckoutStatus.PAID):
+        raise RuleViolationError("payment_submitted", f"The pending payment of race id={race.id} has been submitted")
     await db.delete(race)
 
 

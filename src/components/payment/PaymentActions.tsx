@@ -2,13 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import {
-  cancelCheckout,
-  publishRace,
-  type RaceDetail,
-  setRegistrationSettings,
-  startCheckout,
-} from '../../api/generated';
+import { getPayment, publishRace, type RaceDetail, setRegistrationSettings, startCheckout } from '../../api/generated';
 import { formatPrice, getPaymentStage, isPaymentDue, type RaceWithPayment } from '../../domain/payment';
 import { t } from '../../i18n';
 import { ActionButton, ActionFooter, ErrorNotice } from '../common';
@@ -31,7 +25,7 @@ async function publishIfDraft(race: RaceDetail): Promise<void> {
 
 async function lowerLimit(race: RaceDetail): Promise<void> {
   const path = { race_id: race.id };
-  const { data: payment } = await cancelCheckout({ path });
+  const { data: payment } = await getPayment({ path });
   // A payment that arrived since the last poll keeps the limit that it paid for.
   if (payment.status === 'paid') return;
   await setRegistrationSettings({ path, body: { athleteLimit: payment.freeAthleteLimit, isListed: race.isListed } });

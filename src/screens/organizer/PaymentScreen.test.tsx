@@ -33,7 +33,6 @@ async function renderPayment(
   const payment = buildPayment(paymentOverrides);
   addRaceRoutes(api, [race]);
   api.addRoute<Api.GetPaymentData, Api.RacePayment>('GET', '/races/{race_id}/payment', () => payment);
-  api.addRoute<Api.CancelCheckoutData, Api.RacePayment>('DELETE', '/races/{race_id}/checkout', () => payment);
   api.addRoute<Api.StartCheckoutData, Api.RacePayment>('POST', '/races/{race_id}/checkout', () =>
     Object.assign(payment, { status: 'pending', isExpired: false, checkoutUrl: CHECKOUT_URL }),
   );
@@ -46,7 +45,7 @@ async function renderPayment(
     Object.assign(race, { status: 'open' }),
   );
   await renderApp(environment, 'Payment', { raceId: race.id });
-  return { api, race };
+  return { api, race, payment };
 }
 
 async function waitUntilScreenCloses() {
@@ -107,10 +106,9 @@ test('lowering the limit publishes the race free', async () => {
 });
 
 test('a payment that arrives just before lowering the limit keeps the limit', async () => {
-  const { api, race } = await renderPayment({ status: 'pending', checkoutUrl: CHECKOUT_URL });
-  api.addRoute<Api.CancelCheckoutData, Api.RacePayment>('DELETE', '/races/{race_id}/checkout', () =>
-    buildPayment({ status: 'paid' }),
-  );
+  const { race, payment } = await renderPayment({ status: 'pending', checkoutUrl: CHECKOUT_URL });
+  await screen.findByText('Waiting for your payment');
+  payment.status = 'paid';
 
   await pressButton(LOWER_LIMIT_LABEL);
 

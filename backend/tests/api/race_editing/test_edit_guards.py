@@ -9,7 +9,6 @@ from app.models.race import Race, RaceMode
 from app.models.run import RunSource
 from app.services.course_editing import begin_course_change
 from app.services.race_entries import validate_entry
-from app.services.ranking_events import RANKING_CHANNEL, parse_ranking_event
 from dev.synthetic_tracks import build_circular_loop
 
 TIMEOUT_S = 30
@@ -41,20 +40,6 @@ def parametrize_edits(edits):
 async def editor(create_editor):
     """A virtual race with a course file admits a distance as well as a file."""
     return await create_editor(mode=RaceMode.VIRTUAL)
-
-
-@pytest.fixture
-async def ranking_events(context):
-    race_ids = asyncio.Queue()
-
-    def enqueue_race_id(connection, process_id, channel, payload):
-        race_ids.put_nowait(parse_ranking_event(payload).race_id)
-
-    async with context.engine.connect() as connection:
-        listener = (await connection.get_raw_connection()).driver_connection
-        await listener.add_listener(RANKING_CHANNEL, enqueue_race_id)
-        yield race_ids
-        await listener.remove_listener(RANKING_CHANNEL, enqueue_race_id)
 
 
 async def wait_until_blocking(db):
@@ -95,10 +80,10 @@ async def test_course_edit_increments_course_version(editor, db, send_edit):
 
 
 @parametrize_edits(RANKING_EDITS)
-async def test_edit_sends_a_ranking_event(editor, ranking_events, send_edit):
+async def test_edit_sends_a_ranking_event(editor, list_notified_race_ids, send_edit):
     await send_edit(editor)
 
-    assert await asyncio.wait_for(ranking_events.get(), TIMEOUT_S) == editor.race.id
+    assert await list_notified_race_ids() == [editor.race.id]
 
 
 async def test_starting_run_waits_for_a_course_change_to_commit(editor, create_registration, context, db, clock):

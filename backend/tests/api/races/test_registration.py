@@ -4,7 +4,6 @@ from datetime import date, timedelta
 
 import pytest
 
-from app.services.ranking_events import RANKING_CHANNEL, parse_ranking_event
 from tests.factories import WINDOW_END
 
 ATHLETE = {"birthDate": "1996-10-11", "sex": "F"}
@@ -25,21 +24,6 @@ def withdraw_athlete(client):
         return await client.delete(f"/races/{race.id}/register", headers=user.auth_headers)
 
     return withdraw_athlete
-
-
-@pytest.fixture
-async def ranking_events(context):
-    """A queue of the race ids that PostgreSQL delivers on the ranking channel."""
-    events = asyncio.Queue()
-
-    def enqueue_event(connection, process_id, channel, payload):
-        events.put_nowait(parse_ranking_event(payload).race_id)
-
-    async with context.engine.connect() as connection:
-        listener = (await connection.get_raw_connection()).driver_connection
-        await listener.add_listener(RANKING_CHANNEL, enqueue_event)
-        yield events
-        await listener.remove_listener(RANKING_CHANNEL, enqueue_event)
 
 
 async def test_athlete_who_turns_30_the_day_after_the_race_is_in_18_to_29(create_race, register_athlete):
@@ -171,21 +155,23 @@ async def test_registration_stores_birth_date_and_sex_on_profile(client, create_
     assert (profile["birthDate"], profile["sex"]) == ("1996-10-11", "F")
 
 
-async def test_registration_publishes_a_ranking_event(create_race, register_athlete, ranking_events):
+async def test_registration_publishes_a_ranking_event(create_race, register_athlete, list_notified_race_ids):
     race = await create_race()
 
     await register_athlete(race)
 
-    assert await asyncio.wait_for(ranking_events.get(), timeout=30) == race.id
+    assert await list_notified_race_ids() == [race.id]
 
 
-async def test_withdrawal_publishes_a_ranking_event(create_race, create_registration, withdraw_athlete, ranking_events):
+async def test_withdrawal_publishes_a_ranking_event(
+    create_race, create_registration, withdraw_athlete, list_notified_race_ids
+):
     race = await create_race()
     registration = await create_registration(race)
 
     await withdraw_athlete(race, registration.user)
 
-    assert await asyncio.wait_for(ranking_events.get(), timeout=30) == race.id
+    assert await list_notified_race_ids() == [race.id]
 
 
 async def test_withdrawal_frees_the_slot_but_not_the_bib(create_race, create_user, register_athlete, withdraw_athlete):

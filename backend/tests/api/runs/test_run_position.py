@@ -4,27 +4,7 @@ from unittest.mock import AsyncMock, Mock
 import pytest
 
 from app.services import course_cache
-from app.services.ranking_events import RANKING_CHANNEL
 from tests.run_client import RunClient
-
-
-@pytest.fixture
-async def count_ranking_events(context):
-    async with context.engine.connect() as connection:
-        listener = (await connection.get_raw_connection()).driver_connection
-        events = []
-
-        def record_event(*event):
-            events.append(event)
-
-        async def count_ranking_events():
-            # PostgreSQL sends pending notifications before the reply to a query.
-            await listener.execute("SELECT 1")
-            return len(events)
-
-        await listener.add_listener(RANKING_CHANNEL, record_event)
-        yield count_ranking_events
-        await listener.remove_listener(RANKING_CHANNEL, record_event)
 
 
 async def test_position_includes_the_passage_in_this_batch(start_run, race, create_registration):
@@ -67,32 +47,34 @@ async def test_more_athletes_than_pool_connections_all_get_a_position(client, cr
 
 
 @pytest.mark.parametrize(("distance_m", "expected_event_count"), [(800, 0), (1000, 1)])
-async def test_only_a_passage_notifies_workers(start_run, race, count_ranking_events, distance_m, expected_event_count):
+async def test_only_a_passage_notifies_workers(
+    start_run, race, list_notified_race_ids, distance_m, expected_event_count
+):
     run = await start_run(race)
     await run.upload_track(400)
-    previous_count = await count_ranking_events()
+    previous_count = len(await list_notified_race_ids())
 
     await run.upload_track(distance_m)
 
-    assert await count_ranking_events() - previous_count == expected_event_count
+    assert len(await list_notified_race_ids()) - previous_count == expected_event_count
 
 
-async def test_discard_notifies_workers(record_run, race, count_ranking_events):
+async def test_discard_notifies_workers(record_run, race, list_notified_race_ids):
     run = await record_run(400, race)
-    previous_count = await count_ranking_events()
+    previous_count = len(await list_notified_race_ids())
 
     await run.discard_run()
 
-    assert await count_ranking_events() - previous_count == 1
+    assert len(await list_notified_race_ids()) - previous_count == 1
 
 
-async def test_dnf_notifies_workers(start_run, race, count_ranking_events):
+async def test_dnf_notifies_workers(start_run, race, list_notified_race_ids):
     run = await start_run(race)
-    previous_count = await count_ranking_events()
+    previous_count = len(await list_notified_race_ids())
 
     await run.finish_run(point_count=0, elapsed_s=60)
 
-    assert await count_ranking_events() - previous_count == 1
+    assert len(await list_notified_race_ids()) - previous_count == 1
 
 
 async def test_concurrent_first_batches_prepare_the_course_once(client, race, create_registration, monkeypatch):
