@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listRuns, type RunListItem, type RunPage } from '../api/generated';
@@ -59,15 +59,25 @@ function mergeEntries(pages: RunPage[], unsentRuns: UnsentRun[], queuedActions: 
   return [...unsentRuns.map(buildUnsentEntry).reverse(), ...uploadedRuns.map(buildUploadedEntry)];
 }
 
-/** Lists the runs that are still on the phone, then the server's, each newest first. It works offline too. */
-export function useRunHistory(): RunHistory {
-  const { data, error, isFetching, isFetchNextPageError, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
+function useHistoryPages(options: { notifyOnChangeProps?: [] } = {}): UseInfiniteQueryResult<InfiniteData<RunPage>> {
+  return useInfiniteQuery({
     queryKey: listRunsInfiniteQueryKey(),
     queryFn: fetchRunPage,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...PERSISTED_QUERY_OPTIONS,
+    ...options,
   });
+}
+
+/** Keeps the stored history current while no screen shows it, so that it opens offline. It causes no render. */
+export function useHistorySync(): void {
+  useHistoryPages({ notifyOnChangeProps: [] });
+}
+
+/** Lists the runs that are still on the phone, then the server's, each newest first. It works offline too. */
+export function useRunHistory(): RunHistory {
+  const { data, error, isFetching, isFetchNextPageError, hasNextPage, refetch, fetchNextPage } = useHistoryPages();
   const unsentRuns = useRunStore((state) => state.unsentRuns);
   const queuedActions = useRunStore((state) => state.queuedActions);
   const entries = useMemo(

@@ -5,6 +5,7 @@ import { useActiveRunNavigation } from '../hooks/useActiveRunNavigation';
 import { useConsentEnforcement } from '../hooks/useConsentEnforcement';
 import { useConsentPrompt } from '../hooks/useConsentPrompt';
 import { usePushBanner } from '../hooks/usePushBanner';
+import { useHistorySync } from '../hooks/useRunHistory';
 import { ChallengesScreen } from '../screens/challenges/ChallengesScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
@@ -19,6 +20,7 @@ export function HomeTabs(): ReactElement {
   useActiveRunNavigation();
   useConsentPrompt();
   useConsentEnforcement();
+  useHistorySync();
   usePushBanner();
 
   return (
