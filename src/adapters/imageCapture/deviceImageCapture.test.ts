@@ -3,6 +3,18 @@ import { captureRef } from 'react-native-view-shot';
 
 import { createImageCaptureAdapter } from './deviceImageCapture';
 
+const mockFileContents = new Map<string, string>();
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: { uri: 'file:///cache/' } },
+  Directory: jest.fn((parent, name) => ({ uri: `${parent.uri}${name}/`, create: jest.fn() })),
+  File: jest.fn((parent, name) => ({
+    uri: parent.uri + name,
+    write(content: string, options?: { encoding: 'utf8' | 'base64' }) {
+      mockFileContents.set(parent.uri + name, Buffer.from(content, options?.encoding).toString());
+    },
+  })),
+}));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const VIEW = {} as View;
@@ -12,10 +24,10 @@ const SIZE = { width: 1080, height: 1440 };
 function mockViewShot(screenScale: number) {
   const images: object[] = [];
   jest.spyOn(PixelRatio, 'get').mockReturnValue(screenScale);
-  jest.mocked(captureRef).mockImplementation(async (_view, { format, width = 0, height = 0 } = {}) => {
+  jest.mocked(captureRef).mockImplementation(async (_view, { format, result, width = 0, height = 0 } = {}) => {
     const scale = Platform.OS === 'ios' ? screenScale : 1;
     images.push({ format, width: width * scale, height: height * scale });
-    return Platform.OS === 'ios' ? '/cache/capture.png' : 'file:///cache/capture.png';
+    return result === 'base64' ? btoa('PNG bytes') : '/tmp/ReactNative/capture.png';
   });
   return images;
 }
@@ -28,8 +40,11 @@ test.each([2, 3])('writes a PNG of the requested pixel size at screen scale %d',
   expect(images).toEqual([{ format: 'png', width: 1080, height: 1440 }]);
 });
 
-test('returns a file URI', async () => {
+test('stores the image in the directory that is deleted at launch and sign-out', async () => {
   mockViewShot(3);
 
-  expect(await createImageCaptureAdapter().capturePng(VIEW, SIZE)).toBe('file:///cache/capture.png');
+  const uri = await createImageCaptureAdapter().capturePng(VIEW, SIZE);
+
+  expect(uri).toMatch(/^file:\/\/\/cache\/shared\/[\w-]+\.png$/);
+  expect(mockFileContents.get(uri)).toBe('PNG bytes');
 });

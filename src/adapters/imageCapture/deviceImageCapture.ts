@@ -1,17 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { getSharedDirectory } from '../sharing/sharedDirectory';
 import type { ImageCaptureAdapter } from './types';
-
-const FILE_SCHEME = 'file://';
 
 export function createImageCaptureAdapter(): ImageCaptureAdapter {
   return {
     async capturePng(view, { width, height }) {
-      // iOS takes the size in points and returns a bare path; Android takes pixels and returns a URI.
+      // iOS takes the size in points, and Android in pixels.
       const scale = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-      const location = await captureRef(view, { format: 'png', width: width / scale, height: height / scale });
-      return location.startsWith(FILE_SCHEME) ? location : FILE_SCHEME + location;
+      const size = { width: width / scale, height: height / scale };
+      // The image shows a route, and the library's own temporary file would outlive track expiry on iOS.
+      const content = await captureRef(view, { ...size, format: 'png', result: 'base64' });
+
+      const directory = getSharedDirectory();
+      directory.create({ idempotent: true });
+      const file = new File(directory, `${randomUUID()}.png`);
+      file.write(content, { encoding: 'base64' });
+      return file.uri;
     },
   };
 }

@@ -1,11 +1,12 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { getSharedDirectory } from './sharedDirectory';
 import type { SharingAdapter } from './types';
 
 export function createSharingAdapter(): SharingAdapter {
-  const directory = new Directory(Paths.cache, 'shared');
+  const directory = getSharedDirectory();
 
   function deleteSharedFiles(): void {
     try {
