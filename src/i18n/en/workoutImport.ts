@@ -7,7 +7,7 @@ export const workoutImport = {
     window: 'Window: {{window}}',
     closed: 'Closed',
     historyTitle: 'History only',
-    historySubtitle: 'For your progress and challenges',
+    historySubtitle: 'Counts toward your totals',
     noRaces: 'Register for a race and it appears here once its window opens.',
     loadFailed: 'Couldn’t load your races',
   },
@@ -43,7 +43,7 @@ export const workoutImport = {
   save: 'Save to history',
   imported: 'Workout imported',
   importFailed: 'Workout not imported',
-  offline: 'You can import a workout once you’re back online.',
+  offline: 'Importing needs a connection.',
   checkAgain: 'Check again',
   openFailed: 'Couldn’t open {{provider}}',
   states: {

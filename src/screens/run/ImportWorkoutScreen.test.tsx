@@ -1,13 +1,15 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { HealthCondition } from '../../../dev/fakes/fakeHealthStore';
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRunListItem } from '../../../tests/activityBuilders';
 import { buildProfile, buildRegistration } from '../../../tests/builders';
 import { pressButton, renderApp } from '../../../tests/renderApp';
-import { buildVirtualRace, createImportEnvironment, pressRadio } from '../../../tests/workoutImport';
-import type { ImportWorkoutData } from '../../api/generated';
+import { buildRunDetail } from '../../../tests/runScreens';
+import { buildVirtualRace, buildWorkout, createImportEnvironment, pressRadio } from '../../../tests/workoutImport';
+import type { ImportWorkoutData, RunDetail } from '../../api/generated';
 import { client } from '../../api/generated/client.gen';
 
 const LONG_RUN = /Outdoor run, 12\.10 km/;
@@ -165,6 +167,20 @@ describe('submission', () => {
     expect(await screen.findByText('This race is closed.')).toBeOnTheScreen();
   });
 
+  test('announces an import that completes after the user has left, without opening it', async () => {
+    const { api } = await renderImport();
+    let sendResponse: (run: RunDetail) => void;
+    const response = new Promise<RunDetail>((resolve) => (sendResponse = resolve));
+    api.addRoute<ImportWorkoutData, RunDetail>('POST', '/runs/import', () => response);
+    await submitLongRun();
+    await pressButton('Back');
+
+    await act(async () => sendResponse(buildRunDetail()));
+
+    await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Workout imported'));
+    expect(screen.queryByText('Run summary')).toBeNull();
+  });
+
   test('keeps the selection for a retry after a network failure', async () => {
     const { adapters } = await renderImport();
     await pressRadio(LONG_RUN);
@@ -200,6 +216,16 @@ describe('health access', () => {
     await renderImport({}, condition);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('mentions route access when no workout has a route', async () => {
+    const environment = await createImportEnvironment();
+    const workouts = [buildWorkout({ points: [] })];
+    jest.spyOn(environment.adapters.healthStore, 'readWorkouts').mockResolvedValue({ access: 'granted', workouts });
+
+    await renderApp(environment, 'ImportWorkout');
+
+    expect(await screen.findByText('Missing your routes?')).toBeOnTheScreen();
   });
 
   test('leads to the health app after a refusal', async () => {
