@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { getRace, setRegistrationSettings } from '../../src/api/generated';
 import { completeCheckout, openCheckoutPage } from '../support/checkout';
 import { createUser, expect, locateText, openApp, pressButton, test, type TestUser } from '../support/fixtures';
@@ -5,6 +7,17 @@ import { createDraftRace, createPublishedRace } from '../support/races';
 
 async function loadRace({ client }: TestUser, raceId: string) {
   return (await getRace({ client, path: { race_id: raceId } })).data;
+}
+
+async function payFromEditor(page: Page) {
+  const organizer = await createUser();
+  const race = await createDraftRace(organizer, { athleteLimit: 120 });
+  await openApp(page, organizer, `/race-editor/${race.id}`);
+  await pressButton(page, 'Next: course');
+  await pressButton(page, 'Next: categories');
+  await pressButton(page, 'Continue to payment');
+  await completeCheckout(page, 'Pay');
+  await expect(locateText(page, 'Payment received')).toBeVisible();
 }
 
 test('a limit of 51 blocks publishing until the payment is paid', async ({ page }) => {
@@ -61,4 +74,21 @@ test('the raised limit of a published race takes effect when paid', async ({ pag
 
   await expect(locateText(page, 'Limit raised')).toBeVisible();
   expect((await loadRace(organizer, race.id)).effectiveAthleteLimit).toBe(120);
+});
+
+test('publishing after a payment leaves the editor for Share race', async ({ page }) => {
+  await payFromEditor(page);
+
+  await pressButton(page, 'Publish race');
+
+  await expect(page).toHaveURL(/\/races\/[\w-]+\/share$/);
+});
+
+test('the editor warns before deleting a draft that was just paid', async ({ page }) => {
+  await payFromEditor(page);
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Delete draft');
+
+  await expect(locateText(page, 'You’ve paid for this race')).toBeVisible();
 });

@@ -1,18 +1,16 @@
 from http import HTTPStatus
-from pathlib import Path
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Request
 from fastapi.responses import HTMLResponse
-from fastapi.templating import Jinja2Templates
 
 from app.api.dependencies import Context, CurrentUserId, Database, Now
+from app.api.templates import templates
 from app.schemas.payment import RacePayment
 from app.services.payments import load_race_payment, open_checkout, record_checkout
 
 router = APIRouter(tags=["payments"])
-templates = Jinja2Templates(Path(__file__).parents[1] / "templates")
 
 
 @router.get("/races/{race_id}/payment")

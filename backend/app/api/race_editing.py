@@ -5,6 +5,7 @@ from fastapi import APIRouter, Depends, UploadFile
 
 from app.api.dependencies import Context, CurrentUserId, Database, Now
 from app.api.rate_limits import limit_gpx_uploads
+from app.api.route_classes import AuthenticatedRoute
 from app.models.race import Race
 from app.schemas.race import RaceDetail
 from app.schemas.race_editing import (
@@ -35,7 +36,7 @@ from app.services.race_editing import (
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
-router = APIRouter(tags=["race editing"])
+router = APIRouter(tags=["race editing"], route_class=AuthenticatedRoute)
 
 
 async def lock_organized_race(race_id: UUID, user_id: CurrentUserId, db: Database) -> Race:

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
@@ -13,7 +14,12 @@ import type { StackScreenProps } from '../../navigation/stack';
 export function RaceEditorScreen({ navigation, route }: StackScreenProps<'RaceEditor'>): ReactElement {
   const raceId = route.params?.raceId;
   const [step, setStep] = useState<EditorStep>('details');
-  const raceQuery = useQuery({ ...getRaceOptions({ path: { race_id: raceId ?? '' } }), enabled: raceId !== undefined });
+  const raceQuery = useQuery({
+    ...getRaceOptions({ path: { race_id: raceId ?? '' } }),
+    enabled: raceId !== undefined,
+    // Returning from Payment refetches the race, because a webhook changes `paid` without a mutation.
+    subscribed: useIsFocused(),
+  });
   const race = raceQuery.data;
 
   function openCourseStep(savedRace: RaceDetail): void {

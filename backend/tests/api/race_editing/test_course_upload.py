@@ -110,3 +110,16 @@ async def test_uploads_are_rate_limited(create_editor, create_user):
     status_codes = [(await editor.upload_file(b"")).status_code for _ in range(21)]
 
     assert status_codes[-2:] == [403, 429]
+
+
+async def test_upload_without_a_token_gets_401_before_its_body_is_read(client, editor):
+    read_chunks = []
+
+    async def stream_body():
+        read_chunks.append(b"--x--")
+        yield b"--x--"
+
+    headers = {"Content-Type": "multipart/form-data; boundary=x"}
+    response = await client.post(f"/races/{editor.race.id}/gpx", headers=headers, content=stream_body())
+
+    assert (response.status_code, read_chunks) == (401, [])
