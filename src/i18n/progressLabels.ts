@@ -2,7 +2,7 @@ import { differenceInCalendarDays, endOfISOWeek, isSameYear, parseISO } from 'da
 
 import type { RunRace, Units, WeekTotals } from '../api/generated';
 import { formatDateRange, formatDateTime } from '../domain/dates';
-import { formatDistanceWithUnit, formatPaceWithUnit } from '../domain/format';
+import { formatDistanceWithUnit, formatPaceWithUnit, joinDetails } from '../domain/format';
 import { getRaceOutcome } from '../domain/runSummary';
 import { calculateWeekPaceSPerKm } from '../domain/weeks';
 import { t } from '.';
@@ -16,11 +16,16 @@ export function formatRunDate(localDate: Date, today: string): string {
   return formatDateTime(localDate, isSameYear(localDate, parseISO(today)) ? 'weekdayDayMonth' : 'dayMonthYear');
 }
 
-/** Formats "11th of 40", or the outcome of a result that has no position. */
-export function formatRaceResult(race: RunRace): string {
-  const { position, athleteCount: count } = race;
-  if (position === null || count === null) return t(`summary.outcomes.${getRaceOutcome(race)}`);
-  return t('summary.card.position', { position: formatOrdinal(position), count });
+type RaceResult = Pick<RunRace, 'status' | 'isUnderReview' | 'isManual' | 'position' | 'athleteCount'>;
+
+/** Formats "11th of 40", or the outcome of a result that has no position, and marks a manual time. */
+export function formatRaceResult(result: RaceResult): string {
+  const { position, athleteCount: count } = result;
+  const standing =
+    position === null || count === null
+      ? t(`summary.outcomes.${getRaceOutcome(result)}`)
+      : t('summary.card.position', { position: formatOrdinal(position), count });
+  return joinDetails(standing, result.isManual && t('ranking.manual'));
 }
 
 export function formatWeekDates({ startDate }: WeekTotals): string {

@@ -49,3 +49,7 @@ class Registration(Base):
     dq_reason: Mapped[str | None]
     manual_time_s: Mapped[int | None]
     manual_time_reason: Mapped[str | None]
+
+
+# An athlete with only a manual time has run the course too.
+HAS_STARTED = Registration.run_id.is_not(None) | Registration.manual_time_s.is_not(None)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RuleViolationError
 from app.models.race import Checkpoint, Course, Race, RaceMode, RaceStatus
-from app.models.registration import Registration
+from app.models.registration import HAS_STARTED, Registration
 from app.services.gpx_import import ImportedCourse
 from app.services.ranking_events import notify_ranking_changed
 from app.services.track_analysis import offload_computation
@@ -26,7 +26,7 @@ def validate_not_closed(race: Race, now: datetime) -> None:
 
 async def validate_course_editable(db: AsyncSession, race: Race, now: datetime) -> None:
     validate_not_closed(race, now)
-    if await db.scalar(select(exists().where(Registration.race_id == race.id, Registration.run_id.is_not(None)))):
+    if await db.scalar(select(exists().where(Registration.race_id == race.id, HAS_STARTED))):
         message = f"An athlete has started race id={race.id}, so its course, checkpoints and mode are fixed"
         raise RuleViolationError("course_locked", message)
 

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from app.models.race import Course, Race, RaceStatus
-from app.models.registration import Registration
+from app.models.registration import HAS_STARTED, Registration
 from app.schemas.base import Coordinate
 from app.schemas.race import (
     OwnRegistration,
@@ -72,7 +72,7 @@ async def _build_overviews(
     """The query count does not depend on len(races)."""
     race_ids = [race.id for race in races]
     count_rows = await db.execute(
-        select(Race.id, func.count(Registration.id).label("total"), func.count(Registration.run_id).label("started"))
+        select(Race.id, func.count(Registration.id).label("total"), func.count().filter(HAS_STARTED).label("started"))
         .outerjoin(Registration, Registration.race_id == Race.id)
         .where(Race.id.in_(race_ids))
         .group_by(Race.id)

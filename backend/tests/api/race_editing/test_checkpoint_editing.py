@@ -84,6 +84,10 @@ async def test_unusable_checkpoint_distance_is_refused(editor, distance_m, expec
     assert (await editor.add_checkpoint(distance_m)).json()["code"] == expected_code
 
 
+async def test_checkpoints_may_be_exactly_50_m_apart(editor):
+    assert (await editor.add_checkpoint(1050)).status_code == 201
+
+
 async def test_checkpoint_needs_a_course(empty_draft_editor):
     assert (await empty_draft_editor.add_checkpoint(500)).json()["code"] == "course_required"
 

@@ -66,6 +66,19 @@ async def test_course_is_fixed_once_an_athlete_has_started(editor, create_regist
     assert (await send_edit(editor)).json()["code"] == "course_locked"
 
 
+async def test_course_is_fixed_once_an_athlete_has_a_manual_time(editor, create_registration):
+    await create_registration(editor.race, manual_time_s=1452)
+
+    assert (await editor.set_distance(3000)).json()["code"] == "course_locked"
+
+
+@pytest.mark.parametrize(("manual_time_s", "expected_has_started"), [(None, False), (1452, True)])
+async def test_race_reports_a_manual_time_as_a_start(editor, create_registration, manual_time_s, expected_has_started):
+    await create_registration(editor.race, manual_time_s=manual_time_s)
+
+    assert (await editor.get_race())["hasStartedAthlete"] is expected_has_started
+
+
 async def test_course_of_a_closed_race_is_fixed(editor, clock):
     clock.advance_time(days=2)
 
