@@ -11,6 +11,8 @@ export default defineConfig({
     manifest: true,
     // The Content-Security-Policy forbids data: URLs.
     assetsInlineLimit: 0,
+    // The first screen needs nearly all of the script, so splitting it would only add a round trip.
+    chunkSizeWarningLimit: 600,
     rolldownOptions: {
       input: ENTRY_PATHS.map((path) => resolve(import.meta.dirname, path)),
       // TanStack Query's "use client" directives have no meaning without server components.

@@ -17,6 +17,7 @@ import {
 const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
+  { width: 1100, height: 720 },
   LAPTOP_VIEWPORT,
   { width: 1920, height: 1080 },
 ];

@@ -31,7 +31,7 @@
 }
 
 .race-title[data-long='true'] {
-  font-size: calc(var(--titleSize) * 0.62);
+  font-size: min(var(--titleSize) * 0.62, 2.25rem);
   line-height: 1;
 }
 
@@ -62,11 +62,13 @@
 }
 
 @media (min-width: 68.75em) {
-  :root {
-    --gutter: max(2.5rem, (100vw - 85rem) / 2);
-  }
-
   .page-skeleton {
     grid-template-columns: 1fr var(--sidebarWidth);
+  }
+}
+
+@media (min-width: 80em) {
+  :root {
+    --gutter: max(2.5rem, (100vw - 85rem) / 2);
   }
 }

@@ -29,7 +29,7 @@
 
 .hero-race a {
   flex: none;
-  width: min(39%, 11rem);
+  width: clamp(4rem, 50vw - 3.75rem, 11rem);
 }
 
 .hero-race .route {

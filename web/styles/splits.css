@@ -48,7 +48,7 @@ dialog::backdrop {
   position: sticky;
   top: 0;
   z-index: 1;
-  padding: 1rem 1.25rem 0.75rem;
+  padding: 1rem min(1.25rem, 4vw) 0.75rem;
   background: inherit;
 }
 
@@ -70,6 +70,7 @@ dialog::backdrop {
 
 .athlete-heading {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0.75rem;
   padding: 1rem;
@@ -77,7 +78,7 @@ dialog::backdrop {
 }
 
 .athlete-heading > div {
-  flex: 1;
+  flex: 1 10rem;
   overflow-wrap: anywhere;
 }
 
@@ -108,4 +109,11 @@ dialog::backdrop {
 
 .passages tbody tr:not([data-state='passed']) {
   color: var(--textMuted);
+}
+
+/* The narrowest phones have no room for the pace column. */
+@media (width < 22.5em) {
+  .passages tr > :nth-child(4) {
+    display: none;
+  }
 }

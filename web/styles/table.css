@@ -133,6 +133,36 @@
   min-width: 3.25rem;
 }
 
+/* A tag on one line would widen the column, at the cost of every name. */
+.time-cell .tag {
+  height: auto;
+  padding: 0.25rem 0.375rem;
+  letter-spacing: 0.02em;
+  text-align: center;
+  white-space: normal;
+}
+
+@media (width < 22.5em) {
+  .athlete-cell .checkpoint-bar {
+    display: none;
+  }
+}
+
+/* The sidebar leaves the table too little width for every column. */
+@media screen and (68.75em <= width < 80em) {
+  .checkpoint-cell > div {
+    min-width: 7rem;
+  }
+
+  .checkpoint-cell .checkpoint-bar {
+    width: 3.625rem;
+  }
+
+  .gap-cell {
+    display: none;
+  }
+}
+
 @media (min-width: 50em) {
   .ranking {
     --cellPadding: 0.5rem;

@@ -4,7 +4,7 @@ import type { RaceCheckpoint, RankingRow, Units } from '../../../src/api/generat
 import { formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../../src/domain/format';
 import { t } from '../../../src/i18n';
 import { formatGap, formatLastCheckpoint } from '../../../src/i18n/rankingLabels';
-import { ManualTag, SectionTag } from '../common/Tag';
+import { SectionTag } from '../common/Tag';
 import { BibTag, EMPTY_CELL, PositionChange, PositionPlate } from './badges';
 import { CheckpointBar } from './CheckpointBar';
 
@@ -22,21 +22,26 @@ export interface Column {
 }
 
 /** The button makes the row reachable by keyboard. Its click event bubbles to the row's handler. */
-function renderName(row: RankingRow, tag?: ReactNode): ReactNode {
+function renderName(row: RankingRow): ReactNode {
   return (
     <div className="cell-line">
       <button type="button" aria-haspopup="dialog" className="athlete-name truncated">
         {row.name}
       </button>
       <PositionChange change={row.positionChange} />
-      {tag}
     </div>
   );
 }
 
-function renderTime({ row }: CellData): ReactNode {
+/** The mark of a manual time replaces `caption`. */
+function renderTime(row: RankingRow, caption: string | null = null): ReactNode {
   if (row.position === null || row.timeS === null) return <SectionTag section={row.section} />;
-  return <div className="numeral">{formatElapsedTime(row.timeS)}</div>;
+  return (
+    <>
+      <div className="numeral">{formatElapsedTime(row.timeS)}</div>
+      <div className="time-caption">{row.isManual ? t('ranking.manual') : caption}</div>
+    </>
+  );
 }
 
 function formatPace({ row, units }: CellData): string | null {
@@ -58,7 +63,7 @@ const BIB_COLUMN: Column = {
 const ATHLETE_COLUMN: Column = {
   name: 'athlete',
   title: t('ranking.columns.athlete'),
-  renderCell: ({ row }) => renderName(row, row.isManual && <ManualTag />),
+  renderCell: ({ row }) => renderName(row),
 };
 
 const CATEGORY_COLUMN: Column = {
@@ -82,7 +87,7 @@ export const FULL_COLUMNS: Column[] = [
       </div>
     ),
   },
-  { name: 'time', title: t('ranking.columns.time'), renderCell: renderTime },
+  { name: 'time', title: t('ranking.columns.time'), renderCell: ({ row }) => renderTime(row) },
   {
     name: 'gap',
     title: t('publicPage.columns.gap'),
@@ -109,14 +114,5 @@ export const COMPACT_COLUMNS: Column[] = [
       </>
     ),
   },
-  {
-    name: 'time',
-    title: t('ranking.columns.time'),
-    renderCell: (data) => (
-      <>
-        {renderTime(data)}
-        <div className="time-caption">{data.row.isManual ? t('ranking.manual') : formatPace(data)}</div>
-      </>
-    ),
-  },
+  { name: 'time', title: t('ranking.columns.time'), renderCell: (data) => renderTime(data.row, formatPace(data)) },
 ];
