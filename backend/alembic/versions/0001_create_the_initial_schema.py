@@ -258,7 +258,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_runs_challenge_id"), "runs", ["challenge_id"], unique=False)
     op.create_index(op.f("ix_runs_race_id"), "runs", ["race_id"], unique=False)
-    op.create_index(op.f("ix_runs_user_id_started_at_id"), "runs", ["user_id", "started_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_runs_user_id_started_at_id_ended_at"),
+        "runs",
+        ["user_id", "started_at", "id", "ended_at"],
+        unique=False,
+    )
     op.create_table(
         "registrations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -306,7 +311,7 @@ def downgrade() -> None:
     op.drop_table("track_batches")
     op.drop_index(op.f("ix_registrations_category_id"), table_name="registrations")
     op.drop_table("registrations")
-    op.drop_index(op.f("ix_runs_user_id_started_at_id"), table_name="runs")
+    op.drop_index(op.f("ix_runs_user_id_started_at_id_ended_at"), table_name="runs")
     op.drop_index(op.f("ix_runs_race_id"), table_name="runs")
     op.drop_index(op.f("ix_runs_challenge_id"), table_name="runs")
     op.drop_table("runs")

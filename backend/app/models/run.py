@@ -34,7 +34,8 @@ class RunState(StrEnum):
 class Run(Base):
     __tablename__ = "runs"
     __table_args__ = (
-        Index(None, "user_id", "started_at", "id"),
+        # ended_at lets a search for overlapping runs skip earlier runs without reading their rows.
+        Index(None, "user_id", "started_at", "id", "ended_at"),
         # Every batch rewrites the row. Free page space and unindexed columns keep that a heap-only (HOT) update,
         # and the raised TOAST target keeps the timing state of a long run uncompressed.
         {"postgresql_with": {"fillfactor": 70, "toast_tuple_target": 4000}},

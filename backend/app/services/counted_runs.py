@@ -18,10 +18,8 @@ from sqlalchemy import (
 
 from app.models.run import Run, RunState
 
-# Runs that start further apart are not compared. MAX_RUN_POINT_COUNT points at 1 Hz span 2.3 days.
-OVERLAP_SEARCH_SPAN = timedelta(days=3)
-# Adds the length of the last date and the largest UTC offset.
-SCAN_MARGIN = OVERLAP_SEARCH_SPAN + timedelta(days=2)
+# Covers the length of the last date and the largest UTC offset.
+SCAN_MARGIN = timedelta(days=2)
 
 IS_FINISHED = Run.state.in_([RunState.FINISHED, RunState.SUBMITTED])
 LOCAL_DATE = cast(func.timezone(Run.utc_offset_minutes * timedelta(minutes=1), Run.started_at), Date)
@@ -50,11 +48,12 @@ def select_counted_runs(
 def _select_candidates(
     user_filter: ColumnElement[bool], start_date: SQLColumnExpression[date], end_date: SQLColumnExpression[date]
 ) -> Subquery:
-    """The range on started_at uses the index, so the cost is independent of the rest of a user's history."""
-    latest_earlier_end = func.max(Run.ended_at).over(partition_by=Run.user_id, order_by=Run.started_at, rows=(None, -1))
-    next_start = func.lead(Run.started_at).over(partition_by=Run.user_id, order_by=Run.started_at, rows=(None, -1))
+    """Select the runs that intersect the scanned period. has_overlap is true for each that can overlap another."""
     scan_start: ColumnElement[datetime] = func.timezone("UTC", start_date - SCAN_MARGIN)
     scan_end: ColumnElement[datetime] = func.timezone("UTC", end_date + SCAN_MARGIN)
+    latest_earlier_end = func.max(Run.ended_at).over(partition_by=Run.user_id, order_by=Run.started_at, rows=(None, -1))
+    # The run after the last candidate is not scanned, and starts at scan_end at the earliest.
+    next_start = func.lead(Run.started_at, 1, scan_end).over(partition_by=Run.user_id, order_by=Run.started_at)
     return (
         select(
             Run.id,
@@ -67,7 +66,7 @@ def _select_candidates(
             LOCAL_DATE.label("local_date"),
             or_(latest_earlier_end > Run.started_at, next_start < Run.ended_at).label("has_overlap"),
         )
-        .where(user_filter, IS_FINISHED, Run.started_at.between(scan_start, scan_end))
+        .where(user_filter, IS_FINISHED, Run.ended_at >= scan_start, Run.started_at < scan_end)
         .correlate_except(Run)
         .subquery("candidates")
     )
@@ -78,7 +77,6 @@ def _build_longer_run_check(candidates: Subquery) -> Exists:
     return exists().where(
         Run.user_id == candidates.c.user_id,
         IS_FINISHED,
-        Run.started_at > candidates.c.started_at - OVERLAP_SEARCH_SPAN,
         Run.started_at < candidates.c.ended_at,
         Run.ended_at > candidates.c.started_at,
         tuple_(Run.distance_m, Run.id) > tuple_(candidates.c.distance_m, candidates.c.id),

@@ -98,12 +98,27 @@ async def test_run_that_starts_as_another_ends_counts_too(user, create_run, get_
     assert await get_total_m() == 7000
 
 
-async def test_both_halves_of_a_split_workout_give_way_to_the_whole_run(user, create_run, get_total_m):
+async def test_whole_run_displaces_both_halves_of_a_split_workout(user, create_run, get_total_m):
     await create_run(user, moving_time_s=3600, distance_m=10_000)
     await create_run(user, WINDOW_START + timedelta(minutes=1))
     await create_run(user, WINDOW_START + timedelta(minutes=30))
 
     assert await get_total_m() == 10_000
+
+
+async def test_longer_run_that_started_before_the_period_displaces_a_run(user, create_run, get_total_m):
+    ended_at = WINDOW_START + timedelta(minutes=1)
+    await create_run(user, WINDOW_START - timedelta(days=100), ended_at=ended_at, distance_m=9000)
+    await create_run(user, distance_m=5000)
+
+    assert await get_total_m() == 0
+
+
+async def test_longer_run_that_starts_after_the_period_displaces_a_run(user, create_run, get_total_m):
+    await create_run(user, ended_at=WINDOW_START + timedelta(days=41), distance_m=5000)
+    await create_run(user, WINDOW_START + timedelta(days=40), distance_m=9000)
+
+    assert await get_total_m() == 0
 
 
 @pytest.mark.parametrize("state", [RunState.DISCARDED, RunState.RECORDING, RunState.PAUSED])
