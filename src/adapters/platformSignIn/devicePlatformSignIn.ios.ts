@@ -1,5 +1,3 @@
-/** Sign in with Apple. On Android the bundler resolves devicePlatformSignIn.android.ts instead. */
-
 import { AppleAuthenticationScope, formatFullName, signInAsync } from 'expo-apple-authentication';
 
 import type { PlatformSignInAdapter } from './types';
