@@ -91,7 +91,8 @@ const config: ExpoConfig = {
       {
         NSHealthShareUsageDescription:
           'Chipless reads your recent workouts and their routes so you can submit one to a race.',
-        NSHealthUpdateUsageDescription: false,
+        // App Store Connect refuses a build that links HealthKit without this string, even if it only reads.
+        NSHealthUpdateUsageDescription: 'Chipless only reads workouts. It never writes to Apple Health.',
         background: false,
       },
     ],

@@ -57,6 +57,7 @@ test('iOS describes exactly the permissions that the app and the development cli
 
   expect(keys.sort()).toEqual([
     'NSHealthShareUsageDescription',
+    'NSHealthUpdateUsageDescription',
     'NSLocalNetworkUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
