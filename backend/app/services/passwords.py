@@ -7,14 +7,13 @@ from typing import TypeVar
 
 from passlib.context import CryptContext
 
-from app.core.errors import UnavailableError
+from app.core.work_queue import WorkQueue
 
 # Plain bcrypt refuses NUL and any password above 72 bytes.
 CRYPT_CONTEXT = CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=12)
 # One hash takes about 0.3 s of CPU, so more threads would take the event loop's share for uploads.
 MAX_CONCURRENT_HASH_COUNT = 2
-# With the hash and the 10 s SMTP timeout, a request stays within the app's 20 s timeout.
-QUEUE_TIMEOUT_S = 7
+# Short, so that the threads do not idle while a whole race waits to repeat its requests.
 QUEUE_RETRY_AFTER_S = 2
 
 Output = TypeVar("Output")
@@ -30,10 +29,10 @@ def calculate_password_hash(password: str) -> str:
 
 
 class PasswordHasher:
-    """Raises UnavailableError after QUEUE_TIMEOUT_S in the queue. The app then repeats the request."""
+    """Raises UnavailableError when the queue times out. The app then repeats the request."""
 
     def __init__(self) -> None:
-        self._semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASH_COUNT)
+        self._queue = WorkQueue(MAX_CONCURRENT_HASH_COUNT, QUEUE_RETRY_AFTER_S)
 
     async def hash_password(self, password: str) -> str:
         return await self._run_in_thread(lambda: calculate_password_hash(password))
@@ -46,13 +45,5 @@ class PasswordHasher:
         return await self._run_in_thread(lambda: CRYPT_CONTEXT.verify(normalize_password(password), password_hash))
 
     async def _run_in_thread(self, function: Callable[[], Output]) -> Output:
-        try:
-            async with asyncio.timeout(QUEUE_TIMEOUT_S):
-                await self._semaphore.acquire()
-        except TimeoutError:
-            message = f"No hashing thread was free within {QUEUE_TIMEOUT_S} s"
-            raise UnavailableError("unavailable", message, QUEUE_RETRY_AFTER_S) from None
-        try:
+        async with self._queue.hold_slot():
             return await asyncio.to_thread(function)
-        finally:
-            self._semaphore.release()

@@ -82,7 +82,7 @@ def block_hashing(app, monkeypatch):
     @contextmanager
     def block_hashing():
         with monkeypatch.context() as patch:
-            patch.setattr(passwords, "QUEUE_TIMEOUT_S", 0)
+            patch.setattr("app.core.work_queue.QUEUE_TIMEOUT_S", 0)
             patch.setattr(passwords, "MAX_CONCURRENT_HASH_COUNT", 0)
             patch.setitem(app.dependency_overrides, get_password_hasher, passwords.PasswordHasher)
             yield
