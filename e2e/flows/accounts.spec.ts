@@ -15,14 +15,25 @@ async function openProfile(page: Page) {
   await page.getByRole('tab', { name: 'Profile' }).click();
 }
 
+async function signOut(page: Page) {
+  await openProfile(page);
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
+async function signInWithCode(page: Page, email: string | null) {
+  await fillField(page, 'E-mail', String(email));
+  await pressButton(page, 'E-mail me a code');
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', await readMailedCode(page, email));
+}
+
 test('a newcomer creates an account, gives consent, signs out and signs in again', async ({ page }) => {
   const email = generateEmail();
   await page.goto('/');
   await signUp(page, 'Nora Velde', email);
   await pressButton(page, 'Accept and continue');
-  await openProfile(page);
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await submitSignIn(page, email.toUpperCase(), 'correct horse');
 
@@ -33,11 +44,8 @@ test('a newcomer creates an account, gives consent, signs out and signs in again
 test('a user signs in with an e-mailed code', async ({ page }) => {
   const { profile } = await createUser({ displayName: 'Nora Velde' });
   await page.goto('/');
-  await fillField(page, 'E-mail', String(profile.email));
-  await pressButton(page, 'E-mail me a code');
-  await pressButton(page, 'Send code');
 
-  await fillField(page, 'Code', await readMailedCode(page, profile.email));
+  await signInWithCode(page, profile.email);
 
   await openProfile(page);
   await expect(locateText(page, 'Nora Velde')).toBeVisible();
@@ -83,6 +91,22 @@ test('a withdrawal made offline in mid-run reaches the server after a relaunch, 
 
   await expect.poll(async () => (await getProfile({ client: user.client })).data.consentAt).toBeNull();
   await expect.poll(async () => (await listRuns({ client: user.client })).data.items).toHaveLength(1);
+});
+
+test('after an offline sign-out, the next user sees no earlier run and the old token is revoked', async ({ page }) => {
+  const [user, nextUser] = await Promise.all([createUser(), createUser()]);
+  await createFreeRun(user, { distanceM: 1000 });
+  await openApp(page, user, '/progress');
+  await locateText(page, 'Free run').waitFor();
+  await setConditions(page, { isOnline: false });
+  await signOut(page);
+
+  await setConditions(page, { isOnline: true });
+  await signInWithCode(page, nextUser.profile.email);
+
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await expect(locateText(page, 'Start your first run')).toBeVisible();
+  await expect(getProfile({ client: user.client })).rejects.toMatchObject({ status: 401 });
 });
 
 test('Export my data produces a file with the track', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { signOut } from '../../src/api/generated';
-import { fillField, signUp, submitSignIn } from '../support/accounts';
+import { fillField, signUp, submitSignIn, submitSignUp } from '../support/accounts';
+import { API_URL } from '../support/addresses';
 import { abortRequests, captureWithText, suspendRequests } from '../support/capture';
 import { createUser, openApp, pressButton, test } from '../support/fixtures';
 import { createRaceEntry, holdFinish, startRun } from '../support/runScreens';
@@ -47,6 +48,17 @@ test('create account and consent', async ({ page }) => {
   await abortRequests(page, '/me/consent');
   await pressButton(page, 'Accept and continue');
   await captureWithText(page, 'Couldn’t save your consent', 'auth-consent-offline');
+});
+
+test('create account on a busy server', async ({ page }) => {
+  await suspendRequests(page, '/auth/sign-up');
+  const busyResponse = { status: 503, json: { code: 'unavailable', message: 'The server is overloaded' } };
+  await page.route(`${API_URL}/auth/sign-up`, (route) => route.fulfill(busyResponse), { times: 1 });
+  await page.goto('/');
+  await submitSignUp(page, 'Nora Velde', 'nora.velde@example.com');
+  await captureWithText(page, 'Lots of people are signing in', 'auth-create-account-busy');
+  await pressButton(page, 'Back');
+  await captureWithText(page, 'Discard your changes?', 'auth-create-account-discard');
 });
 
 test('profile', async ({ page }) => {

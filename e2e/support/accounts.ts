@@ -29,12 +29,16 @@ export async function submitSignIn(page: Page, email: string, password: string) 
   await pressButton(page, 'Sign in');
 }
 
-/** Creates an account through the screens, with the password "correct horse". It ends on Consent. */
-export async function signUp(page: Page, displayName: string, email = generateEmail()) {
+export async function submitSignUp(page: Page, displayName: string, email: string) {
   await pressButton(page, 'Create an account');
   await fillField(page, 'Name', displayName);
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', 'correct horse');
   await pressButton(page, 'Create account');
+}
+
+/** Creates an account through the screens, with the password "correct horse". It ends on Consent. */
+export async function signUp(page: Page, displayName: string, email = generateEmail()) {
+  await submitSignUp(page, displayName, email);
   await fillField(page, 'Code', await readMailedCode(page, email));
 }

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 
-import { type Tone, toneTokens, useTheme } from '../theme';
+import { radius, type Tone, toneTokens, useTheme } from '../theme';
 
 interface Banner {
   tone: Tone;
@@ -23,6 +23,7 @@ export function useBanner(): (banner: Banner) => void {
         description: message,
         color: colors[foreground],
         backgroundColor: colors[background],
+        style: { borderWidth: 1, borderColor: colors[foreground], borderRadius: radius.control },
         onPress,
       });
     },

@@ -9,7 +9,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/createServices';
 import { usePreferenceStore } from '../stores/preferenceStore';
-import { radius, type Theme, ThemeContext, themes, typography } from '../theme';
+import { type Theme, ThemeContext, themes, typography } from '../theme';
 import { SessionGate } from './SessionGate';
 
 const BANNER_DURATION_MS = 4000;
@@ -28,7 +28,6 @@ function BannerHost(): ReactElement {
       duration={BANNER_DURATION_MS}
       animated={!useReducedMotion()}
       statusBarHeight={useSafeAreaInsets().top}
-      style={{ borderRadius: radius.control }}
       titleStyle={typography.bodyStrong}
       textStyle={typography.caption}
     />

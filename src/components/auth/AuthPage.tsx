@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { t } from '../../i18n';
 import { MIN_TARGET_SIZE, space } from '../../theme';
 import { AppText, Column, IconButton, Row, Screen, ScreenScroll, Wordmark } from '../common';
@@ -15,6 +16,7 @@ interface AuthPageProps {
 /** The frame of the forms that Sign in leads to. */
 export function AuthPage({ title, message, children }: AuthPageProps): ReactElement {
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   return (
     <Screen>
       <Row style={styles.bar}>
@@ -25,7 +27,7 @@ export function AuthPage({ title, message, children }: AuthPageProps): ReactElem
       </Row>
       <ScreenScroll contentContainerStyle={styles.content}>
         <Column gap={8}>
-          <AppText role="heading" variant="displayLg">
+          <AppText role="heading" variant={isShortScreen ? 'displayMd' : 'displayLg'}>
             {title}
           </AppText>
           <AppText color="textMuted">{message}</AppText>

@@ -8,18 +8,28 @@ import { useProfileUpdate } from '../../hooks/useProfileUpdate';
 import { t } from '../../i18n';
 import { NameField } from '../auth/AccountFields';
 import { nameSchema } from '../auth/fieldSchemas';
-import { ActionButton, BottomSheet, ErrorNotice } from '../common';
+import { FormSheet } from '../common';
 
 const formSchema = z.object({ displayName: nameSchema });
 
 export function EditNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { displayName } = useProfile();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName },
+  });
   const update = useProfileUpdate();
   const submitForm = handleSubmit((values) => update.mutate(values, { onSuccess: onClose }));
 
   return (
-    <BottomSheet title={t('profile.editName.title')} onClose={onClose}>
+    <FormSheet
+      title={t('profile.editName.title')}
+      hasUnsavedChanges={formState.isDirty}
+      isSaving={update.isPending}
+      error={update.error}
+      onSave={submitForm}
+      onClose={onClose}
+    >
       <NameField
         autoFocus
         control={control}
@@ -27,8 +37,6 @@ export function EditNameSheet({ onClose }: { onClose: () => void }): ReactElemen
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <ErrorNotice title={t('profile.editName.failed')} error={update.error} />
-      <ActionButton label={t('common.save')} isBusy={update.isPending} onPress={submitForm} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 export const auth = {
   fields: {
     name: 'Name',
-    nameHint: 'Rankings show this name.',
+    nameHint: 'Public rankings and challenges show this name.',
     nameInvalid: 'Enter your name, in {{maxLength}} characters or fewer.',
     email: 'E-mail',
     emailPlaceholder: 'you@example.com',
@@ -51,12 +51,12 @@ export const auth = {
     sign_in: {
       option: 'Sign in',
       title: 'Sign in with a code',
-      message: 'No password needed. We’ll e-mail you a 6-digit code that signs you in.',
+      message: 'No password needed. We’ll e-mail you a code that signs you in.',
     },
     password_reset: {
       option: 'Reset password',
       title: 'Reset your password',
-      message: 'We’ll e-mail you a 6-digit code, and then you can choose a new password.',
+      message: 'We’ll e-mail you a code, and then you can choose a new password.',
     },
     submit: 'Send code',
     failed: 'Couldn’t send the code',

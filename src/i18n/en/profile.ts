@@ -1,5 +1,5 @@
 export const profile = {
-  editName: { open: 'Edit name', title: 'Your name', failed: 'Couldn’t save your name' },
+  editName: { open: 'Edit name', title: 'Your name' },
   preferences: {
     title: 'Preferences',
     units: 'Units',

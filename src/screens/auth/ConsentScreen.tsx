@@ -69,9 +69,9 @@ export function ConsentScreen({ navigation }: StackScreenProps<'Consent'>): Reac
             </Row>
           ))}
         </ListCard>
+        <ErrorNotice title={t('auth.consent.failed')} error={consent.error} />
         {/* The actions scroll with the facts, so a small phone shows every fact before Accept. */}
         <Column gap={6} style={styles.actions}>
-          <ErrorNotice title={t('auth.consent.failed')} error={consent.error} />
           <ActionButton
             label={t('auth.consent.accept')}
             isBusy={consent.isPending}

@@ -77,3 +77,29 @@ describe('while the server is busy', () => {
     expect(await screen.findByText('Lots of people are signing in')).toBeVisible();
   });
 });
+
+describe('going back', () => {
+  test('leaves an untouched form at once', async () => {
+    await pressButton('Back');
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  test('keeps typed text after Keep editing', async () => {
+    await fillField('Name', 'Ada');
+    await pressButton('Back');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada');
+  });
+
+  test('leaves the form after Discard changes', async () => {
+    await fillField('Name', 'Ada');
+    await pressButton('Back');
+
+    await pressButton('Discard changes');
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+});

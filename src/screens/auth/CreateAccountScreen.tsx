@@ -10,6 +10,7 @@ import { AuthPage } from '../../components/auth/AuthPage';
 import { BusyNotice } from '../../components/auth/BusyNotice';
 import { emailSchema, nameSchema, newPasswordSchema } from '../../components/auth/fieldSchemas';
 import { ActionButton, ErrorNotice } from '../../components/common';
+import { DiscardChangesGuard } from '../../components/common/DiscardChangesGuard';
 import { useBusyRetry } from '../../hooks/useBusyRetry';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
@@ -17,7 +18,7 @@ import type { StackScreenProps } from '../../navigation/stack';
 const formSchema = z.object({ displayName: nameSchema, email: emailSchema, password: newPasswordSchema });
 
 export function CreateAccountScreen({ navigation, route }: StackScreenProps<'CreateAccount'>): ReactElement {
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '', email: route.params.email, password: '' },
   });
@@ -36,6 +37,7 @@ export function CreateAccountScreen({ navigation, route }: StackScreenProps<'Cre
       <ErrorNotice title={t('auth.createAccount.failed')} error={signUp.error} />
       <BusyNotice mutation={signUp} />
       <ActionButton label={t('auth.createAccount.submit')} isBusy={signUp.isPending} onPress={submitForm} />
+      <DiscardChangesGuard hasUnsavedChanges={formState.isDirty} />
     </AuthPage>
   );
 }

@@ -51,6 +51,15 @@ describe('preferences', () => {
     expect(await screen.findByText('Ada Velde')).toBeVisible();
   });
 
+  test('asks before it discards a typed name', async () => {
+    await pressButton('Edit name');
+    await fillField('Name', 'Ada Velde');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('saves the units to the account', async () => {
     await userEvent.press(screen.getByRole('radio', { name: 'mi' }));
 
