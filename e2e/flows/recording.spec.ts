@@ -1,7 +1,7 @@
 import { listRuns } from '../../src/api/generated';
 import { formatDistanceValue, formatElapsedTime } from '../../src/domain/format';
 import { createUser, expect, openApp, pressButton, test, type TestUser } from '../support/fixtures';
-import { createRaceEntry, holdFinish, selectOption, startRun } from '../support/runScreens';
+import { createRaceEntry, failStorageWrites, holdFinish, selectOption, startRun } from '../support/runScreens';
 import { advanceTime, runDistance, setConditions } from '../support/simulator';
 
 /** Returns the user's runs, newest first, once the server has `runCount` of them. */
@@ -33,6 +33,25 @@ test('phone and server agree on a run with a pause, a signal gap and a restart',
   expect(formatDistanceValue(run!.distanceM, 'km')).toBe('2.30');
   expect(offlineSummaryText).toContain('2.30');
   expect(offlineSummaryText).toContain(formatElapsedTime(run!.movingTimeS));
+});
+
+test('a race keeps every passage after a kill with full storage', async ({ page }) => {
+  const { runner } = await createRaceEntry();
+  await openApp(page, runner);
+  await selectOption(page, /Harbor Lights/);
+  await startRun(page);
+  await runDistance(page, 500);
+  await failStorageWrites(page);
+  await runDistance(page, 2600);
+  await expect(page.getByLabel('Km 3, passed')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await runDistance(page, 2500);
+  await holdFinish(page);
+
+  const [run] = await waitForRuns(runner, 1);
+  expect(run?.race).toMatchObject({ status: 'finished', passageTimesS: Array(6).fill(expect.any(Number)) });
 });
 
 test('a simulated lap race after a simulated free run is ranked, and the two do not overlap', async ({ page }) => {

@@ -7,7 +7,7 @@ import { createUser, expect, locateText, openApp, pressButton, test } from '../s
 import { createPublishedRace } from '../support/races';
 import { registerAthlete } from '../support/registrations';
 import { createFreeRun, runRace } from '../support/runs';
-import { createRaceEntry, holdFinish, selectOption, startRun } from '../support/runScreens';
+import { createRaceEntry, failStorageWrites, holdFinish, selectOption, startRun } from '../support/runScreens';
 import { advanceTime, runDistance, setConditions } from '../support/simulator';
 
 const LONG_NAME = 'The Twenty-Fifth Annual Saint Bartholomew Parish and Riverside Charity Marathons';
@@ -123,15 +123,13 @@ test('a challenge run on a phone whose storage is full', async ({ page }) => {
   await captureWithText(page, challenge.name, 'run-setup-challenge');
 
   await startRun(page);
-  await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    Storage.prototype.setItem = function (key, value) {
-      if (!key.startsWith('dev:')) throw new DOMException('Storage is full', 'QuotaExceededError');
-      setItem.call(this, key, value);
-    };
-  });
+  await failStorageWrites(page);
   await runDistance(page, 1200);
   await captureWithText(page, 'Can’t save to this phone', 'run-live-storage-error');
+
+  await setConditions(page, { isOnline: false });
+  await holdFinish(page);
+  await captureScreen(page, 'summary-storage-error');
 });
 
 test('a four-digit rank', async ({ page }) => {

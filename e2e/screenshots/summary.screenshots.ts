@@ -58,5 +58,5 @@ test('the summary while loading and after a failure', async ({ page }) => {
 
   await page.goto('/progress');
   await pressButton(page, /Free run/);
-  await captureWithText(page, 'Couldn’t load the details', 'summary-offline');
+  await captureWithText(page, 'Route and splits need a connection', 'summary-offline');
 });

@@ -31,3 +31,14 @@ export async function holdFinish(page: Page) {
 export async function selectOption(page: Page, name: string | RegExp) {
   await page.getByRole('radio', { name, exact: true }).click();
 }
+
+/** Lasts until the page reloads. The simulator's own state is still stored. */
+export async function failStorageWrites(page: Page) {
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (!key.startsWith('dev:')) throw new DOMException('Storage is full', 'QuotaExceededError');
+      setItem.call(this, key, value);
+    };
+  });
+}

@@ -18,7 +18,7 @@ export type RaceOutcome = 'finished' | 'underReview' | 'dnf' | 'dq' | 'pending';
 
 export type SummaryAction = 'save' | 'submit' | 'viewResult' | 'sticker' | 'discard';
 
-interface RunFigures extends Pick<SummaryRun, 'distanceM' | 'movingTimeS' | 'avgPaceSPerKm'> {
+export interface RunFigures extends Pick<SummaryRun, 'distanceM' | 'movingTimeS' | 'avgPaceSPerKm'> {
   race: Pick<SummaryRace, 'courseDistanceM' | 'raceTimeS'> | null;
 }
 

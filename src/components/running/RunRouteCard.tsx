@@ -10,7 +10,11 @@ import { AppText, Column, Icon, ListCard } from '../common';
 import { CourseMap } from '../map/CourseMap';
 import { CheckpointStrip } from './CheckpointStrip';
 
-const BLANK_MAP_ICONS = { expired: 'time-outline', empty: 'locate-outline' } as const;
+const BLANK_MAP_ICONS = {
+  expired: 'time-outline',
+  empty: 'locate-outline',
+  unavailable: 'cloud-offline-outline',
+} as const;
 
 function BlankMap({ cause }: { cause: keyof typeof BLANK_MAP_ICONS }): ReactElement {
   const title = t(`summary.map.${cause}.title`);
@@ -26,6 +30,14 @@ function BlankMap({ cause }: { cause: keyof typeof BLANK_MAP_ICONS }): ReactElem
         </AppText>
       </Column>
     </CourseMap>
+  );
+}
+
+export function UnavailableRouteCard(): ReactElement {
+  return (
+    <ListCard style={styles.card}>
+      <BlankMap cause="unavailable" />
+    </ListCard>
   );
 }
 

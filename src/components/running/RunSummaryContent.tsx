@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { Units } from '../../api/generated';
-import { formatDistanceValue, formatElapsedTime, formatPaceValue } from '../../domain/format';
 import {
   calculateSplitPaces,
   findBestSplitPace,
-  getHeadlineFigures,
   getRaceOutcome,
   type SummaryRace,
   type SummaryRun,
@@ -13,24 +10,13 @@ import {
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatCheckpointName, formatDistanceMark } from '../../i18n/labels';
-import { AppText, ListCard, type Metric, MetricRow, SectionHeader } from '../common';
+import { AppText, SectionHeader } from '../common';
 import { FinishCard } from './FinishCard';
 import { PassageTable } from './PassageTable';
 import { ResultNotice } from './ResultNotice';
 import { RunRouteCard } from './RunRouteCard';
 import { SplitList } from './SplitList';
-
-/** The first metric is whichever of distance and time the finish card does not show. */
-function buildMetrics(run: SummaryRun, units: Units): Metric[] {
-  const { distanceM, timeS, paceSPerKm } = getHeadlineFigures(run);
-  return [
-    run.race
-      ? { label: t('summary.metrics.distance'), value: formatDistanceValue(distanceM, units), unit: units }
-      : { label: t('summary.metrics.time'), value: formatElapsedTime(timeS) },
-    { label: t('summary.metrics.averagePace'), value: formatPaceValue(paceSPerKm, units), unit: `/${units}` },
-    { label: t(`summary.metrics.best.${units}`), value: formatPaceValue(findBestSplitPace(run, units), units) },
-  ];
-}
+import { SummaryMetrics } from './SummaryMetrics';
 
 function PassageSection({ race }: { race: SummaryRace }): ReactElement {
   const units = useUnits();
@@ -65,9 +51,7 @@ export function RunSummaryContent({ run }: { run: SummaryRun }): ReactElement {
     <>
       <FinishCard run={run} />
       {run.race && <ResultNotice race={run.race} />}
-      <ListCard>
-        <MetricRow metrics={buildMetrics(run, units)} />
-      </ListCard>
+      <SummaryMetrics run={run} bestPaceSPerKm={findBestSplitPace(run, units)} />
       <RunRouteCard run={run} />
       <SplitList splits={splits} />
       {run.race && getRaceOutcome(run.race) !== 'pending' && <PassageSection race={run.race} />}

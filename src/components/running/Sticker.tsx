@@ -51,6 +51,9 @@ export function Sticker({ ref, color, figures, segments }: StickerProps): ReactE
   const scale = Math.min(width / LAYOUT_SIZE.width, height / LAYOUT_SIZE.height);
   const theme = color === 'black' ? themes.light : WHITE_TEXT_THEME;
   const { colors } = theme;
+  const hasRoute = segments.length > 0;
+  // Without a route, the distance carries the orange.
+  const distanceColor = color === 'orange' && !hasRoute ? 'brand' : 'textPrimary';
   const distance = formatDistanceValue(figures.distanceM, units);
   const time = formatElapsedTime(figures.timeS);
   const pace = formatPaceValue(figures.paceSPerKm, units);
@@ -67,7 +70,7 @@ export function Sticker({ ref, color, figures, segments }: StickerProps): ReactE
       <View style={[styles.scaledParent, { transform: [{ scale }] }]}>
         <View ref={ref} collapsable={false} style={styles.sticker}>
           <ThemeContext value={theme}>
-            {segments.length > 0 && (
+            {hasRoute && (
               <RouteOutline
                 segments={segments}
                 viewport={ROUTE_VIEWPORT}
@@ -77,7 +80,12 @@ export function Sticker({ ref, color, figures, segments }: StickerProps): ReactE
               />
             )}
             <Row align="baseline">
-              <AppText variant="numeralXl" fitLength={DISTANCE_FIT_LENGTH} allowFontScaling={false}>
+              <AppText
+                variant="numeralXl"
+                color={distanceColor}
+                fitLength={DISTANCE_FIT_LENGTH}
+                allowFontScaling={false}
+              >
                 {distance}
               </AppText>
               <AppText variant="metricMd" allowFontScaling={false}>

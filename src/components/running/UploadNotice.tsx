@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { useBanner } from '../../hooks/useBanner';
 import { useIsUploadBlocked } from '../../hooks/useIsUploadBlocked';
+import { useRunStore } from '../../hooks/useRunStore';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { getErrorCodeText, getErrorText } from '../../i18n/errorText';
 import type { QueuedAction, UnsentRun } from '../../stores/runStore';
 import { ActionButton, InlineNotice, Row } from '../common';
+import { UnsavedRunNotice } from './UnsentRunsNotice';
 
 interface UploadNoticeProps {
   unsentRun: UnsentRun | undefined;
@@ -53,9 +55,22 @@ function RefusalActions({
   );
 }
 
+function DismissButton({ runId }: { runId: string }): ReactElement {
+  const { runActions } = useServices();
+  return (
+    <ActionButton
+      isCompact
+      variant="outline"
+      label={t('summary.upload.dismiss')}
+      onPress={() => void runActions.cancelSubmission(runId)}
+    />
+  );
+}
+
 /** Says why a run or its submission is not on the server. It renders nothing while an upload is going well. */
 export function UploadNotice({ unsentRun, queuedSubmission, onRunIdChange }: UploadNoticeProps): ReactElement | null {
   const isUploadBlocked = useIsUploadBlocked();
+  const hasStorageError = useRunStore((state) => state.hasStorageError);
   const refusal = unsentRun?.refusal ?? queuedSubmission?.refusal;
 
   if (refusal) {
@@ -68,11 +83,15 @@ export function UploadNotice({ unsentRun, queuedSubmission, onRunIdChange }: Upl
         title={title}
         message={getErrorCodeText(refusal.code, refusal.details)}
       >
-        {unsentRun && <RefusalActions run={unsentRun} onRunIdChange={onRunIdChange} />}
+        {unsentRun && !unsentRun.summary.isTrackExpired && (
+          <RefusalActions run={unsentRun} onRunIdChange={onRunIdChange} />
+        )}
+        {queuedSubmission?.refusal && <DismissButton runId={queuedSubmission.runId} />}
       </InlineNotice>
     );
   }
   if (!queuedSubmission && !(unsentRun && isUploadBlocked)) return null;
+  if (unsentRun && hasStorageError) return <UnsavedRunNotice />;
   const state = queuedSubmission ? 'queued' : 'waiting';
   return (
     <InlineNotice

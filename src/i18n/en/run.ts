@@ -166,6 +166,7 @@ export const run = {
     waitingTitle_other: '{{count}} runs are waiting to upload',
     waitingMessage_one: 'It is safe on this phone and will sync.',
     waitingMessage_other: 'They are safe on this phone and will sync.',
+    unsavedMessage: 'Keep Chipless open until your run has uploaded, or free up space.',
     refusedTitle_one: '1 run needs your attention',
     refusedTitle_other: '{{count}} runs need your attention',
     refusedMessage: 'Saved, but not accepted. Tap to see why.',

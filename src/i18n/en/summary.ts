@@ -1,7 +1,6 @@
 export const summary = {
   title: 'Run summary',
   loadFailed: 'Couldn’t load this run',
-  detailsLoadFailed: 'Couldn’t load the details',
   outcomes: {
     finished: 'Finished',
     underReview: 'Under review',
@@ -20,6 +19,7 @@ export const summary = {
   map: {
     label: 'Map of your {{distance}} route',
     expired: { title: 'Track expired', message: 'Routes are kept for 90 days.' },
+    unavailable: { title: 'Route and splits need a connection', message: 'They load when you’re back online.' },
     empty: { title: 'No route recorded', message: 'GPS measured no movement in this run.' },
   },
   passages: {
@@ -46,11 +46,12 @@ export const summary = {
   },
   upload: {
     waitingTitle: 'Waiting to upload',
-    waitingMessage: 'This run is safe on this phone and will sync.',
+    waitingMessage: 'This run is safe on this phone. Open Chipless when you’re back online to send it.',
     refusedTitle: 'Run saved on this phone only',
     queuedTitle: 'Waiting to submit',
-    queuedMessage: 'This run goes to the race as soon as you’re back online.',
+    queuedMessage: 'Open Chipless when you’re back online to send this run to the race.',
     retry: 'Retry',
+    dismiss: 'Dismiss',
     saveAsFreeRun: 'Save as a free run',
   },
   actions: {

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { addRunRoutes } from '../../../dev/inMemoryApi/runRoutes';
+import { failStorageWrites } from '../../../tests/recordingEnvironment';
 import { pressButton, renderApp } from '../../../tests/renderApp';
 import { flushPromises, runDistance, startRun } from '../../../tests/runner';
 import {
@@ -134,6 +135,28 @@ describe('a run that is only on the phone', () => {
     await restoreConnection(environment);
 
     expect(await screen.findByRole('button', { name: 'View result' })).toBeVisible();
+  });
+
+  test('loses the notice of a refused submission after Dismiss', async () => {
+    const environment = await renderAfterRun({ target: RACE_TARGET, isOnline: false });
+    environment.api.addRoute<SubmitRunData, never>('POST', '/runs/{run_id}/submit', () => {
+      throw new ApiRefusal(422, 'race_closed');
+    });
+    await pressButton('Submit to race');
+    await screen.findByText('Waiting to submit');
+    await restoreConnection(environment);
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText('This race is closed.')).toBeNull();
+  });
+
+  test('is not called safe while storage is full', async () => {
+    failStorageWrites();
+
+    await renderAfterRun({ isOnline: false });
+
+    expect(screen.getByText('Can’t save to this phone')).toBeVisible();
   });
 
   test('is never uploaded after Discard', async () => {

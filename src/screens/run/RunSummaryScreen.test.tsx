@@ -23,16 +23,18 @@ test('shows the result and "Track expired" for a run whose track has expired', a
   expect(screen.getByText('Track expired')).toBeVisible();
 });
 
-test('shows the figures from history while offline', async () => {
+test('shows the figures from history offline, although Progress was never opened online', async () => {
   const environment = await createRunEnvironment();
   addProgressRoutes(environment.api, buildWeeks([6.4]), [buildRunListItem()]);
-  await renderApp(environment, 'Home', { screen: 'Progress' });
-  await screen.findByText('Free run');
+  await renderApp(environment);
+  await screen.findByText('6.4 km this week');
   act(() => environment.adapters.connectivity.setOnline(false));
 
+  await pressButton(/this week/);
   await pressButton(/Free run/);
 
-  expect(await screen.findByText('34:46 · 6.40 km · 5:26 /km')).toBeVisible();
+  expect(await screen.findByText('Route and splits need a connection')).toBeVisible();
+  expect(screen.getByLabelText('Time 34:46')).toBeVisible();
 });
 
 test('shows the start in the time zone of the run', async () => {

@@ -3,19 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { isRetryableError } from '../../api/apiFailure';
 import type { Units } from '../../api/generated';
 import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
-import { FinishCard } from '../../components/running/FinishCard';
 import { RunSummaryContent } from '../../components/running/RunSummaryContent';
+import { StoredRunSummary } from '../../components/running/StoredRunSummary';
 import { SummaryFooter } from '../../components/running/SummaryFooter';
 import { UploadNotice } from '../../components/running/UploadNotice';
 import { formatDateTime } from '../../domain/dates';
 import { formatDistanceWithUnit, formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../domain/format';
-import {
-  getHeadlineFigures,
-  getLocalStart,
-  type HeadlineFigures,
-  listSummaryActions,
-  type SummaryRun,
-} from '../../domain/runSummary';
+import { getHeadlineFigures, getLocalStart, type HeadlineFigures, listSummaryActions } from '../../domain/runSummary';
 import { useUnits } from '../../hooks/useProfile';
 import { useRunStore } from '../../hooks/useRunStore';
 import { useStoredHistoryRun } from '../../hooks/useStoredHistoryRun';
@@ -35,8 +29,7 @@ const SKELETON = (
   </>
 );
 
-function formatStart(run: SummaryRun): string {
-  const start = getLocalStart(run);
+function formatStart(start: Date): string {
   return joinDetails(formatDateTime(start, 'weekdayDayMonthYear'), formatDateTime(start, 'time'));
 }
 
@@ -55,7 +48,7 @@ export function RunSummaryScreen({ navigation, route }: StackScreenProps<'RunSum
   const query = useSummaryRun(runId);
   const { data: run, unsentRun } = query;
   const historyRun = useStoredHistoryRun(runId);
-  const fallbackRun = !run && query.error && isRetryableError(query.error) ? historyRun : undefined;
+  const fallbackRun = !run && (!query.error || isRetryableError(query.error)) ? historyRun : undefined;
   const queuedSubmission = useRunStore(({ queuedActions }) =>
     queuedActions.find((action) => action.runId === runId && action.type === 'submit'),
   );
@@ -63,9 +56,9 @@ export function RunSummaryScreen({ navigation, route }: StackScreenProps<'RunSum
   const canSubmit = !isSubmissionWaiting && !unsentRun?.refusal;
 
   function formatSubtitle(): string | undefined {
-    if (run && !isScrolled) return formatStart(run);
     const shownRun = run ?? fallbackRun;
-    return shownRun && formatFigures(getHeadlineFigures(shownRun), units);
+    if (!shownRun) return undefined;
+    return isScrolled ? formatFigures(getHeadlineFigures(shownRun), units) : formatStart(getLocalStart(shownRun));
   }
 
   return (
@@ -84,14 +77,13 @@ export function RunSummaryScreen({ navigation, route }: StackScreenProps<'RunSum
           queuedSubmission={queuedSubmission}
           onRunIdChange={(newRunId) => navigation.setParams({ runId: newRunId })}
         />
-        {fallbackRun && <FinishCard run={fallbackRun} />}
-        <QueryContent
-          query={query}
-          errorTitle={t(fallbackRun ? 'summary.detailsLoadFailed' : 'summary.loadFailed')}
-          skeleton={SKELETON}
-        >
-          {(loadedRun) => <RunSummaryContent run={loadedRun} />}
-        </QueryContent>
+        {fallbackRun ? (
+          <StoredRunSummary run={fallbackRun} detailQuery={query} />
+        ) : (
+          <QueryContent query={query} errorTitle={t('summary.loadFailed')} skeleton={SKELETON}>
+            {(loadedRun) => <RunSummaryContent run={loadedRun} />}
+          </QueryContent>
+        )}
       </ScreenScroll>
       {run && <SummaryFooter run={run} actions={listSummaryActions(run, { isJustFinished, canSubmit })} />}
     </Screen>

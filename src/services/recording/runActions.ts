@@ -15,6 +15,8 @@ export interface RunActions {
   discardRun(runId: string): Promise<void>;
   /** Resolves to the submitted run, or to null when the submission was queued. Rejects when the server refuses it. */
   submitRun(runId: string, submission: RunSubmission): Promise<RunDetail | null>;
+  /** Removes the queued submission of a run, with its refusal. */
+  cancelSubmission(runId: string): Promise<void>;
   /** Clears the refusal of an unsent run and resolves after a new attempt. */
   retryUpload(runId: string): Promise<void>;
   /** Uploads an unsent run outside its race. Resolves to the run's id, which is new if the server knew the old one. */
@@ -75,6 +77,10 @@ export function createRunActions(
       await repository.saveChanges();
       void uploader.uploadPending();
       return submittedRun;
+    },
+    cancelSubmission(runId) {
+      repository.setAction(runId, null);
+      return repository.saveChanges();
     },
     async saveAsFreeRun(runId) {
       let run = repository.findRun(runId);
