@@ -5,6 +5,7 @@ export class FakeWebSocket {
   readonly url: string;
   isClosed = false;
   onmessage: ((event: { data: string }) => void) | null = null;
+  onopen: (() => void) | null = null;
   onclose: (() => void) | null = null;
 
   constructor(url: string) {
@@ -15,6 +16,12 @@ export class FakeWebSocket {
   close() {
     this.isClosed = true;
     this.onclose?.();
+  }
+
+  /** Like React Native on Android, it also opens a socket that was closed during the handshake. */
+  completeHandshake() {
+    this.isClosed = false;
+    this.onopen?.();
   }
 
   receiveMessage(message: object) {

@@ -73,3 +73,24 @@ test('does not reconnect after unsubscribing', () => {
 
   expect(FakeWebSocket.instances).toHaveLength(1);
 });
+
+test('closes a socket that opens after unsubscribing', () => {
+  const unsubscribe = subscribeToRanking(SOCKET_URL, jest.fn());
+  unsubscribe();
+
+  getLatestSocket().completeHandshake();
+
+  expect(getLatestSocket().isClosed).toBe(true);
+});
+
+test('returns to the shortest reconnect delay after a message', () => {
+  subscribeToRanking(SOCKET_URL, jest.fn());
+  getLatestSocket().close();
+  jest.advanceTimersByTime(1000);
+  getLatestSocket().receiveMessage(view);
+
+  getLatestSocket().close();
+  jest.advanceTimersByTime(1000);
+
+  expect(FakeWebSocket.instances).toHaveLength(3);
+});

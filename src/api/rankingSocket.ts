@@ -28,6 +28,19 @@ export function buildRankingSocketUrl(apiUrl: string, slug: string, query: Ranki
   return client.buildUrl({ baseURL, url: '/public/{slug}/ranking/live', path: { slug }, query });
 }
 
+/** The view of this URL has an empty page, and the athlete with `bib` as its pinned row. */
+export function buildAthleteSocketUrl(apiUrl: string, slug: string, bib: number): string {
+  return buildRankingSocketUrl(apiUrl, slug, { limit: 0, pinnedBib: bib });
+}
+
+function discardSocket(socket: WebSocket): void {
+  socket.onclose = null;
+  socket.onmessage = null;
+  // React Native on Android ignores close() during the handshake, and the socket then opens.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 /** The random factor spreads out the clients of a server that restarted. */
 function calculateReconnectDelayMs(failureCount: number): number {
   const maxDelayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
@@ -57,9 +70,7 @@ export function subscribeToRanking(url: string, onView: (view: RankingView) => v
 
   function closeSocket(): void {
     clearTimeout(timer);
-    socket.onclose = null;
-    socket.onmessage = null;
-    socket.close();
+    discardSocket(socket);
   }
 
   function restartMessageTimeout(): void {

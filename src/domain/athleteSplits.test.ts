@@ -1,6 +1,6 @@
 import { buildRace } from '../../tests/builders';
 import { buildAthleteSplits, buildRankingRow } from '../../tests/rankingBuilders';
-import { calculateLegPaces, selectPassages } from './athleteSplits';
+import { calculateLegPaces, findSplitsNotice, selectPassages } from './athleteSplits';
 
 const { checkpoints } = buildRace();
 
@@ -21,4 +21,21 @@ test('leaves the untimed checkpoints out of a manual result', () => {
 
   expect(passages.checkpoints.map(({ order }) => order)).toEqual([0, 1, 5]);
   expect(passages.passageTimesS).toEqual([0, 300, 1500]);
+});
+
+test.each([
+  { section: 'finished', expected: null },
+  { section: 'underReview', expected: 'underReview' },
+  { section: 'dq', expected: 'dq' },
+] as const)('splits in section $section have the notice $expected', ({ section, expected }) => {
+  expect(findSplitsNotice(buildAthleteSplits({ row: buildRankingRow({ section }) }), 'running')).toBe(expected);
+});
+
+test.each([
+  { raceStatus: 'running', expected: 'notStarted' },
+  { raceStatus: 'closed', expected: 'didNotStart' },
+] as const)('splits without passages in a $raceStatus race have the notice $expected', ({ raceStatus, expected }) => {
+  const splits = buildAthleteSplits({ row: buildRankingRow({ section: 'notStarted' }), passageTimesS: [] });
+
+  expect(findSplitsNotice(splits, raceStatus)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import type { AthleteSplits, RaceCheckpoint } from '../api/generated';
+import type { AthleteSplits, RaceCheckpoint, RaceStatus } from '../api/generated';
 import { findLeg, type PassageTimesS } from './checkpoints';
 import { calculatePaceSPerKm } from './units';
 
@@ -11,6 +11,16 @@ export interface Passages {
 export interface LegPace {
   endDistanceM: number;
   paceSPerKm: number;
+}
+
+export type SplitsNotice = 'dq' | 'underReview' | 'manual' | 'notStarted' | 'didNotStart';
+
+/** Returns the reason that the splits are not an ordinary GPS result, or null. */
+export function findSplitsNotice({ row, passageTimesS }: AthleteSplits, raceStatus: RaceStatus): SplitsNotice | null {
+  if (row.section === 'dq' || row.section === 'underReview') return row.section;
+  if (row.isManual) return 'manual';
+  if (passageTimesS.length > 0) return null;
+  return raceStatus === 'closed' ? 'didNotStart' : 'notStarted';
 }
 
 /** A manual time lists the start and the timed checkpoints only: the others were not tracked, so not missed. */

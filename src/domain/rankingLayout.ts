@@ -8,8 +8,6 @@ const PAGE_STEP_ROW_COUNT = 20;
 export const PAGE_ROW_COUNT = 3 * PAGE_STEP_ROW_COUNT;
 /** The server's maximum for the `limit` parameter. */
 export const MAX_PAGE_ROW_COUNT = 200;
-/** More segments than this are too narrow to tell apart, so a row's checkpoint bar becomes continuous. */
-export const MAX_SEGMENT_COUNT = 10;
 
 export type EmptyPageReason = 'noAthletes' | 'noMatches' | 'noCategoryAthletes';
 

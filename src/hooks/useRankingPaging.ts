@@ -6,7 +6,6 @@ import type { RankingSummary, RankingView } from '../api/generated';
 
 // A fast scroll passes many pages, and only the last one is worth a request.
 export const PAGE_DEBOUNCE_MS = 150;
-export const SEARCH_DEBOUNCE_MS = 300;
 
 export interface RankingFilter {
   categoryId: string | undefined;

@@ -1,6 +1,8 @@
 /** Ranking wording that the app and the public page share. */
 import type { AthleteSplits, RankingRow, Units } from '../api/generated';
+import type { SplitsNotice } from '../domain/athleteSplits';
 import { formatElapsedTime, formatPaceValue, joinDetails } from '../domain/format';
+import { getLivePositionChange } from '../domain/rankingRow';
 import { t } from '.';
 import { type CheckpointDistance, formatCheckpointName, formatOrdinal, formatSpokenDuration } from './labels';
 
@@ -32,6 +34,10 @@ export function formatDataAge(ageMs: number): string {
 
 export function formatLastCheckpoint(row: RankingRow, checkpoints: CheckpointDistance[], units: Units): string | null {
   return row.lastCheckpointOrder === null ? null : formatCheckpointName(checkpoints, row.lastCheckpointOrder, units);
+}
+
+export function getSplitsNoticeText(notice: SplitsNotice): { title: string; message: string } {
+  return { title: t(`ranking.splits.${notice}.title`), message: t(`ranking.splits.${notice}.message`) };
 }
 
 function formatCategory({ row, categoryPosition }: AthleteSplits): string | null {
@@ -71,6 +77,7 @@ export function formatResultMetrics(
 
 /** Formats "11th, bib 27, Nora Velde, Km 3, 14 minutes 39 seconds", for screen readers. */
 export function formatSpokenRow(row: RankingRow, checkpoints: CheckpointDistance[], units: Units): string {
+  const positionChange = getLivePositionChange(row);
   return [
     row.position === null ? t(`ranking.sections.${row.section}`) : formatOrdinal(row.position),
     t('ranking.spoken.bib', { bib: row.bib }),
@@ -78,8 +85,8 @@ export function formatSpokenRow(row: RankingRow, checkpoints: CheckpointDistance
     formatLastCheckpoint(row, checkpoints, units),
     row.timeS !== null && formatSpokenDuration(row.timeS),
     row.isManual && t('ranking.spoken.manual'),
-    row.positionChange > 0 && t('ranking.spoken.gained', { count: row.positionChange }),
-    row.positionChange < 0 && t('ranking.spoken.lost', { count: -row.positionChange }),
+    positionChange > 0 && t('ranking.spoken.gained', { count: positionChange }),
+    positionChange < 0 && t('ranking.spoken.lost', { count: -positionChange }),
   ]
     .filter(Boolean)
     .join(', ');

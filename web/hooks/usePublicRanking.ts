@@ -2,10 +2,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getPublicRaceQueryKey, getPublicRankingOptions } from '../../src/api/generated/@tanstack/react-query.gen';
+import { isNotFoundError } from '../../src/api/notFoundError';
 import { RANKING_POLL_INTERVAL_MS, useRankingPush } from '../../src/api/rankingPush';
 import { buildRankingSocketUrl } from '../../src/api/rankingSocket';
 import { type LatestView, type RankingFilter, useLatestView, usePageOffset } from '../../src/hooks/useRankingPaging';
-import { isNotFoundError } from '../apiErrors';
 import { usePageLimit } from './useRowMetrics';
 
 export interface PublicRanking extends LatestView {

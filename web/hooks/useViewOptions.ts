@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import type { PublicRace, Units } from '../../src/api/generated';
+import { MAX_SEARCH_LENGTH, SEARCH_DEBOUNCE_MS } from '../../src/domain/search';
 import { useDebouncedValue } from '../../src/hooks/useDebouncedValue';
-import { type RankingFilter, SEARCH_DEBOUNCE_MS } from '../../src/hooks/useRankingPaging';
+import type { RankingFilter } from '../../src/hooks/useRankingPaging';
 
-/** The server's maximum for the `search` parameter. */
-export const MAX_SEARCH_LENGTH = 80;
 const BIB_PATTERN = /^\d{1,9}$/;
 
 export interface ViewOptions {

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
 import { getPublicRaceOptions } from '../../src/api/generated/@tanstack/react-query.gen';
+import { isNotFoundError } from '../../src/api/notFoundError';
 import { RANKING_POLL_INTERVAL_MS } from '../../src/api/rankingPush';
 import { t } from '../../src/i18n';
-import { isNotFoundError } from '../apiErrors';
 import { LoadFailurePanel, StatePanel } from '../components/common/StatePanel';
 import { TopBar } from '../components/common/TopBar';
 import { RacePage } from './RacePage';

@@ -30,7 +30,7 @@ export function RacePage({ slug, race }: { slug: string; race: PublicRace }): Re
   const ranking = usePublicRanking(slug, options.filter);
   const Layout = useMediaQuery(WIDE_LAYOUT_QUERY) ? WideLayout : NarrowLayout;
   const { selectedBib, units } = options;
-  const { summary, view, receivedAtMs } = ranking;
+  const { summary, receivedAtMs } = ranking;
   const fitsOnePage = summary !== undefined && summary.athleteCount <= MAX_PAGE_ROW_COUNT;
 
   return (
@@ -49,7 +49,6 @@ export function RacePage({ slug, race }: { slug: string; race: PublicRace }): Re
             slug={slug}
             race={race}
             bib={selectedBib}
-            row={view?.page.rows.find(({ bib }) => bib === selectedBib)}
             units={units}
             onClose={() => options.setSelectedBib(undefined)}
           />

@@ -111,12 +111,12 @@
 }
 
 .bar > span,
-.bar[data-passed='true'] {
+.bar[data-state='passed'] {
   border-radius: 999px;
   background: var(--barColor, var(--brandStroke));
 }
 
-.bar[data-missed='true'] {
+.bar[data-state='missed'] {
   border: 1px solid var(--brandStroke);
   background: none;
 }

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 
 import type { RaceDetail, RankingRow } from '../../api/generated';
 import { formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../domain/format';
+import { getLivePositionChange, hasRankedTime } from '../../domain/rankingRow';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatLastCheckpoint, formatSpokenRow } from '../../i18n/rankingLabels';
@@ -23,7 +24,8 @@ interface AthleteRowProps {
   isPinned?: boolean;
 }
 
-function PositionChange({ change }: { change: number }): ReactElement {
+function PositionChange({ change }: { change: number }): ReactElement | null {
+  if (change === 0) return null;
   const color = change > 0 ? 'success' : 'danger';
   return (
     <Row gap={1}>
@@ -39,7 +41,7 @@ function RowResult({ row }: { row: RankingRow }): ReactElement | null {
   const styles = useStyles();
   const units = useUnits();
   if (row.section === 'notStarted') return null;
-  if (row.position === null || !row.timeS) return <SectionTag section={row.section} />;
+  if (!hasRankedTime(row)) return <SectionTag section={row.section} />;
   return (
     <Column align="flex-end">
       <AppText variant="metricSm" maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}>
@@ -72,8 +74,7 @@ export const AthleteRow = memo(function AthleteRow({ race, row, isPinned }: Athl
         { height: isPinned ? rowHeight + 2 * PINNED_BORDER_WIDTH : rowHeight },
       ]}
     >
-      {/* Everyone shares position 1 at the start line. */}
-      <PositionPlate position={row.position} canWinMedal={Boolean(row.lastCheckpointOrder)} />
+      <PositionPlate position={row.position} canWinMedal={hasRankedTime(row)} />
       <BibTag bib={row.bib} />
       <Column flex={1} gap={2} style={styles.athlete}>
         <Row gap={6}>
@@ -81,7 +82,7 @@ export const AthleteRow = memo(function AthleteRow({ race, row, isPinned }: Athl
             {row.name}
           </AppText>
           {isOwn && <OwnMark />}
-          {row.section === 'onCourse' && row.positionChange !== 0 && <PositionChange change={row.positionChange} />}
+          <PositionChange change={getLivePositionChange(row)} />
         </Row>
         <Row gap={ROW_GAP}>
           {row.lastCheckpointOrder !== null && !hasLargeText && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { RankingRow } from '../../api/generated';
-import { MAX_SEGMENT_COUNT } from '../../domain/rankingLayout';
+import { calculateCheckpointProgress, type SegmentState } from '../../domain/rankingRow';
 import { useTheme } from '../../theme';
 
 interface CheckpointBarProps {
@@ -10,29 +10,26 @@ interface CheckpointBarProps {
   checkpointCount: number;
 }
 
-/** One segment for each checkpoint after the start: filled when passed, outlined when missed. */
 export function CheckpointBar({ row, checkpointCount }: CheckpointBarProps): ReactElement {
   const { colors } = useTheme();
-  const segmentCount = checkpointCount - 1;
-  const lastOrder = row.lastCheckpointOrder ?? 0;
-  const color = row.section === 'finished' ? colors.success : colors.brandStroke;
+  const { passedPercent, segmentStates } = calculateCheckpointProgress(row, checkpointCount);
+  const stateStyles: Record<SegmentState, ViewStyle> = {
+    passed: { backgroundColor: row.section === 'finished' ? colors.success : colors.brandStroke },
+    missed: { borderWidth: 1, borderColor: colors.brandStroke },
+    later: { backgroundColor: colors.borderSubtle },
+  };
 
-  function getSegmentStyle(order: number): ViewStyle {
-    if (row.missedCheckpointOrders.includes(order)) return { borderWidth: 1, borderColor: colors.brandStroke };
-    return { backgroundColor: order <= lastOrder ? color : colors.borderSubtle };
-  }
-
-  if (segmentCount > MAX_SEGMENT_COUNT) {
+  if (!segmentStates) {
     return (
-      <View style={[styles.bar, { backgroundColor: colors.borderSubtle }]}>
-        <View style={[styles.bar, { width: `${(100 * lastOrder) / segmentCount}%`, backgroundColor: color }]} />
+      <View style={[styles.bar, stateStyles.later]}>
+        <View style={[styles.bar, stateStyles.passed, { width: `${passedPercent}%` }]} />
       </View>
     );
   }
   return (
     <View style={styles.bar}>
-      {Array.from({ length: segmentCount }, (_, index) => (
-        <View key={index} style={[styles.segment, getSegmentStyle(index + 1)]} />
+      {segmentStates.map((state, index) => (
+        <View key={index} style={[styles.segment, stateStyles[state]]} />
       ))}
     </View>
   );

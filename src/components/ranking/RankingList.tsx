@@ -74,7 +74,7 @@ export function RankingList(props: RankingListProps): ReactElement {
   function renderItem({ item: { row, rowIndex }, index }: ListRenderItemInfo<ListItem>): ReactElement {
     const sectionStart = sectionStarts.find((start) => start.rowIndex === rowIndex);
     return (
-      <RowTransition offsetY={getItemOffsetY(index)}>
+      <>
         {sectionStart && (
           <View style={[styles.sectionHeader, { height: sectionHeaderHeight }]}>
             <AppText role="heading" variant="label" color="textMuted">
@@ -82,8 +82,10 @@ export function RankingList(props: RankingListProps): ReactElement {
             </AppText>
           </View>
         )}
-        {row ? <AthleteRow race={race} row={row} /> : <SkeletonRow index={rowIndex} />}
-      </RowTransition>
+        <RowTransition offsetY={getItemOffsetY(index + 1) - rowHeight}>
+          {row ? <AthleteRow race={race} row={row} /> : <SkeletonRow index={rowIndex} />}
+        </RowTransition>
+      </>
     );
   }
 
@@ -100,7 +102,8 @@ export function RankingList(props: RankingListProps): ReactElement {
       keyExtractor={({ row, rowIndex }) => (row ? `bib-${row.bib}` : `index-${rowIndex}`)}
       renderItem={renderItem}
       ListHeaderComponent={
-        <View onLayout={onHeaderLayout}>
+        // Later pages have no podium rows, and a shorter header would shift the list.
+        <View onLayout={onHeaderLayout} style={page.offset > 0 && { minHeight: headerHeight }}>
           {podiumRowCount > 0 ? <ResultsPodium race={race} rows={podiumRows} /> : <ColumnHeader />}
         </View>
       }

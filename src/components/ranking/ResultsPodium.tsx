@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import type { RaceDetail, RankingRow } from '../../api/generated';
 import { formatElapsedTime, formatInitials, formatPaceWithUnit, joinDetails } from '../../domain/format';
+import { hasRankedTime } from '../../domain/rankingRow';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatSpokenRow } from '../../i18n/rankingLabels';
@@ -53,7 +54,7 @@ function PodiumStep({ race, row, rowIndex }: PodiumStepProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
-  if (!row?.position || row.timeS === null) {
+  if (!row || !hasRankedTime(row)) {
     return <View style={[styles.step, styles.block, { height: BLOCK_HEIGHTS[rowIndex] }]} />;
   }
   const isWinner = row.position === 1;
@@ -103,7 +104,7 @@ function PodiumStep({ race, row, rowIndex }: PodiumStepProps): ReactElement {
   );
 }
 
-/** `rows` are the first finishers, at most PODIUM_ROW_COUNT. The podium keeps its height without them. */
+/** `rows` are the first finishers, at most PODIUM_ROW_COUNT. A step without a row is an empty block. */
 export function ResultsPodium({ race, rows }: { race: RaceDetail; rows: RankingRow[] }): ReactElement {
   return (
     <Row gap={8} align="flex-end" style={useStyles().podium}>

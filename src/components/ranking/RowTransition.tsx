@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } 
 import { Animated } from 'react-native';
 
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { durationMs } from '../../theme';
+import { durationMs, useTheme } from '../../theme';
 
 interface RowTransitionProps {
   /** The row's distance from the first row. */
@@ -10,8 +10,9 @@ interface RowTransitionProps {
   children: ReactNode;
 }
 
-/** Slides a row from its previous offset when the order changes. */
+/** Slides a row from its previous offset when the order changes. It is opaque, because rows overlap while they move. */
 export function RowTransition({ offsetY, children }: RowTransitionProps): ReactElement {
+  const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(0));
   const previousOffsetY = useRef(offsetY);
@@ -24,5 +25,9 @@ export function RowTransition({ offsetY, children }: RowTransitionProps): ReactE
     Animated.timing(translateY, { toValue: 0, duration: durationMs.reorder, useNativeDriver: true }).start();
   }, [isMotionReduced, offsetY, translateY]);
 
-  return <Animated.View style={{ transform: [{ translateY }] }}>{children}</Animated.View>;
+  return (
+    <Animated.View style={{ backgroundColor: colors.background, transform: [{ translateY }] }}>
+      {children}
+    </Animated.View>
+  );
 }

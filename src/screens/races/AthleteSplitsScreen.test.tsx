@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { addRaceRoutes } from '../../../dev/inMemoryApi/raceRoutes';
 import { addAthleteSplitsRoute } from '../../../dev/inMemoryApi/rankingRoutes';
 import { buildRace } from '../../../tests/builders';
-import { buildAthleteSplits, buildRankingRow } from '../../../tests/rankingBuilders';
+import { getLatestSocket } from '../../../tests/fakeWebSocket';
+import { buildAthleteSplits, buildRankingRow, buildRankingView } from '../../../tests/rankingBuilders';
 import { renderApp } from '../../../tests/renderApp';
 import { createTestEnvironment } from '../../../tests/testEnvironment';
 import type { AthleteSplits } from '../../api/generated';
@@ -44,4 +45,29 @@ test('says when the athlete has left the race', async () => {
   await renderSplits([]);
 
   expect(await screen.findByText('This athlete is no longer in the race.')).toBeVisible();
+});
+
+test('reloads the splits after a pushed passage', async () => {
+  const runningRow = buildRankingRow({ section: 'onCourse', lastCheckpointOrder: 2, timeS: 480 });
+  const splits = buildAthleteSplits({ row: runningRow });
+  await renderSplits([splits]);
+  await screen.findByLabelText('At Km 2 8:00');
+  await act(async () => getLatestSocket().receiveMessage({ ...buildRankingView([]), pinnedRow: runningRow }));
+
+  splits.row = { ...runningRow, lastCheckpointOrder: 3, timeS: 720 };
+  getLatestSocket().receiveMessage({ pinnedRow: splits.row });
+
+  expect(await screen.findByLabelText('At Km 3 12:00')).toBeVisible();
+});
+
+test('hides the splits of an athlete who is removed while they are open', async () => {
+  const athletes = [buildAthleteSplits()];
+  await renderSplits(athletes);
+  await screen.findByText('Teo Marlund');
+
+  athletes.pop();
+  getLatestSocket().receiveMessage(buildRankingView([]));
+
+  expect(await screen.findByText('This athlete is no longer in the race.')).toBeVisible();
+  expect(screen.queryByText('Teo Marlund')).toBeNull();
 });

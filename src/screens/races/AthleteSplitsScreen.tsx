@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { getAthleteSplitsOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { RANKING_POLL_INTERVAL_MS } from '../../api/rankingPush';
+import { isNotFoundError } from '../../api/notFoundError';
 import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
 import { AthletePassages } from '../../components/ranking/AthletePassages';
 import { AthleteResultCard } from '../../components/ranking/AthleteResultCard';
+import { useAthleteSplits } from '../../hooks/useAthleteSplits';
 import { useRace } from '../../hooks/useRace';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
@@ -23,12 +22,11 @@ const skeleton = (
 export function AthleteSplitsScreen({ route }: StackScreenProps<'AthleteSplits'>): ReactElement {
   const { raceId, bib } = route.params;
   const raceQuery = useRace(raceId);
-  const splitsQuery = useQuery({
-    ...getAthleteSplitsOptions({ path: { race_id: raceId, bib } }),
-    refetchInterval: RANKING_POLL_INTERVAL_MS,
-  });
+  const splitsQuery = useAthleteSplits(raceId, raceQuery.data?.publicSlug, bib);
+  // A removed or deleted athlete must not stay on the screen as stale data.
+  const currentSplits = isNotFoundError(splitsQuery.error) ? undefined : splitsQuery.data;
   const combinedQuery = {
-    data: raceQuery.data && splitsQuery.data && { race: raceQuery.data, splits: splitsQuery.data },
+    data: raceQuery.data && currentSplits && { race: raceQuery.data, splits: currentSplits },
     error: splitsQuery.error ?? raceQuery.error,
     isFetching: splitsQuery.isFetching || raceQuery.isFetching,
     refetch: () => Promise.all([splitsQuery.refetch(), raceQuery.refetch()]),

@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
 
 import type { RankingRow } from '../../../src/api/generated';
-import { MAX_SEGMENT_COUNT } from '../../../src/domain/rankingLayout';
+import { calculateCheckpointProgress } from '../../../src/domain/rankingRow';
 
-/** One segment for each checkpoint after the start. The text beside it names the last checkpoint for screen readers. */
+/** The text beside the bar names the last checkpoint for screen readers. */
 export function CheckpointBar({ row, checkpointCount }: { row: RankingRow; checkpointCount: number }): ReactElement {
-  const segmentCount = checkpointCount - 1;
-  const passedCount = row.lastCheckpointOrder ?? 0;
+  const { passedPercent, segmentStates } = calculateCheckpointProgress(row, checkpointCount);
   return (
     <span className="checkpoint-bar" data-section={row.section}>
-      {segmentCount > MAX_SEGMENT_COUNT ? (
-        <span className="bar">
-          <span style={{ width: `${(100 * passedCount) / segmentCount}%` }} />
-        </span>
+      {segmentStates ? (
+        segmentStates.map((state, index) => <span key={index} className="bar" data-state={state} />)
       ) : (
-        Array.from({ length: segmentCount }, (_, index) => (
-          <span
-            key={index}
-            className="bar"
-            data-passed={index < passedCount}
-            data-missed={row.missedCheckpointOrders.includes(index + 1)}
-          />
-        ))
+        <span className="bar">
+          <span style={{ width: `${passedPercent}%` }} />
+        </span>
       )}
     </span>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { MAX_SEARCH_LENGTH } from '../../../src/domain/search';
 import { t } from '../../../src/i18n';
-import { MAX_SEARCH_LENGTH } from '../../hooks/useViewOptions';
 import { Icon } from '../common/Icon';
 
 export function SearchField({ text, onChange }: { text: string; onChange: (text: string) => void }): ReactElement {

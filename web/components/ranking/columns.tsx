@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { RaceCheckpoint, RankingRow, Units } from '../../../src/api/generated';
 import { formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../../src/domain/format';
+import { getLivePositionChange, hasRankedTime } from '../../../src/domain/rankingRow';
 import { t } from '../../../src/i18n';
 import { formatGap, formatLastCheckpoint } from '../../../src/i18n/rankingLabels';
 import { SectionTag } from '../common/Tag';
@@ -28,14 +29,14 @@ function renderName(row: RankingRow): ReactNode {
       <button type="button" aria-haspopup="dialog" className="athlete-name truncated">
         {row.name}
       </button>
-      <PositionChange change={row.positionChange} />
+      <PositionChange change={getLivePositionChange(row)} />
     </div>
   );
 }
 
 /** The mark of a manual time replaces `caption`. */
 function renderTime(row: RankingRow, caption: string | null = null): ReactNode {
-  if (row.position === null || row.timeS === null) return <SectionTag section={row.section} />;
+  if (!hasRankedTime(row)) return <SectionTag section={row.section} />;
   return (
     <>
       <div className="numeral">{formatElapsedTime(row.timeS)}</div>

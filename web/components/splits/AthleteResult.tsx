@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 
 import type { AthleteSplits, PublicRace, Units } from '../../../src/api/generated';
-import { selectPassages } from '../../../src/domain/athleteSplits';
+import { findSplitsNotice, selectPassages } from '../../../src/domain/athleteSplits';
 import { t } from '../../../src/i18n';
-import { formatAthleteDetails, formatGapCaption, formatResultMetrics } from '../../../src/i18n/rankingLabels';
+import {
+  formatAthleteDetails,
+  formatGapCaption,
+  formatResultMetrics,
+  getSplitsNoticeText,
+} from '../../../src/i18n/rankingLabels';
 import { MetricList } from '../common/MetricList';
 import { Notice } from '../common/Notice';
 import { SectionTag } from '../common/Tag';
@@ -24,16 +29,9 @@ interface AthleteResultProps {
   units: Units;
 }
 
-function findNoticeName({ row, passageTimesS }: AthleteSplits, race: PublicRace): keyof typeof NOTICE_TONES | null {
-  if (row.section === 'dq' || row.section === 'underReview') return row.section;
-  if (row.isManual) return 'manual';
-  if (passageTimesS.length > 0) return null;
-  return race.status === 'closed' ? 'didNotStart' : 'notStarted';
-}
-
 export function AthleteResult({ race, splits, units }: AthleteResultProps): ReactElement {
   const { row } = splits;
-  const noticeName = findNoticeName(splits, race);
+  const notice = findSplitsNotice(splits, race.status);
   return (
     <>
       <div className="card">
@@ -47,13 +45,7 @@ export function AthleteResult({ race, splits, units }: AthleteResultProps): Reac
         </div>
         <MetricList metrics={formatResultMetrics(splits, race.checkpoints, units)} />
       </div>
-      {noticeName && (
-        <Notice
-          tone={NOTICE_TONES[noticeName]}
-          title={t(`ranking.splits.${noticeName}.title`)}
-          message={t(`ranking.splits.${noticeName}.message`)}
-        />
-      )}
+      {notice && <Notice tone={NOTICE_TONES[notice]} {...getSplitsNoticeText(notice)} />}
       {splits.passageTimesS.length > 0 && (
         <>
           <div className="spread">

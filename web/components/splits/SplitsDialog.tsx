@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { type MouseEvent, type ReactElement, useEffect, useId, useRef } from 'react';
 
-import type { PublicRace, RankingRow, Units } from '../../../src/api/generated';
+import type { PublicRace, Units } from '../../../src/api/generated';
 import { getPublicAthleteSplitsOptions } from '../../../src/api/generated/@tanstack/react-query.gen';
-import { RANKING_POLL_INTERVAL_MS } from '../../../src/api/rankingPush';
+import { isNotFoundError } from '../../../src/api/notFoundError';
+import { RANKING_POLL_INTERVAL_MS, useSplitsPush } from '../../../src/api/rankingPush';
+import { buildAthleteSocketUrl } from '../../../src/api/rankingSocket';
 import { t } from '../../../src/i18n';
-import { isNotFoundError } from '../../apiErrors';
 import { Icon } from '../common/Icon';
 import { ConnectionLostNotice } from '../common/Notice';
 import { LoadFailurePanel, StatePanel } from '../common/StatePanel';
@@ -15,17 +16,13 @@ interface SplitsContentProps {
   slug: string;
   race: PublicRace;
   bib: number;
-  /** The athlete's row, if it is on the loaded page. A pushed passage or result reloads the splits. */
-  row: RankingRow | undefined;
   units: Units;
 }
 
-function SplitsContent({ slug, race, bib, row, units }: SplitsContentProps): ReactElement {
-  const { data, error, refetch } = useQuery({
-    ...getPublicAthleteSplitsOptions({ path: { slug, bib } }),
-    refetchInterval: RANKING_POLL_INTERVAL_MS,
-  });
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, row?.timeS, row?.section]);
+function SplitsContent({ slug, race, bib, units }: SplitsContentProps): ReactElement {
+  const options = getPublicAthleteSplitsOptions({ path: { slug, bib } });
+  const { data, error, refetch } = useQuery({ ...options, refetchInterval: RANKING_POLL_INTERVAL_MS });
+  useSplitsPush(options.queryKey, buildAthleteSocketUrl(location.origin, slug, bib));
 
   if (isNotFoundError(error)) {
     return (
