@@ -2,6 +2,7 @@ import { subDays, subWeeks } from 'date-fns';
 
 import { abortRequests } from '../support/capture';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { hoverWeek, tapWeek } from '../support/progress';
 import { createFreeRun } from '../support/runs';
 
 test('a tap on a week shows its figures', async ({ page }) => {
@@ -9,7 +10,19 @@ test('a tap on a week shows its figures', async ({ page }) => {
   await createFreeRun(user, { distanceM: 3000, paceSPerKm: 360, startedAt: subWeeks(new Date(), 2) });
   await openApp(page, user, '/progress');
 
-  await pressButton(page, /1 run, 3\.0 km/);
+  await tapWeek(page, 9);
+
+  await expect(page.getByLabel('Average pace 6:00 /km')).toBeVisible();
+});
+
+test('a drag across the chart shows the week under the finger', async ({ page }) => {
+  const user = await createUser();
+  await createFreeRun(user, { distanceM: 3000, paceSPerKm: 360, startedAt: subWeeks(new Date(), 6) });
+  await openApp(page, user, '/progress');
+
+  await hoverWeek(page, 10);
+  await page.mouse.down();
+  await hoverWeek(page, 5);
 
   await expect(page.getByLabel('Average pace 6:00 /km')).toBeVisible();
 });

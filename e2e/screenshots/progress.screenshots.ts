@@ -5,6 +5,7 @@ import { type Progress, withdrawFromRace } from '../../src/api/generated';
 import { API_URL } from '../support/addresses';
 import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
 import { createUser, locateText, openApp, pressButton, test } from '../support/fixtures';
+import { tapWeek } from '../support/progress';
 import { createFreeRun, runRace } from '../support/runs';
 import { createRaceEntry, holdFinish, startRun } from '../support/runScreens';
 import { runDistance } from '../support/simulator';
@@ -38,7 +39,7 @@ test('chart and history', async ({ page }) => {
 
   await openApp(page, user, '/progress');
   await captureWithText(page, '226.7', 'progress-loaded');
-  await pressButton(page, /20\.2 km/);
+  await tapWeek(page, 8);
   await captureScreen(page, 'progress-week-selected');
 
   await abortRequests(page, '/**');
@@ -58,7 +59,8 @@ test('extreme charts in miles', async ({ page }) => {
 
   await overrideWeeks(page, DISTANCES_KM.with(9, 200));
   await page.reload();
-  await pressButton(page, /124\.2 mi/);
+  await page.getByRole('slider', { name: /124\.2 mi/ }).waitFor();
+  await tapWeek(page, 9);
   await captureScreen(page, 'progress-200-km-week');
 });
 

@@ -43,6 +43,15 @@ test('omits a zero decimal from a short distance', () => {
 });
 
 test.each([
+  [21_097.5, 'km', '21.1 km'],
+  [42_195, 'km', '42.2 km'],
+  [42_195, 'mi', '26.2 mi'],
+  [16_093, 'mi', '10 mi'],
+] as const)('rounds a course of %d m in %s to %s', (distanceM, units, expectedText) => {
+  expect(formatShortDistance(distanceM, units)).toBe(expectedText);
+});
+
+test.each([
   ['Ada de Vries', 'AV'],
   ['élan', 'É'],
 ])('abbreviates %s to %s', (name, expected) => {

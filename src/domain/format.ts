@@ -39,9 +39,9 @@ export function formatDistanceWithUnit(distanceM: number, units: Units, decimalC
   return `${formatDistanceValue(distanceM, units, decimalCount)} ${units}`;
 }
 
-/** Formats a distance with at most one decimal: "10 km", "21.1 km". */
+/** Formats the length of a course or a target, rounded to at most one decimal: "10 km", "21.1 km". */
 export function formatShortDistance(distanceM: number, units: Units): string {
-  return `${Number(formatDistanceValue(distanceM, units, 1))} ${units}`;
+  return `${Math.round((distanceM * 10) / METERS_PER_UNIT[units]) / 10} ${units}`;
 }
 
 /** Returns the first letters of the first and last words of `name`. */

@@ -18,3 +18,9 @@ export function formatNearDistance(distanceM: number, units: Units): string {
   const { value, unit } = formatNearDistanceParts(distanceM, units);
   return `${value} ${unit}`;
 }
+
+/** Formats in meters or feet at any size. */
+export function formatSmallUnitDistance(distanceM: number, units: Units): string {
+  const { unit, metersPerUnit } = SMALL_UNITS[units];
+  return `${Math.round(distanceM / metersPerUnit)} ${unit}`;
+}

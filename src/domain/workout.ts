@@ -43,7 +43,7 @@ export interface Workout {
   points: WorkoutPoint[] | null;
 }
 
-export type WorkoutUpload = Omit<ImportWorkoutData['body'], 'raceId' | 'replaceFinish'>;
+type WorkoutUpload = Omit<ImportWorkoutData['body'], 'raceId' | 'replaceFinish'>;
 
 export interface MeasuredWorkout extends Pick<Workout, 'id' | 'activity' | 'startedAtMs'> {
   routeStatus: 'available' | 'missing' | 'consentRequired';

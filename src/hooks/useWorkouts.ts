@@ -24,7 +24,10 @@ export function useWorkouts(): UseQueryResult<WorkoutReadResult> {
     queryFn: async () => {
       if (!hasRequestedAccess.current) await healthStore.requestAccess();
       hasRequestedAccess.current = true;
-      return healthStore.readWorkouts(getImportPeriodStartMs(clock.getTimeMs()));
+      const result = await healthStore.readWorkouts(getImportPeriodStartMs(clock.getTimeMs()));
+      // No dialog was shown, so the request is repeated once the health app is installed.
+      if (result.access === 'installRequired') hasRequestedAccess.current = false;
+      return result;
     },
     // Health data stays in memory only while the screen is open.
     gcTime: 0,

@@ -2,7 +2,7 @@ import { isSameYear, parseISO } from 'date-fns';
 
 import type { ChallengeSummary, Units } from '../api/generated';
 import { calculateCompletedFraction, type ChallengeDates } from '../domain/challenges';
-import { formatDateRange } from '../domain/dates';
+import { formatDateRange, formatDateTime } from '../domain/dates';
 import { formatDistanceValue, formatShortDistance } from '../domain/format';
 import { METERS_PER_UNIT } from '../domain/units';
 import { t } from '.';
@@ -37,10 +37,11 @@ export function formatRequiredDistance(distanceM: number, units: Units): string 
   return `${Math.ceil(((distanceM - ROUNDING_TOLERANCE_M) * 10) / METERS_PER_UNIT[units]) / 10} ${units}`;
 }
 
-/** Adds the year of `endDate` unless both dates are in the year of `today`. */
+/** Omits the year only if both dates are in the year of `today`. */
 export function formatChallengeDates({ startDate, endDate }: ChallengeDates, today: string): string {
   const start = parseISO(startDate);
   const end = parseISO(endDate);
+  if (!isSameYear(start, end)) return [start, end].map((date) => formatDateTime(date, 'dayMonthYear')).join(' – ');
   const range = formatDateRange(start, end);
-  return isSameYear(start, end) && isSameYear(end, parseISO(today)) ? range : `${range} ${end.getFullYear()}`;
+  return isSameYear(end, parseISO(today)) ? range : `${range} ${end.getFullYear()}`;
 }

@@ -1,6 +1,7 @@
 import type { CategoryBand, Units } from '../api/generated';
 import { type AgeRange, type AthleteGroup, includesAllAges, MAX_AGE } from '../domain/categoryBands';
 import { formatShortDistance, joinDetails } from '../domain/format';
+import { formatSmallUnitDistance } from '../domain/nearDistance';
 import { MAX_GPX_SIZE_MB } from '../domain/raceEditing';
 import { METERS_PER_UNIT } from '../domain/units';
 import { t } from '.';
@@ -34,7 +35,9 @@ export function suggestBandName({ sex, minAge, maxAge }: Omit<CategoryBand, 'nam
 }
 
 function formatCourseLength(distanceM: number, units: Units): string {
-  return distanceM < METERS_PER_UNIT.km ? `${distanceM} m` : formatShortDistance(distanceM, units);
+  return distanceM < METERS_PER_UNIT.km
+    ? formatSmallUnitDistance(distanceM, units)
+    : formatShortDistance(distanceM, units);
 }
 
 /** Words the `details` of a course_file_invalid error. */

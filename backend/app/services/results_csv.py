@@ -67,9 +67,14 @@ def _format_duration(duration_s: int | None) -> str | None:
     return f"{duration_s // 3600}:{duration_s // 60 % 60:02}:{duration_s % 60:02}"
 
 
+def _format_distance_mark(distance_m: float, units: Units) -> str:
+    """Format "Km 2.5" or "Mi 1.86", truncated to two decimals as in the app."""
+    return f"{units.capitalize()} {floor(round(100 * distance_m / METERS_PER_UNIT[units], 3)) / 100:g}"
+
+
 def _build_header(race: Race, units: Units) -> list[str]:
     checkpoint_names = [
-        *(f"Km {checkpoint.distance_from_start_m / METERS_PER_KM:g}" for checkpoint in race.checkpoints[1:-1]),
+        *(_format_distance_mark(checkpoint.distance_from_start_m, units) for checkpoint in race.checkpoints[1:-1]),
         "Finish",
     ]
     return [

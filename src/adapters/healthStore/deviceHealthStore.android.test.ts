@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   getGrantedPermissions,
@@ -78,6 +79,12 @@ async function readSession(overrides: object) {
   return (await adapter.readWorkouts(0)).workouts[0];
 }
 
+async function renderImport() {
+  const environment = await createImportEnvironment();
+  Object.assign(environment.adapters.healthStore, adapter);
+  await renderApp(environment, 'ImportWorkout');
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(getSdkStatus).mockResolvedValue(3);
@@ -119,6 +126,20 @@ describe('access', () => {
 
     expect(await adapter.readWorkouts(0)).toEqual({ access, workouts: [] });
     expect(initialize).not.toHaveBeenCalled();
+  });
+
+  test('is requested on the return from installing Health Connect', async () => {
+    jest.mocked(getSdkStatus).mockResolvedValue(2);
+    jest.mocked(getGrantedPermissions).mockResolvedValue([]);
+    await renderImport();
+    await screen.findByText('Get Health Connect');
+
+    await act(async () => focusManager.setFocused(false));
+    jest.mocked(getSdkStatus).mockResolvedValue(3);
+    await act(async () => focusManager.setFocused(true));
+
+    await screen.findByText('Allow access to workouts');
+    expect(requestPermission).toHaveBeenCalledTimes(1);
   });
 
   test('opens the settings of an installed Health Connect', async () => {
@@ -213,9 +234,7 @@ describe('routes', () => {
 test('importing and submitting a Health Connect workout after route consent gives a result with splits', async () => {
   serveSession({ exerciseRoute: { type: 'CONSENT_REQUIRED', route: [] } });
   mockRequestRoute.mockResolvedValue(buildLocations(2600, 0));
-  const environment = await createImportEnvironment();
-  Object.assign(environment.adapters.healthStore, adapter);
-  await renderApp(environment, 'ImportWorkout');
+  await renderImport();
 
   await pressRadio(/Tap to allow access to this route/);
   await screen.findByRole('radio', { name: /Outdoor run/, checked: true });

@@ -24,14 +24,16 @@ export function ChallengeCard({ challenge, today }: ChallengeProps): ReactElemen
       <Row gap={12}>
         <IconDisc icon={icon} tone={tone} size={40} />
         <Column flex={1} gap={2}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {challenge.name}
-          </AppText>
+          <Row gap={8} align="flex-start">
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+              {challenge.name}
+            </AppText>
+            <ChallengeTag challenge={challenge} today={today} activeTone="neutral" />
+          </Row>
           <AppText variant="caption" color="textMuted">
             {formatChallengeDates(challenge, today)}
           </AppText>
         </Column>
-        <ChallengeTag challenge={challenge} today={today} activeTone="neutral" />
       </Row>
       <Row align="baseline" style={styles.figures}>
         <AppText variant="metricMd">{formatAccumulatedValue(challenge, units)}</AppText>
@@ -52,6 +54,7 @@ export function ChallengeCard({ challenge, today }: ChallengeProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  name: { flex: 1 },
   figures: { flexWrap: 'wrap', columnGap: 6, marginTop: 12, marginBottom: 8 },
   target: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { WeekTotals } from '../../api/generated';
 import { formatDistanceValue, formatElapsedTime, formatPaceValue } from '../../domain/format';
@@ -8,8 +8,7 @@ import { calculateWeekPaceSPerKm } from '../../domain/weeks';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
-import { describeWeek, formatWeekDates, summarizeWeeks } from '../../i18n/progressLabels';
-import { createThemedStyles, radius } from '../../theme';
+import { formatWeekDates } from '../../i18n/progressLabels';
 import { Card, Row } from '../common';
 import { ChartFigure } from './ChartFigure';
 import { DistanceBars } from './DistanceBars';
@@ -17,6 +16,7 @@ import { PaceLine } from './PaceLine';
 import { PaceTrend } from './PaceTrend';
 import type { WeekScale } from './PlotFrame';
 import { WeekAxis } from './WeekAxis';
+import { WeekSelector } from './WeekSelector';
 
 const MIN_AXIS_WIDTH = 32;
 const AXIS_CHARACTER_WIDTH = 8;
@@ -26,14 +26,13 @@ function buildWeekScale(width: number, weekCount: number, tickLabels: string[]):
   return { width, axisWidth, columnWidth: (width - axisWidth) / weekCount };
 }
 
-/** Weekly distance and pace. It shows the current week until another is tapped; a second tap clears the choice. */
+/** Weekly distance and pace. It shows the current week until another is chosen; a second tap clears the choice. */
 export function WeeklyChart({ weeks }: { weeks: WeekTotals[] }): ReactElement | null {
-  const styles = useStyles();
   const units = useUnits();
   const { width, onLayout } = useLayoutSize();
-  const [tappedIndex, setTappedIndex] = useState<number | null>(null);
+  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
 
-  const selectedIndex = tappedIndex ?? weeks.length - 1;
+  const selectedIndex = chosenIndex ?? weeks.length - 1;
   const isCurrentWeek = selectedIndex === weeks.length - 1;
   const week = weeks[selectedIndex];
   const previousWeek = weeks[selectedIndex - 1];
@@ -44,7 +43,7 @@ export function WeeklyChart({ weeks }: { weeks: WeekTotals[] }): ReactElement | 
   const scale = buildWeekScale(width, weeks.length, [...distancePlot.tickLabels, ...pacePlot.tickLabels]);
   const totalDistanceM = weeks.reduce((sumM, { distanceM }) => sumM + distanceM, 0);
   const secondaryFigure =
-    tappedIndex === null
+    chosenIndex === null
       ? { label: t('progress.chart.total'), value: formatDistanceValue(totalDistanceM, units, 1), unit: units }
       : { label: t('progress.chart.runCount', { count: week.runCount }), value: formatElapsedTime(week.movingTimeS) };
 
@@ -59,10 +58,8 @@ export function WeeklyChart({ weeks }: { weeks: WeekTotals[] }): ReactElement | 
         />
         <ChartFigure variant="metricSm" align="flex-end" {...secondaryFigure} />
       </Row>
-      <View onLayout={onLayout}>
-        <View accessible role="img" aria-label={summarizeWeeks(weeks, units)}>
-          <DistanceBars plot={distancePlot} scale={scale} selectedIndex={selectedIndex} />
-        </View>
+      <View testID="weekly-plots" onLayout={onLayout}>
+        <DistanceBars plot={distancePlot} scale={scale} selectedIndex={selectedIndex} />
         <Row gap={8} style={styles.paceHeader}>
           <ChartFigure
             variant="metricMd"
@@ -74,27 +71,20 @@ export function WeeklyChart({ weeks }: { weeks: WeekTotals[] }): ReactElement | 
         </Row>
         <PaceLine plot={pacePlot} scale={scale} selectedIndex={selectedIndex} />
         <WeekAxis weeks={weeks} scale={scale} selectedIndex={selectedIndex} />
-        <Row align="stretch" style={[StyleSheet.absoluteFill, { left: scale.axisWidth }]}>
-          {weeks.map((columnWeek, index) => (
-            <Pressable
-              key={columnWeek.startDate}
-              role="button"
-              aria-label={describeWeek(columnWeek, units)}
-              aria-selected={index === selectedIndex}
-              onPress={() => setTappedIndex(index === tappedIndex ? null : index)}
-              style={({ pressed }) => [styles.column, pressed && styles.pressedColumn]}
-            />
-          ))}
-        </Row>
+        <WeekSelector
+          weeks={weeks}
+          scale={scale}
+          selectedIndex={selectedIndex}
+          onTap={(index) => setChosenIndex(index === chosenIndex ? null : index)}
+          onChange={setChosenIndex}
+        />
       </View>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { paddingBottom: 12 },
   distanceHeader: { flexWrap: 'wrap', columnGap: 12, marginBottom: 8 },
   paceHeader: { marginTop: 22, marginBottom: 12 },
-  column: { flex: 1, borderRadius: radius.tag },
-  pressedColumn: { opacity: 0.12, backgroundColor: colors.brand },
-}));
+});

@@ -29,6 +29,8 @@ const FINISHED_RACE: RunRace = {
   bib: 27,
 };
 
+const CHART_PAGE_X = 36;
+
 const TWO_PAGES_OF_RUNS = Array.from({ length: 21 }, (_, index) => buildRunListItem({ id: `run-${index}` }));
 
 async function createEnvironment({
@@ -50,6 +52,15 @@ async function disconnectPhone({ adapters }: TestEnvironment) {
   await act(async () => adapters.connectivity.setOnline(false));
 }
 
+/** Touches the chart at `startX` and moves to `endX`. Week 0 spans x = 32 to 52, and week 11 x = 252 to 272. */
+function touchChart(startX: number, endX = startX) {
+  fireEvent(screen.getByTestId('weekly-plots'), 'layout', { nativeEvent: { layout: { width: 272, height: 280 } } });
+  const chart = screen.getByRole('adjustable');
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: startX, pageX: CHART_PAGE_X + startX } });
+  fireEvent(chart, 'responderMove', { nativeEvent: { pageX: CHART_PAGE_X + endX } });
+  fireEvent(chart, 'responderRelease', { nativeEvent: { pageX: CHART_PAGE_X + endX } });
+}
+
 describe('chart', () => {
   const weeks = buildWeeks([20, 0, 28.1, 24.6], [340, 0, 326, 318]);
 
@@ -65,11 +76,42 @@ describe('chart', () => {
   test('shows the figures of a tapped week', async () => {
     await renderProgress(await createEnvironment({ weeks }));
 
-    await pressButton('14–20 Sep, 1 run, 20.0 km, 5:40 /km');
+    touchChart(200);
 
     expect(screen.getByLabelText('14–20 Sep 20.0 km')).toBeOnTheScreen();
     expect(screen.getByLabelText('1 run 1:53:20')).toBeOnTheScreen();
     expect(screen.getByLabelText('Average pace 5:40 /km')).toBeOnTheScreen();
+  });
+
+  test('returns to the total on a second tap', async () => {
+    await renderProgress(await createEnvironment({ weeks }));
+
+    touchChart(200);
+    touchChart(200, 205);
+
+    expect(screen.getByLabelText('12-week total 72.7 km')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [200, '14–20 Sep 20.0 km'],
+    [-30, '20–26 Jul 0.0 km'],
+  ])('follows a drag to x=%d', async (endX, expectedLabel) => {
+    await renderProgress(await createEnvironment({ weeks }));
+
+    touchChart(260, endX);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['decrement', '28 Sep – 4 Oct, 1 run, 28.1 km, 5:26 /km'],
+    ['increment', '5–11 Oct, 1 run, 24.6 km, 5:18 /km'],
+  ])('applies the screen reader action %s to the current week', async (actionName, expectedText) => {
+    await renderProgress(await createEnvironment({ weeks }));
+
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: expectedText });
   });
 
   test('breaks the pace line at an empty week', async () => {

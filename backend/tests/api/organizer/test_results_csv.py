@@ -96,6 +96,15 @@ async def test_pace_uses_the_units_of_the_organizer(client, create_user, create_
     assert row["Pace per mi"] == "0:08:03"
 
 
+async def test_checkpoint_names_use_the_units_of_the_organizer(client, create_user, create_race, create_registration):
+    race = await create_race(await create_user(units=Units.MILES))
+    await create_registration(race, passage_times_s=[0, 300])
+
+    (row,) = parse_rows(await client.get(f"/races/{race.id}/results.csv", headers=race.organizer.auth_headers))
+
+    assert row["Mi 0.62 time"] == "0:05:00"
+
+
 @pytest.mark.parametrize(
     ("name", "expected_cell"),
     [
