@@ -62,30 +62,6 @@ export function advanceTrack(state: TrackState, point: TrackPoint, pauses: reado
   return startSegment(state, [point], pauses);
 }
 
-/** Applies `step` to the lines of a route, in place. */
-export function applyStepToSegments(segments: TrackPoint[][], step: TrackStep): void {
-  if (step.outcome === 'replaces_segment') {
-    segments.pop();
-  }
-  if (step.outcome === 'continues_segment') {
-    segments.at(-1)?.push(...step.acceptedPoints);
-  } else if (step.outcome !== 'rejected') {
-    segments.push([...step.acceptedPoints]);
-  }
-}
-
-/** Returns the lines to draw for a whole track. Segments without length are left out. */
-export function buildRouteSegments(points: readonly TrackPoint[], pauses: readonly Pause[]): TrackPoint[][] {
-  const segments: TrackPoint[][] = [];
-  let state = INITIAL_TRACK_STATE;
-  for (const point of points) {
-    const step = advanceTrack(state, point, pauses);
-    applyStepToSegments(segments, step);
-    state = step.state;
-  }
-  return segments.filter(([first, ...rest]) => first && rest.some((point) => calculateDistanceM(first, point) > 0));
-}
-
 function isUsable(state: TrackState, point: TrackPoint, pauses: readonly Pause[]): boolean {
   const latestPoint = state.candidates.at(-1) ?? state.lastPoint;
   const isInOrder = latestPoint ? point.timeMs > latestPoint.timeMs : point.timeMs >= 0;

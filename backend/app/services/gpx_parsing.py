@@ -22,6 +22,8 @@ MAX_SEGMENT_GAP_M = 500
 MIN_POINT_COUNT = 2
 # The parser's memory grows with the depth.
 MAX_ELEMENT_DEPTH = 100
+# A Garmin route has an rtept only at each via point, and the road in between as rpt extension elements.
+ROUTE_POINT_TAGS = ("rtept", "rpt")
 
 
 class GpxErrorCause(StrEnum):
@@ -69,7 +71,7 @@ class _PointCollector:
             raise InvalidGpxError(GpxErrorCause.NOT_GPX, f"elements are nested more than {MAX_ELEMENT_DEPTH} deep")
         if local_name == "trkpt":
             self.track_segments[-1].append(_read_coordinate(attributes))
-        elif local_name == "rtept":
+        elif local_name in ROUTE_POINT_TAGS:
             self.routes[-1].append(_read_coordinate(attributes))
         elif local_name in ("trk", "trkseg"):
             self.track_segments.append([])
@@ -115,14 +117,17 @@ def _read_segments(data: bytes) -> list[list[Coordinate]]:
         raise InvalidGpxError(GpxErrorCause.HAS_DTD, "file has a DTD, which is not allowed") from error
     except ParseError as error:
         raise InvalidGpxError(GpxErrorCause.NOT_XML, f"file is not well-formed XML: {error}") from error
-    segments = collector.track_segments if any(collector.track_segments) else collector.routes
+    track_point_count = sum(len(segment) for segment in collector.track_segments)
+    has_route = any(collector.routes)
+    segments = collector.track_segments if track_point_count >= MIN_POINT_COUNT or not has_route else collector.routes
     return [segment for segment in segments if segment]
 
 
 def _read_coordinate(attributes: dict[str, str]) -> Coordinate:
     """Return NaN for a missing or malformed value, which _validate_points reports if the course uses the point."""
     try:
-        return Coordinate(float(attributes["lat"]), float(attributes["lon"]))
+        # Some exporters write the decimal comma of their locale.
+        return Coordinate(float(attributes["lat"].replace(",", ".")), float(attributes["lon"].replace(",", ".")))
     except (KeyError, ValueError):
         return Coordinate(nan, nan)
 

@@ -46,17 +46,31 @@ def build_course_index(course: Course) -> CourseIndex:
 def find_projections(
     course_index: CourseIndex, position: Position, min_progress_m: float, max_progress_m: float
 ) -> list[Projection]:
-    """Return the nearest sample of each pass of the course within MAX_OFFSET_M of position."""
+    """Return the nearest point of each pass of the course within MAX_OFFSET_M of position."""
     point = project_to_plane(course_index.origin, position)
     indexes = course_index.cells.get(_find_cell(point.east_m, point.north_m), ())
     start = bisect_left(indexes, min_progress_m / SAMPLE_SPACING_M)
     end = bisect_right(indexes, max_progress_m / SAMPLE_SPACING_M)
     offsets_m = {index: dist(point, course_index.samples[index]) for index in indexes[start:end]}
     return [
-        Projection(index * SAMPLE_SPACING_M, offset_m)
+        Projection(_interpolate_minimum_index(offsets_m, index) * SAMPLE_SPACING_M, offset_m)
         for index, offset_m in offsets_m.items()
         if offset_m <= MAX_OFFSET_M and offsets_m.get(index - 1, inf) > offset_m <= offsets_m.get(index + 1, inf)
     ]
+
+
+def is_same_location(course_index: CourseIndex, first_progress_m: float, second_progress_m: float) -> bool:
+    first = course_index.samples[round(first_progress_m / SAMPLE_SPACING_M)]
+    second = course_index.samples[round(second_progress_m / SAMPLE_SPACING_M)]
+    return dist(first, second) <= MAX_OFFSET_M
+
+
+def _interpolate_minimum_index(offsets_m: Mapping[int, float], index: int) -> float:
+    """Return the vertex of the parabola through the squared offsets around the local minimum at index."""
+    if index - 1 not in offsets_m or index + 1 not in offsets_m:
+        return index
+    before, minimum, after = offsets_m[index - 1] ** 2, offsets_m[index] ** 2, offsets_m[index + 1] ** 2
+    return index + (before - after) / (2 * ((before - minimum) + (after - minimum)))
 
 
 def _find_cell(east_m: float, north_m: float) -> tuple[int, int]:

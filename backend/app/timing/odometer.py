@@ -8,7 +8,7 @@ from app.timing.track_filter import TrackPoint
 MIN_STEP_M = 25
 SPEED_WINDOW_MS = 90_000
 MAX_READING_COUNT = 64
-MIN_MOVING_SPEED_MPS = 0.8
+MIN_MOVING_SPEED_MPS = 0.4
 DEFAULT_SPEED_MPS = 3.0
 SPEED_SMOOTHING_FACTOR = 0.15
 
@@ -26,6 +26,11 @@ class Odometer(NamedTuple):
     # Exponential average over the steps in which the runner moved.
     speed_mps: float = DEFAULT_SPEED_MPS
 
+    def measure_step_m(self, point: TrackPoint, moving_time_ms: int) -> float:
+        """Return the straight line from the last step to point, or 0 across a pause."""
+        has_paused = point.time_ms - self.point.time_ms > moving_time_ms - self.readings[-1].moving_time_ms
+        return 0 if has_paused else calculate_distance_m(self.point, point)
+
     def estimate_distance_m(self, moving_time_ms: int) -> float:
         """Return the distance from the last step until moving_time_ms at the runner's recent speed."""
         return self.speed_mps * (moving_time_ms - self.readings[-1].moving_time_ms) / 1000
@@ -39,13 +44,12 @@ def is_step_due(odometer: Odometer | None, point: TrackPoint) -> bool:
     return odometer is None or calculate_distance_m(odometer.point, point) >= MIN_STEP_M
 
 
-def advance_odometer(odometer: Odometer, point: TrackPoint, moving_time_ms: int, *, is_continuous: bool) -> Odometer:
+def advance_odometer(
+    odometer: Odometer, point: TrackPoint, moving_time_ms: int, step_m: float, *, is_continuous: bool
+) -> Odometer:
     """Add the step to point. is_continuous is False across a pause or a signal gap."""
     last_reading = odometer.readings[-1]
     duration_ms = moving_time_ms - last_reading.moving_time_ms
-    has_paused = point.time_ms - odometer.point.time_ms > duration_ms
-    step_m = 0 if has_paused else calculate_distance_m(odometer.point, point)
-
     readings = (*odometer.readings, Reading(moving_time_ms, last_reading.distance_m + step_m))
     while moving_time_ms - readings[1].moving_time_ms >= SPEED_WINDOW_MS or len(readings) > MAX_READING_COUNT:
         readings = readings[1:]

@@ -17,10 +17,12 @@ class RaceState:
     flags: tuple[ReviewFlag, ...] = ()
     last_point: TrackPoint | None = None
     odometer: Odometer | None = None
-    # Distance covered since the last passage, or since the run's start.
+
+    # Virtual races only: the distance run since the last passage.
     leg_distance_m: float = 0
 
     # The remaining fields apply to live races only.
+    # The part of the leg that moved_while_paused reports, which short_distance does not report again.
     leg_paused_distance_m: float = 0
     hypotheses: tuple[Hypothesis, ...] = START_HYPOTHESES
     last_matched_point: TrackPoint | None = None

@@ -6,6 +6,7 @@ from enum import StrEnum
 from math import ceil
 
 from app.timing.geo import calculate_distance_m
+from app.timing.moving_time import MovingClock
 from app.timing.odometer import SPEED_WINDOW_MS, Odometer
 from app.timing.track_filter import TrackPoint
 
@@ -46,9 +47,10 @@ class ReviewFlag:
 
 
 def check_pause(
-    before: TrackPoint, after: TrackPoint, unpaused_ms: int, speed_mps: float, checkpoint_index: int
+    before: TrackPoint, after: TrackPoint, clock: MovingClock, speed_mps: float, checkpoint_index: int
 ) -> ReviewFlag | None:
     """Return the displacement between consecutive points that neither unpaused running nor position error explains."""
+    unpaused_ms = clock.calculate_moving_time_ms(after.time_ms) - clock.calculate_moving_time_ms(before.time_ms)
     paused_ms = after.time_ms - before.time_ms - unpaused_ms
     displacement_m = calculate_distance_m(before, after) - speed_mps * unpaused_ms / 1000
     error_m = sum((point.accuracy_m or 0) + POSITION_ERROR_MARGIN_M for point in (before, after))
@@ -62,10 +64,12 @@ def check_pause(
     )
 
 
-def check_shortfall(shortfall_m: int, course_leg_m: float, checkpoint_index: int) -> ReviewFlag | None:
+def check_shortfall(shortfall_m: float, course_leg_m: float, checkpoint_index: int) -> ReviewFlag | None:
     if shortfall_m <= max(MAX_SHORTFALL_M, MAX_SHORTFALL_RATIO * course_leg_m):
         return None
-    return ReviewFlag(ReviewFlagKind.SHORT_DISTANCE, distance_m=shortfall_m, after_checkpoint_index=checkpoint_index)
+    return ReviewFlag(
+        ReviewFlagKind.SHORT_DISTANCE, distance_m=round(shortfall_m), after_checkpoint_index=checkpoint_index
+    )
 
 
 def check_leg_speed(distance_m: float, duration_ms: int, checkpoint_index: int) -> ReviewFlag | None:
@@ -108,7 +112,6 @@ def merge_flags(earlier: ReviewFlag, later: ReviewFlag) -> ReviewFlag:
         earlier.kind,
         distance_m=_add_figures(earlier.distance_m, later.distance_m),
         duration_s=_add_figures(earlier.duration_s, later.duration_s),
-        point_count=_add_figures(earlier.point_count, later.point_count),
         after_checkpoint_index=earlier.after_checkpoint_index,
     )
 

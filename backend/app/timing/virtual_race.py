@@ -19,7 +19,8 @@ def advance_virtual_race(
         return
     if not is_continuous or is_step_due(state.odometer, point):
         moving_time_ms = clock.calculate_moving_time_ms(point.time_ms)
-        state.odometer = advance_odometer(state.odometer, point, moving_time_ms, is_continuous=is_continuous)
+        step_m = state.odometer.measure_step_m(point, moving_time_ms)
+        state.odometer = advance_odometer(state.odometer, point, moving_time_ms, step_m, is_continuous=is_continuous)
         state.add_flag(check_window_speed(state.odometer, state.leg_start_index))
     if is_continuous:
         state.leg_distance_m += calculate_distance_m(state.last_point, point)

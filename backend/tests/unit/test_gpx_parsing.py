@@ -59,6 +59,23 @@ def test_track_takes_precedence_over_route():
     assert parse_gpx(build_document(ROUTE + TRACK).encode()) == EXPECTED_POINTS
 
 
+def test_route_is_course_when_track_has_one_point():
+    track = '<trk><trkseg><trkpt lat="45" lon="7"/></trkseg></trk>'
+
+    assert parse_gpx(build_document(ROUTE + track).encode()) == [(46, 8), (46.01, 8)]
+
+
+def test_garmin_route_includes_its_extension_points():
+    extension = '<extensions><x:rpt xmlns:x="urn:garmin" lat="46.005" lon="8.01"/></extensions>'
+    route = ROUTE.replace("/>", f">{extension}</rtept>", 1)
+
+    assert parse_gpx(build_document(route).encode()) == [(46, 8), (46.005, 8.01), (46.01, 8)]
+
+
+def test_decimal_comma_does_not_change_course():
+    assert parse_gpx(build_document(TRACK.replace("45.01", "45,01")).encode()) == EXPECTED_POINTS
+
+
 def test_tracks_within_500_m_are_joined():
     second_track = TRACK.replace('"45"', '"45.014"')
 
@@ -93,7 +110,7 @@ def test_fewer_than_two_points_are_refused(point_count):
 
 @pytest.mark.parametrize(
     "attributes",
-    ['lat="NaN" lon="7"', 'lat="45" lon="inf"', 'lat="91" lon="7"', 'lat="45" lon="-181"', 'lat="45,1" lon="7"', ""],
+    ['lat="NaN" lon="7"', 'lat="45" lon="inf"', 'lat="91" lon="7"', 'lat="45" lon="-181"', 'lat="45 N" lon="7"', ""],
 )
 def test_invalid_coordinate_is_refused_with_point_number(attributes):
     track = TRACK.replace('lat="45.01" lon="7"', attributes)

@@ -3,13 +3,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { searchRacesOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { SEARCH_DEBOUNCE_MS } from '../../domain/search';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { t } from '../../i18n';
 import { ActionButton, QueryContent, StatePanel } from '../common';
 import { RaceSection } from './RaceSections';
 import { RaceSectionSkeleton } from './RaceSectionSkeleton';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 /** `text` must not be empty. */
 export function RaceSearchResults({ text, nowMs }: { text: string; nowMs: number }): ReactElement {

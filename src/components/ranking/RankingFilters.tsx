@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { RaceCategory } from '../../api/generated';
+import { MAX_SEARCH_LENGTH } from '../../domain/search';
 import { t } from '../../i18n';
 import { createThemedStyles, space } from '../../theme';
 import { ChoiceChips, Column, IconButton, Row, TextField } from '../common';
-
-const MAX_SEARCH_LENGTH = 80;
 
 interface RankingFiltersProps {
   categories: RaceCategory[];

@@ -14,6 +14,7 @@ import { JoinRacePanel } from '../../components/races/JoinRacePanel';
 import { RaceSearchResults } from '../../components/races/RaceSearchResults';
 import { RaceSections } from '../../components/races/RaceSections';
 import { RaceSectionSkeleton } from '../../components/races/RaceSectionSkeleton';
+import { MAX_SEARCH_LENGTH } from '../../domain/search';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useRaceLists } from '../../hooks/useRaceLists';
 import { t } from '../../i18n';
@@ -21,8 +22,6 @@ import type { TabScreenProps } from '../../navigation/stack';
 import { space } from '../../theme';
 
 const CLOCK_INTERVAL_MS = 15_000;
-// The length of the longest race name.
-const MAX_SEARCH_LENGTH = 80;
 
 const SKELETON = (
   <>

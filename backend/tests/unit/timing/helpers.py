@@ -1,16 +1,21 @@
 """Runners here move at 4 m/s with one point a second, so they enter the 30 m radius at d meters at (d - 28) / 4 s."""
 
 from app.timing.checkpoints import generate_checkpoints
-from app.timing.course import measure_course
+from app.timing.course import measure_course, repeat_laps
 from app.timing.engine import TimingState, advance_timing, summarize_race
 from app.timing.prepared_course import prepare_live_course
-from dev.synthetic_tracks import build_polyline, simulate_run
+from dev.synthetic_tracks import build_circular_loop, build_polyline, simulate_run
 
 PACE_S_PER_KM = 250
 
 
 def prepare_course(points):
     return prepare_live_course(points, generate_checkpoints(measure_course(points)))
+
+
+TRACK_LAP = build_circular_loop(400)
+TRACK_2K_POINTS = repeat_laps(TRACK_LAP, 5)
+TRACK_2K = prepare_course(TRACK_2K_POINTS)
 
 
 def time_run(course, points, pauses=()):

@@ -5,12 +5,19 @@ from app.timing.course import measure_course, repeat_laps
 from app.timing.moving_time import Pause
 from app.timing.prepared_course import prepare_live_course
 from dev.synthetic_tracks import build_circular_loop, build_out_and_back_course, build_polyline, build_straight_course
-from tests.unit.timing.helpers import delay_points, prepare_course, remove_points, run_meridian, run_path, time_run
+from tests.unit.timing.helpers import (
+    TRACK_2K,
+    TRACK_2K_POINTS,
+    TRACK_LAP,
+    delay_points,
+    prepare_course,
+    remove_points,
+    run_meridian,
+    run_path,
+    time_run,
+)
 
 STRAIGHT_3K = prepare_course(build_straight_course(3000))
-TRACK_LAP = build_circular_loop(400)
-TRACK_2K_POINTS = repeat_laps(TRACK_LAP, 5)
-TRACK_2K = prepare_course(TRACK_2K_POINTS)
 
 
 def test_passage_is_first_point_inside_radius():
@@ -69,8 +76,25 @@ def test_gap_longer_than_a_lap_keeps_lap_count():
     assert time_run(TRACK_2K, remove_points(run_path(TRACK_2K_POINTS), 270, 400)).race_time_s == 493
 
 
-def test_standing_still_without_fixes_gains_no_lap():
-    assert time_run(TRACK_2K, delay_points(run_path(TRACK_2K_POINTS), 300, 120)).race_time_s == 613
+@pytest.mark.parametrize(("stop_s", "expected_time_s"), [(20, 513), (100, 593), (120, 613), (200, 693)])
+def test_standing_still_without_fixes_gains_no_lap(stop_s, expected_time_s):
+    timing = time_run(TRACK_2K, delay_points(run_path(TRACK_2K_POINTS), 300, stop_s))
+
+    assert (timing.race_time_s, timing.review_flags) == (expected_time_s, [])
+
+
+def test_gap_just_short_of_a_lap_is_not_a_stop():
+    timing = time_run(TRACK_2K, remove_points(run_path(TRACK_2K_POINTS), 300, 392))
+
+    assert (timing.race_time_s, timing.review_flags) == (493, [])
+
+
+def test_gap_around_turnaround_is_not_a_stop():
+    points = remove_points(run_meridian(0, 2500, 0), 590, 660)
+
+    timing = time_run(prepare_course(build_out_and_back_course(5000)), points)
+
+    assert (timing.race_time_s, timing.review_flags) == (1243, [])
 
 
 def test_wrong_turn_as_long_as_a_lap_gains_no_lap():
