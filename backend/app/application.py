@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from app.api.cache_control import NoStoreMiddleware
 from app.api.error_handlers import add_error_handlers
 from app.api.router import router
 from app.context import AppContext, Gateways
@@ -55,6 +56,7 @@ def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_sys
         backlog_queue=WorkQueue(BACKLOG_CONCURRENCY),
         track_queue=WorkQueue(TRACK_CONCURRENCY),
     )
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     app.include_router(router)
     return app

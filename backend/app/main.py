@@ -2,7 +2,6 @@
 
 import argparse
 import asyncio
-import logging
 
 import httpx
 from fastapi import FastAPI
@@ -10,6 +9,7 @@ from pydantic import ValidationError
 
 from app.application import create_app
 from app.context import Gateways
+from app.core.log_format import configure_logging
 from app.core.settings import Settings
 from app.db.engine import exit_if_unreachable
 from app.gateways.mail import SmtpMailGateway
@@ -30,7 +30,7 @@ def load_settings() -> Settings:
 
 
 def create_production_app() -> FastAPI:
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    configure_logging()
     settings = load_settings()
     http_client = httpx.AsyncClient(timeout=OUTBOUND_TIMEOUT_S)
     gateways = Gateways(

@@ -31,6 +31,8 @@ def run_server(factory_path: str, host: str, port: int, worker_count: int = 1) -
         # Request lines hold join codes and search text. uvicorn logs those of sockets at level INFO.
         access_log=False,
         log_level="warning",
+        # uvicorn's own handlers would bypass the formatter of the root logger.
+        log_config=None,
     )
 
 

@@ -16,6 +16,8 @@ from app.core.errors import RetryableError, ServiceError
 from app.schemas.base import ErrorBody
 
 DATABASE_RETRY_AFTER_S = 5
+# Connection exception, and the operator interventions that end a connection.
+LOST_CONNECTION_SQLSTATE_PREFIXES = ("08", "57P")
 
 logger = logging.getLogger(__name__)
 
@@ -55,10 +57,12 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(DBAPIError)
     async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
-        if error.connection_invalidated or error.statement is None:
+        sqlstate = str(getattr(error.orig, "sqlstate", None))
+        is_connection_lost = error.connection_invalidated or sqlstate.startswith(LOST_CONNECTION_SQLSTATE_PREFIXES)
+        if is_connection_lost or error.statement is None:
             return await handle_connection_failure(request, error)
         # PostgreSQL quotes row values in its messages, so only the SQLSTATE and the statement are logged.
-        logger.error("SQLSTATE %s in statement: %s", getattr(error.orig, "sqlstate", None), error.statement)
+        logger.error("SQLSTATE %s in statement: %s", sqlstate, error.statement)
         return await handle_unexpected_error(request, error)
 
     @app.exception_handler(Exception)

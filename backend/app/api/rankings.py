@@ -13,10 +13,10 @@ from sqlalchemy.exc import SQLAlchemyError
 from app.api.dependencies import Context, CurrentSessionId
 from app.context import AppContext
 from app.core.errors import MissingResourceError
+from app.db.engine import CONNECTION_ERRORS
 from app.schemas.ranking import AthleteSplits, PublicRace, RankingQuery, RankingView
 from app.services.ranking_access import load_public_ranking, load_visible_ranking
 from app.services.ranking_encoder import EncodedBody
-from app.services.ranking_listener import CONNECTION_ERRORS
 from app.services.ranking_stream import stream_view_messages
 
 NOT_FOUND_CLOSE_CODE = 4404

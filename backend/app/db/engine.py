@@ -1,6 +1,7 @@
 """The connection to PostgreSQL."""
 
-from asyncpg import PostgresError
+from asyncpg import InterfaceError, InternalClientError, PostgresError
+from pydantic_core import from_json, to_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -8,11 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from app.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_S = 5
+CONNECTION_ERRORS = (OSError, PostgresError, InterfaceError, InternalClientError)
 
 
 def parse_database_url(database_url: str) -> URL:
     """Select the asyncpg driver, so that the postgres:// address of a hosting provider works unchanged."""
     return make_url(database_url).set(drivername="postgresql+asyncpg")
+
+
+def encode_json(value: object) -> str:
+    return to_json(value).decode()
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -22,6 +28,8 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=settings.database_pool_timeout_s,
         connect_args={"timeout": CONNECT_TIMEOUT_S},
+        json_serializer=encode_json,
+        json_deserializer=from_json,
         # Parameters hold e-mail addresses and coordinates, which must not reach the logs.
         hide_parameters=True,
     )

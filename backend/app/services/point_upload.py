@@ -3,37 +3,38 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.context import AppContext
 from app.core.errors import RuleViolationError
 from app.core.limits import MAX_RUN_POINT_COUNT
-from app.models.run import Run, RunState, TrackBatch
+from app.db.driver_statement import begin_transaction
 from app.schemas.run_upload import PointBatch, RunPoint, UploadStatus
+from app.services.batch_storage import StaleRunError, save_batch, save_pauses
 from app.services.course_cache import get_prepared_course
 from app.services.race_entries import build_outcome, claim_registration, notify_result_changed
-from app.services.run_access import LockedRun, lock_run
+from app.services.run_access import WritableRun, lock_run, read_run
 from app.services.run_results import build_upload_status
 from app.services.track_analysis import replay_track
 from app.services.track_storage import PackedBatch, convert_pauses, load_batches, pack_batch, unpack_points
-from app.timing.engine import TimingState, advance_timing, dump_timing_state, load_timing_state
-from app.timing.moving_time import MovingClock, Pause
-
-INSERT_BATCH = insert(TrackBatch).values({column: bindparam(column.name) for column in TrackBatch.__table__.columns})
-# One round trip does both writes. The SET clause holds the columns of `runs` that the parameters name.
-UPDATE_RUN_WITH_BATCH = update(Run).where(Run.id == bindparam("updated_run_id")).add_cte(INSERT_BATCH.cte())
+from app.timing.engine import TimingState, advance_timing, load_timing_state
+from app.timing.moving_time import Pause
 
 
 async def store_batch(context: AppContext, session_id: UUID, run_id: UUID, batch: PointBatch) -> UploadStatus:
+    """A phone sends one request at a time, so the row lock is taken only after a concurrent write is detected."""
     now = context.get_time()
     async with context.engine.begin() as connection:
-        run = await lock_run(connection, session_id, run_id, now)
-        await _apply_batch(connection, run, batch, now)
+        try:
+            run = await read_run(connection, session_id, run_id, now)
+            await _apply_batch(connection, run, batch, now)
+        except StaleRunError:
+            run = await lock_run(connection, session_id, run_id, now)
+            await _apply_batch(connection, run, batch, now)
     return await build_upload_status(context, run, now)
 
 
-async def _apply_batch(connection: AsyncConnection, run: LockedRun, batch: PointBatch, now: datetime) -> None:
+async def _apply_batch(connection: AsyncConnection, run: WritableRun, batch: PointBatch, now: datetime) -> None:
     """Write what is new in `batch`, and update `run` in place to match."""
     end_point_index = batch.first_point_index + len(batch.points)
     if end_point_index > MAX_RUN_POINT_COUNT:
@@ -56,28 +57,30 @@ async def _apply_batch(connection: AsyncConnection, run: LockedRun, batch: Point
     if new_points:
         await _append_points(connection, run, new_points, now)
     elif has_new_pause_event and run.ended_at is None:
-        await connection.execute(
-            update(Run).where(Run.id == run.run_id).values(pauses=pauses, state=_derive_active_state(pauses))
-        )
+        await save_pauses(connection, run)
 
 
-async def _append_points(connection: AsyncConnection, run: LockedRun, points: list[RunPoint], now: datetime) -> None:
+async def _append_points(connection: AsyncConnection, run: WritableRun, points: list[RunPoint], now: datetime) -> None:
     # Only a run that the nightly job ended has ended_at here. New points reopen it.
     is_reopened = run.ended_at is not None
     previous_passage_times_s = run.passage_times_s
     packed_batch = pack_batch(points, run.started_at)
     state = await _advance_run(connection, run, packed_batch, now)
-    await _save_run(connection, run, state, packed_batch, now)
+    has_new_result = is_reopened or run.passage_times_s != previous_passage_times_s
+    if has_new_result:
+        # The batch must commit together with the registration and the ranking event.
+        await begin_transaction(connection)
+    await save_batch(connection, run, state, packed_batch, now)
     run.point_count += len(points)
     run.ended_at = None
 
-    if is_reopened or run.passage_times_s != previous_passage_times_s:
+    if has_new_result:
         run.is_counted = await claim_registration(connection, run, now)
         if run.is_counted:
             await notify_result_changed(connection, run)
 
 
-async def _advance_run(connection: AsyncConnection, run: LockedRun, batch: PackedBatch, now: datetime) -> TimingState:
+async def _advance_run(connection: AsyncConnection, run: WritableRun, batch: PackedBatch, now: datetime) -> TimingState:
     """Time the points at their stored precision, so that a later replay gives the same result."""
     state = load_timing_state(run.timing_state)
     # A finish is final: timing it again after the race has closed would flag it as late.
@@ -95,34 +98,6 @@ async def _advance_run(connection: AsyncConnection, run: LockedRun, batch: Packe
     return state
 
 
-async def _save_run(
-    connection: AsyncConnection, run: LockedRun, state: TimingState, batch: PackedBatch, now: datetime
-) -> None:
-    batch_values = {"run_id": run.run_id, "first_point_index": run.point_count, **batch._asdict()}
-    run_values = {
-        "updated_run_id": run.run_id,
-        "state": _derive_active_state(run.pauses),
-        "ended_at": None,
-        "track_expires_at": None,
-        "last_upload_at": now,
-        "point_count": run.point_count + len(batch.times_ms),
-        "pauses": run.pauses,
-        "distance_m": state.track.distance_m,
-        "moving_time_s": MovingClock(run.pauses).calculate_moving_time_ms(max(batch.times_ms)) // 1000,
-        "timing_state": dump_timing_state(state),
-        "timed_course_version": run.timed_course_version,
-        "progress_m": run.progress_m,
-        "passage_times_s": run.passage_times_s,
-        "race_time_s": run.race_time_s,
-        "review_flags": run.review_flags,
-    }
-    await connection.execute(UPDATE_RUN_WITH_BATCH, batch_values | run_values)
-
-
 def _count_pause_events(pauses: list[Pause]) -> int:
     """Count each Pause and each Resume."""
     return sum(1 if pause.end_ms is None else 2 for pause in pauses)
-
-
-def _derive_active_state(pauses: list[Pause]) -> RunState:
-    return RunState.PAUSED if pauses and pauses[-1].end_ms is None else RunState.RECORDING

@@ -5,6 +5,7 @@ A load takes a pool connection, so callers must hold none: a full pool would oth
 
 import asyncio
 import logging
+import random
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import timedelta
@@ -23,6 +24,7 @@ from app.services.ranking_listener import RankingListener
 from app.services.ranking_snapshot import RankingSnapshot
 
 MAINTENANCE_INTERVAL_S = 0.1
+PUSH_SPREAD_RATIO = 0.6
 IDLE_TIMEOUT = timedelta(minutes=1)
 
 logger = logging.getLogger(__name__)
@@ -66,6 +68,8 @@ class RankingCache:
         entry = self._access_entry(encoder.snapshot.race.id)
         if entry.encoder is encoder:
             await entry.wait_for_rebuild(timeout_s)
+            # Sockets that all resume at once would stall uploads until the last one is served.
+            await asyncio.sleep(random.uniform(0, PUSH_SPREAD_RATIO * entry.rebuild_interval.total_seconds()))
 
     async def resolve_slug(self, slug: str) -> UUID:
         """Return the id of the published race that has this public slug."""

@@ -7,12 +7,11 @@ from collections.abc import Callable
 import asyncpg
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from app.db.engine import CONNECT_TIMEOUT_S
+from app.db.engine import CONNECT_TIMEOUT_S, CONNECTION_ERRORS
 from app.services.ranking_events import RANKING_CHANNEL, RankingEvent, parse_ranking_event
 
 PING_INTERVAL_S = 1
 RECONNECT_DELAY_S = 1
-CONNECTION_ERRORS = (OSError, asyncpg.PostgresError, asyncpg.InterfaceError, asyncpg.InternalClientError)
 
 logger = logging.getLogger(__name__)
 

@@ -5,11 +5,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.core.errors import MissingResourceError
 from app.db.base import JsonObject
+from app.db.driver_statement import DriverStatement
 from app.models.race import AUTOMATIC_CLOSE_DELAY, Race
 from app.models.registration import Registration
 from app.models.run import Run, RunSource, RunState
@@ -19,6 +20,8 @@ from app.services.track_storage import is_track_expired
 from app.timing.moving_time import Pause
 
 RACE_CLOSES_AT = func.coalesce(Race.closed_at, Race.window_end + AUTOMATIC_CLOSE_DELAY).label("closes_at")
+# The id of the transaction that last wrote the row, so every update changes it.
+RUN_ROW_VERSION: ColumnElement[int] = literal_column("runs.xmin")
 
 
 class MissingRunError(MissingResourceError):
@@ -59,7 +62,10 @@ class RunRow:
 
 
 @dataclass(slots=True)
-class LockedRun(RunRow):
+class WritableRun(RunRow):
+    """A run that may be written: under its row lock, or on condition that row_version is unchanged."""
+
+    row_version: int
     user_id: UUID
     is_complete: bool
     point_count: int
@@ -69,6 +75,9 @@ class LockedRun(RunRow):
     course_version: int | None
 
     def __post_init__(self) -> None:
+        # READ_RUN returns enums as text.
+        self.source = RunSource(self.source)
+        self.state = RunState(self.state)
         # JSON stores each Pause as a list.
         self.pauses = [Pause(*pause) for pause in self.pauses]
 
@@ -101,9 +110,10 @@ def select_runs() -> Select[*tuple[Any, ...]]:
 
 
 # The session check is part of this statement, which saves every upload one round trip.
-LOCK_RUN = (
+SELECT_OWN_RUN = (
     select_runs()
     .add_columns(
+        RUN_ROW_VERSION.label("row_version"),
         Run.user_id,
         Run.is_complete,
         Run.point_count,
@@ -118,23 +128,33 @@ LOCK_RUN = (
         AuthSession.id == bindparam("session_id"),
         AuthSession.expires_at > bindparam("now"),
     )
-    .with_for_update(of=Run, key_share=True)
 )
+LOCK_RUN = SELECT_OWN_RUN.with_for_update(of=Run, key_share=True)
+READ_RUN = DriverStatement(SELECT_OWN_RUN)
+
+
+async def read_run(connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime) -> WritableRun:
+    """Like lock_run, but it takes no lock and begins no transaction."""
+    row = await READ_RUN.fetch_row(connection, {"run_id": run_id, "session_id": session_id, "now": now})
+    if row is None:
+        await load_session_user_id(connection, session_id, now)
+        raise MissingRunError(run_id)
+    return WritableRun(**row)
 
 
 async def lock_run_if_exists(
     connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime
-) -> LockedRun | None:
+) -> WritableRun | None:
     """Lock the run until the transaction ends. Raises UnauthenticatedError if the session is not valid."""
     rows = await connection.execute(LOCK_RUN, {"run_id": run_id, "session_id": session_id, "now": now})
     row = rows.one_or_none()
     if row is None:
         await load_session_user_id(connection, session_id, now)
         return None
-    return LockedRun(**row._asdict())
+    return WritableRun(**row._asdict())
 
 
-async def lock_run(connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime) -> LockedRun:
+async def lock_run(connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime) -> WritableRun:
     run = await lock_run_if_exists(connection, session_id, run_id, now)
     if run is None:
         raise MissingRunError(run_id)

@@ -13,7 +13,7 @@ from app.services.ranking import SECTIONS_WITH_POSITION, derive_section
 from app.services.ranking_encoder import RankingEncoder
 from app.services.ranking_snapshot import RankingSnapshot
 from app.services.results import derive_result
-from app.services.run_access import LockedRun, RunRow
+from app.services.run_access import RunRow, WritableRun
 
 # RankingCache.get_encoder or RankingCache.get_fresh_encoder.
 RankingGetter = Callable[[UUID], Awaitable[RankingEncoder]]
@@ -51,7 +51,7 @@ def build_run_result(run: RunRow, standing: Standing | None, now: datetime) -> R
     )
 
 
-async def build_upload_status(context: AppContext, run: LockedRun, now: datetime) -> UploadStatus:
+async def build_upload_status(context: AppContext, run: WritableRun, now: datetime) -> UploadStatus:
     result = build_run_result(run, await find_standing(context.ranking_cache.get_encoder, run, now), now)
     return UploadStatus(
         next_point_index=run.point_count,

@@ -22,7 +22,7 @@ from app.services.race_entries import (
     set_counted_run,
     validate_entry,
 )
-from app.services.run_access import LockedRun, MissingRunError, lock_run
+from app.services.run_access import MissingRunError, WritableRun, lock_run
 from app.services.run_history import load_run_detail
 from app.services.track_analysis import replay_track
 from app.services.track_storage import load_batches
@@ -38,7 +38,7 @@ async def submit_own_run(context: AppContext, session_id: UUID, run_id: UUID, su
 
 
 async def submit_locked_run(
-    connection: AsyncConnection, run: LockedRun, submission: RunSubmission, now: datetime
+    connection: AsyncConnection, run: WritableRun, submission: RunSubmission, now: datetime
 ) -> None:
     if run.state is RunState.DISCARDED:
         raise MissingRunError(run.run_id)
@@ -51,7 +51,7 @@ async def submit_locked_run(
     await connection.execute(update(Run).where(Run.id == run.run_id).values(state=RunState.SUBMITTED))
 
 
-async def _enter_race(connection: AsyncConnection, run: LockedRun, submission: RunSubmission, now: datetime) -> None:
+async def _enter_race(connection: AsyncConnection, run: WritableRun, submission: RunSubmission, now: datetime) -> None:
     race_id = submission.race_id
     entry = await validate_entry(connection, race_id, run.user_id, run.source, run.started_at, now)
     if not run.has_track(now):

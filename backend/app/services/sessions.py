@@ -1,7 +1,7 @@
 """Issues and verifies bearer tokens."""
 
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -15,6 +15,7 @@ from app.schemas.user import Profile, SignInResult
 
 SESSION_LIFETIME = timedelta(days=180)
 RENEWAL_INTERVAL = timedelta(days=1)
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 SELECT_SESSION_USER_ID = select(AuthSession.user_id).where(
     AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now")
@@ -38,10 +39,14 @@ async def create_session(
 
 
 def decode_session_id(token: str, settings: Settings) -> UUID:
+    return _verify_token(token, settings.secret_key.get_secret_value())
+
+
+@lru_cache(MAX_CACHED_TOKEN_COUNT)
+def _verify_token(token: str, secret_key: str) -> UUID:
+    """Caching is safe because a token holds no expiry: each request checks that in the session's row."""
     try:
-        claims = jwt.decode(
-            token, load_signing_key(settings.secret_key.get_secret_value()), options={"require": ["sid"]}
-        )
+        claims = jwt.decode(token, load_signing_key(secret_key), options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("unauthenticated", "The bearer token is invalid") from error
     return UUID(claims["sid"])

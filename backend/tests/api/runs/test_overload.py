@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import text
 
 from app.core import work_queue
-from app.services import point_upload
+from app.db.driver_statement import DriverStatement
+from app.services import run_access
 from tests.run_client import build_points, get_error
 
 
@@ -81,11 +82,8 @@ async def test_imports_are_limited_per_user(client, athlete):
 
 
 async def test_connection_cut_during_an_upload_gets_503(start_run, monkeypatch):
-    async def terminate_connection(connection, *_):
-        await connection.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
-
     run = await start_run()
-    monkeypatch.setattr(point_upload, "lock_run", terminate_connection)
+    monkeypatch.setattr(run_access, "READ_RUN", DriverStatement(text("SELECT pg_terminate_backend(pg_backend_pid())")))
 
     response = await run.upload_points(build_points(36))
 
