@@ -5,7 +5,6 @@ import {
   collectFixes,
   finishAndSummarize,
   finishRun,
-  flushPromises,
   moveRunner,
   runDistance,
   startRun,

@@ -1,7 +1,7 @@
 /** The changes that fixes and the runner's taps make to a run in memory. */
 
 import { hasReachedCheckpoint } from '../../domain/checkpointEstimate';
-import { type AccurateFix, convertToPoint, type Fix, isAccurateFix, type RecordedPoint } from '../../domain/fix';
+import { convertToPoint, type Fix, isAccurateFix, type RecordedPoint } from '../../domain/fix';
 import { advanceLiveTrack } from '../../domain/liveTrack';
 import { calculateElapsedMs, calculateTimeSinceLastPointMs, closePauses, hasOpenPause } from '../../domain/runTimeline';
 import { getTimeline, type LocalRun, updateRecord } from './localRun';

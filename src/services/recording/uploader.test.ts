@@ -11,7 +11,6 @@ import {
 import {
   advanceClock,
   buildRaceProgress,
-  finishRun,
   flushPromises,
   moveRunner,
   runDistance,
@@ -19,7 +18,7 @@ import {
 } from '../../../tests/runner';
 import type { RunRaceDetail, UploadPointsData, UploadStatus } from '../../api/generated';
 import { getRunQueryKey, listRunsQueryKey } from '../../api/generated/@tanstack/react-query.gen';
-import { buildRaceTarget, type RunTarget } from '../../domain/runTarget';
+import { buildRaceTarget } from '../../domain/runTarget';
 
 const OTHER_PROFILE = buildProfile({ id: 'user-2' });
 
