@@ -10,7 +10,7 @@ const CURRENT_MONDAY = new Date(2026, 9, 5);
 export function buildChallenge(overrides: Partial<ChallengeDetail> = {}): ChallengeDetail {
   return {
     id: 'challenge-1',
-    name: 'October 100',
+    name: 'Leaf Fall 100',
     targetKm: 100,
     startDate: '2026-10-01',
     endDate: '2026-10-31',

@@ -4,7 +4,7 @@ import type { AthleteSplits, RankingRow, RankingSummary, RankingView } from '../
 export function buildRankingRow(overrides: Partial<RankingRow> = {}): RankingRow {
   return {
     bib: 8,
-    name: 'Teo Marlund',
+    name: 'Teo Mercado',
     categoryName: 'M 18–29',
     section: 'finished',
     position: 1,

@@ -7,7 +7,7 @@ export function buildRosterEntry(overrides: Partial<RosterEntry> = {}): RosterEn
 export function buildFlaggedEntry(overrides: Partial<RosterEntry> = {}): RosterEntry {
   return buildRosterEntry({
     bib: 17,
-    name: 'Cal Wexford',
+    name: 'Cal Winslow',
     status: 'finished',
     raceTimeS: 1503,
     isUnderReview: true,

@@ -31,7 +31,7 @@ async function signInWithCode(page: Page, email: string | null) {
 test('a newcomer creates an account, gives consent, signs out and signs in again', async ({ page }) => {
   const email = generateEmail();
   await page.goto('/');
-  await signUp(page, 'Nora Velde', email);
+  await signUp(page, 'Nora Vasik', email);
   await pressButton(page, 'Accept and continue');
   await signOut(page);
 
@@ -42,13 +42,13 @@ test('a newcomer creates an account, gives consent, signs out and signs in again
 });
 
 test('a user signs in with an e-mailed code', async ({ page }) => {
-  const { profile } = await createUser({ displayName: 'Nora Velde' });
+  const { profile } = await createUser({ displayName: 'Nora Vasik' });
   await page.goto('/');
 
   await signInWithCode(page, profile.email);
 
   await openProfile(page);
-  await expect(locateText(page, 'Nora Velde')).toBeVisible();
+  await expect(locateText(page, 'Nora Vasik')).toBeVisible();
 });
 
 test('a password reset signs in and ends the other sessions', async ({ page }) => {
@@ -122,7 +122,7 @@ test('Export my data produces a file with the track', async ({ page }) => {
 });
 
 test('Delete account removes the user from the ranking and from the phone', async ({ page }) => {
-  const [user, organizer] = await Promise.all([createUser({ displayName: 'Nora Velde' }), createUser()]);
+  const [user, organizer] = await Promise.all([createUser({ displayName: 'Nora Vasik' }), createUser()]);
   const race = await createPublishedRace(organizer);
   await registerAthlete(user, race.id);
   await runRace(user, race, { finishTimeS: 1500 });
@@ -135,5 +135,5 @@ test('Delete account removes the user from the ranking and from the phone', asyn
   await expect(locateText(page, 'Your account has been deleted')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.profile.id);
   const request = { client: organizer.client, path: { slug: race.publicSlug } };
-  await expect.poll(async () => JSON.stringify((await getPublicRanking(request)).data)).not.toContain('Nora Velde');
+  await expect.poll(async () => JSON.stringify((await getPublicRanking(request)).data)).not.toContain('Nora Vasik');
 });

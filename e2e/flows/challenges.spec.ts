@@ -3,7 +3,7 @@ import { createUser, expect, locateText, openApp, pressButton, test } from '../s
 import { createFreeRun } from '../support/runs';
 
 test('a runner creates a challenge and a friend joins it by its link', async ({ page }) => {
-  await openApp(page, await createUser({ displayName: 'Nora Velde' }), '/challenges');
+  await openApp(page, await createUser({ displayName: 'Nora Vasik' }), '/challenges');
   await pressButton(page, 'Create');
   await page.getByLabel('Challenge name').fill('Harbor Marathon Month');
   await page.getByLabel('Target distance (km)').fill('42,2');
@@ -15,12 +15,12 @@ test('a runner creates a challenge and a friend joins it by its link', async ({ 
   await pressButton(page, 'Join challenge');
 
   await expect(locateText(page, 'of 26.2 mi')).toBeVisible();
-  await expect(locateText(page, 'Nora Velde')).toBeVisible();
+  await expect(locateText(page, 'Nora Vasik')).toBeVisible();
 });
 
 test('a run from before joining by code is on the leaderboard', async ({ page }) => {
   const { joinCode } = await createChallenge(await createUser());
-  const user = await createUser({ displayName: 'Nora Velde' });
+  const user = await createUser({ displayName: 'Nora Vasik' });
   await createFreeRun(user, { distanceM: 6400 });
   await openApp(page, user, '/challenges');
 
@@ -28,7 +28,7 @@ test('a run from before joining by code is on the leaderboard', async ({ page })
   await page.getByLabel('Challenge code').fill(joinCode.toLowerCase());
   await pressButton(page, 'Join challenge');
 
-  await expect(page.getByLabel('1st, Nora Velde, You, 6.40 km')).toBeVisible();
+  await expect(page.getByLabel('1st, Nora Vasik, You, 6.40 km')).toBeVisible();
 });
 
 test('Start a run opens Run setup with the challenge selected', async ({ page }) => {

@@ -6,7 +6,7 @@ test('a join link opens its race after sign-up and Consent', async ({ page }) =>
   const race = await createPublishedRace(await createUser(), { isListed: false });
   await page.goto(`/join/${race.joinCode}`);
 
-  await signUp(page, 'Nora Velde');
+  await signUp(page, 'Nora Vasik');
   await pressButton(page, 'Accept and continue');
 
   await expect(locateText(page, `Live race · Code ${race.joinCode}`)).toBeVisible();
@@ -18,7 +18,7 @@ test('a join link opens its race after sign-in', async ({ page }) => {
   const race = await createPublishedRace(await createUser(), { isListed: false });
   await page.goto('/');
   const email = generateEmail();
-  await signUp(page, 'Nora Velde', email);
+  await signUp(page, 'Nora Vasik', email);
   await pressButton(page, 'Not now');
   await page.evaluate(() => localStorage.clear());
   await page.goto(`/join/${race.joinCode}`);

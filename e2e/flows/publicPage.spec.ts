@@ -23,13 +23,13 @@ import { runRace } from '../support/runs';
 test('the athlete who passes checkpoint 2 first is ranked 1 on the public page within 15 seconds', async ({ page }) => {
   const { race, noraRun } = await startTwoAthletes();
   await openPublicPage(page, race);
-  await expect(locateAthleteNames(page)).toHaveText(['Teo Marlund', 'Nora Velde']);
+  await expect(locateAthleteNames(page)).toHaveText(['Teo Mercado', 'Nora Vasik']);
   // Without an answer to a poll, only the socket can deliver the passage.
   await page.route('**/ranking?*', () => {});
 
   await noraRun.advanceTo(2100);
 
-  await expect(locateAthleteNames(page)).toHaveText(['Nora Velde', 'Teo Marlund'], { timeout: 15_000 });
+  await expect(locateAthleteNames(page)).toHaveText(['Nora Vasik', 'Teo Mercado'], { timeout: 15_000 });
   await expect(locatePositions(page)).toHaveText(['1', '2']);
 });
 
@@ -37,12 +37,12 @@ test('polling alone updates the public page', async ({ page }) => {
   const { race, noraRun } = await startTwoAthletes();
   await disablePush(page);
   await openPublicPage(page, race);
-  await expect(locateAthleteNames(page)).toHaveText(['Teo Marlund', 'Nora Velde']);
+  await expect(locateAthleteNames(page)).toHaveText(['Teo Mercado', 'Nora Vasik']);
 
   await noraRun.advanceTo(2100);
   await page.clock.fastForward(15_000);
 
-  await expect(locateAthleteNames(page)).toHaveText(['Nora Velde', 'Teo Marlund']);
+  await expect(locateAthleteNames(page)).toHaveText(['Nora Vasik', 'Teo Mercado']);
 });
 
 test('the last ranking stays under a notice until the connection returns', async ({ page }) => {
@@ -86,17 +86,17 @@ test('HTML in the names of a race and an athlete stays text', async ({ page }) =
 
 test('the category and the search survive a reload', async ({ page }) => {
   await openPublicPage(page, (await createRaceInProgress()).race);
-  const categoryName = (await locateAthleteRow(page, 'Teo Marlund').getByText('Finish · ').innerText()).replace(
+  const categoryName = (await locateAthleteRow(page, 'Teo Mercado').getByText('Finish · ').innerText()).replace(
     'Finish · ',
     '',
   );
 
   await page.getByRole('radio', { name: categoryName }).check();
   await page.getByRole('searchbox').fill('ar');
-  await expect(locateAthleteNames(page)).toHaveText(['Teo Marlund', 'Owen Tarrick']);
+  await expect(locateAthleteNames(page)).toHaveText(['Teo Mercado', 'Owen Thorne']);
   await page.reload();
 
-  await expect(locateAthleteNames(page)).toHaveText(['Teo Marlund', 'Owen Tarrick']);
+  await expect(locateAthleteNames(page)).toHaveText(['Teo Mercado', 'Owen Thorne']);
   await expect(page.getByRole('radio', { name: categoryName })).toBeChecked();
 });
 
@@ -105,7 +105,7 @@ test('a search finds an athlete by bib', async ({ page }) => {
 
   await page.getByRole('searchbox').fill('2');
 
-  await expect(locateAthleteNames(page)).toHaveText(['Nora Velde']);
+  await expect(locateAthleteNames(page)).toHaveText(['Nora Vasik']);
 });
 
 test('a search without a match can be cleared', async ({ page }) => {
@@ -127,18 +127,18 @@ test('invalid URL parameters are ignored', async ({ page }) => {
 
 test('choosing miles converts the pace', async ({ page }) => {
   const race = await createPublishedRace(await createUser(), { mode: 'virtual' });
-  await runRace((await addAthlete(race, 'Nora Velde')).user, race, { finishTimeS: 1500 });
+  await runRace((await addAthlete(race, 'Nora Vasik')).user, race, { finishTimeS: 1500 });
   await openPublicPage(page, race);
 
   await page.getByRole('radio', { name: 'mi', exact: true }).check();
 
-  await expect(locateAthleteRow(page, 'Nora Velde')).toContainText('8:03 /mi');
+  await expect(locateAthleteRow(page, 'Nora Vasik')).toContainText('8:03 /mi');
 });
 
 test('open splits show a pushed passage', async ({ page }) => {
   const { race, noraRun } = await startTwoAthletes();
   await openPublicPage(page, race);
-  await locateAthleteRow(page, 'Nora Velde').click();
+  await locateAthleteRow(page, 'Nora Vasik').click();
   await expect(page.getByRole('dialog')).toContainText('At Km 1');
 
   await noraRun.advanceTo(2100);
@@ -149,8 +149,8 @@ test('open splits show a pushed passage', async ({ page }) => {
 test('only a manual time is marked as manual', async ({ page }) => {
   await openPublicPage(page, (await createClosedRace()).race);
 
-  await expect(locateAthleteRow(page, 'Tess Marwick')).toContainText('Manual');
-  await expect(locateAthleteRow(page, 'Lena Ashcombe')).not.toContainText('Manual');
+  await expect(locateAthleteRow(page, 'Tess Moreno')).toContainText('Manual');
+  await expect(locateAthleteRow(page, 'Lena Aldana')).not.toContainText('Manual');
 });
 
 test('the link to register in the app is offered until the race is full', async ({ page }) => {
@@ -159,7 +159,7 @@ test('the link to register in the app is offered until the race is full', async 
   await openPublicPage(page, race);
   await expect(link).toHaveAttribute('href', `chipless://join/${race.joinCode}`);
 
-  await addAthlete(race, 'Nora Velde');
+  await addAthlete(race, 'Nora Vasik');
 
   await expect(link).toBeHidden();
 });

@@ -7,8 +7,8 @@ import { createClosedRace, createRaceInProgress, startTwoAthletes } from '../sup
 
 const VIEWPORTS = [{ width: 320, height: 640 }, LAPTOP_VIEWPORT];
 const PAGES = [
-  { name: 'a live ranking', createRace: createRaceInProgress, query: '', text: 'Teo Marlund' },
-  { name: 'a final ranking', createRace: createClosedRace, query: '', text: 'Tess Marwick' },
+  { name: 'a live ranking', createRace: createRaceInProgress, query: '', text: 'Teo Mercado' },
+  { name: 'a final ranking', createRace: createClosedRace, query: '', text: 'Tess Moreno' },
   { name: 'the splits dialog', createRace: startTwoAthletes, query: '?bib=1', text: 'Checkpoint passages' },
   { name: 'an empty search', createRace: startTwoAthletes, query: '?search=Zed', text: 'No athlete found' },
 ];
@@ -39,7 +39,7 @@ test('the keyboard opens and closes the splits, and the focus ring returns to th
 
   await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('dialog')).toContainText('Nora Velde');
+  await expect(page.getByRole('dialog')).toContainText('Nora Vasik');
   await page.keyboard.press('Escape');
 
   await expect(locateAthleteNames(page).last()).toBeFocused();

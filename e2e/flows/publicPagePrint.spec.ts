@@ -11,7 +11,7 @@ test('the print layout has the awards and the whole ranking, whatever the search
   await page.emulateMedia({ media: 'print' });
 
   const winners = page.getByRole('region', { name: 'Women overall' }).getByRole('listitem');
-  await expect(winners).toContainText(['Lena Ashcombe', 'Tess Marwick']);
+  await expect(winners).toContainText(['Lena Aldana', 'Tess Moreno']);
   await expect(locateAthleteNames(page)).toHaveCount(6);
 });
 

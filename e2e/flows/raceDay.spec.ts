@@ -17,7 +17,7 @@ test('a new user creates a race, runs it, and sees the result in the app and on 
 
   await test.step('signs up', async () => {
     await page.goto('/');
-    await signUp(page, 'Nora Velde');
+    await signUp(page, 'Nora Vasik');
     await pressButton(page, 'Accept and continue');
   });
 
@@ -67,7 +67,7 @@ test('a new user creates a race, runs it, and sees the result in the app and on 
 
   await test.step('sees the result with its splits on the public page', async () => {
     await page.goto(publicUrl);
-    const row = locateAthleteRow(page, 'Nora Velde');
+    const row = locateAthleteRow(page, 'Nora Vasik');
     await expect(row).toContainText(raceTime);
     await row.click();
     await expect(page.getByRole('dialog').getByRole('row', { name: /Km 2/ })).toContainText(/4:59|5:0[01]/);

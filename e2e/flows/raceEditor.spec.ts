@@ -16,7 +16,7 @@ async function openCourseStep(page: Page, options: TestRaceOptions = {}, createR
 test('a name and a 5 km GPX file give a published race with 6 checkpoints', async ({ page }) => {
   await openApp(page, await createUser(), '/races');
   await pressButton(page, /^Create/);
-  await locateField(page, 'Race name').fill('Riverside Turkey Trot');
+  await locateField(page, 'Race name').fill('Old Town Harvest Run');
   await pressButton(page, 'Next: course');
 
   await chooseCourseFile(page, 'Choose GPX file', readFileSync('dev/sampleCourse.gpx', 'utf8'));
@@ -31,7 +31,7 @@ test('a name and a 5 km GPX file give a published race with 6 checkpoints', asyn
 
 test('a window that is already over is refused at its field', async ({ page }) => {
   await openApp(page, await createUser(), '/race-editor');
-  await locateField(page, 'Race name').fill('Riverside Turkey Trot');
+  await locateField(page, 'Race name').fill('Old Town Harvest Run');
   await pickDateTime(page, 'Date', '2020-11-26');
 
   await pressButton(page, 'Next: course');

@@ -16,7 +16,7 @@ test('a runner finds a race by name and is placed by age on the race date', asyn
       { name: '30–39', sex: 'any', minAge: 30, maxAge: 39 },
     ],
   });
-  await openApp(page, await createUser({ displayName: 'Nora Velde' }), '/races');
+  await openApp(page, await createUser({ displayName: 'Nora Vasik' }), '/races');
 
   await page.getByLabel('Search by name or race code').fill('sao joao');
   await pressButton(page, /Corrida de São João/);
@@ -26,19 +26,19 @@ test('a runner finds a race by name and is placed by age on the race date', asyn
   await expect(locateText(page, 'You are 29 on race day')).toBeVisible();
   await pressButton(page, 'Register and get my bib');
 
-  await expect(page.getByRole('img', { name: 'Bib 1, Nora Velde, 18–29' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Bib 1, Nora Vasik, 18–29' })).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Clear search');
   await expect(page.getByRole('button', { name: /Bib 1.*Corrida de São João/ })).toBeVisible();
 });
 
 test('the search field finds an unlisted race by its code', async ({ page }) => {
-  const race = await createPublishedRace(await createUser(), { name: 'Foundry Staff Run', isListed: false });
+  const race = await createPublishedRace(await createUser(), { name: 'Tannery Staff Run', isListed: false });
   await openApp(page, await createUser(), '/races');
 
   await page.getByLabel('Search by name or race code').fill(race.joinCode.toLowerCase().replace(/^.../, '$& '));
 
-  await expect(locateText(page, 'Foundry Staff Run')).toBeVisible();
+  await expect(locateText(page, 'Tannery Staff Run')).toBeVisible();
 });
 
 test('the Register sheet says when another runner took the last slot', async ({ page }) => {
@@ -96,10 +96,10 @@ test('a finisher opens their splits from the race', async ({ page }) => {
 
 test('a draft opens in the editor', async ({ page }) => {
   const organizer = await createUser();
-  const draft = await createDraftRace(organizer, { name: 'Riverside Turkey Trot' });
+  const draft = await createDraftRace(organizer, { name: 'Old Town Harvest Run' });
   await openApp(page, organizer, '/races');
 
-  await pressButton(page, /Riverside Turkey Trot.*Draft/);
+  await pressButton(page, /Old Town Harvest Run.*Draft/);
 
   await expect(page).toHaveURL(`/race-editor/${draft.id}`);
 });

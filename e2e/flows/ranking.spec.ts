@@ -12,13 +12,13 @@ function locateRow(page: Page, labelStart: string) {
 test('the athlete who passes checkpoint 2 first is ranked 1 within 15 seconds', async ({ page }) => {
   const { race, nora, noraRun } = await startTwoAthletes();
   await openApp(page, nora, `/races/${race.id}/ranking`);
-  await expect(locateRow(page, '2nd, bib 2, Nora Velde, Km 1')).toBeVisible();
+  await expect(locateRow(page, '2nd, bib 2, Nora Vasik, Km 1')).toBeVisible();
   // Without an answer to a poll, only the socket can deliver the passage.
   await page.route('**/ranking?*', () => {});
 
   await noraRun.advanceTo(2100);
 
-  await expect(locateRow(page, '1st, bib 2, Nora Velde, Km 2')).toBeVisible({ timeout: 15_000 });
+  await expect(locateRow(page, '1st, bib 2, Nora Vasik, Km 2')).toBeVisible({ timeout: 15_000 });
   await expect(locateRow(page, 'Your position: 1st')).toBeVisible();
 });
 
@@ -27,12 +27,12 @@ test('polling updates the ranking when the socket is refused', async ({ page }) 
   await page.clock.install();
   await page.routeWebSocket(/\/ranking\/live/, (socket) => socket.close());
   await openApp(page, nora, `/races/${race.id}/ranking`);
-  await expect(locateRow(page, '2nd, bib 2, Nora Velde, Km 1')).toBeVisible();
+  await expect(locateRow(page, '2nd, bib 2, Nora Vasik, Km 1')).toBeVisible();
 
   await noraRun.advanceTo(2100);
   await page.clock.fastForward(15_000);
 
-  await expect(locateRow(page, '1st, bib 2, Nora Velde, Km 2')).toBeVisible();
+  await expect(locateRow(page, '1st, bib 2, Nora Vasik, Km 2')).toBeVisible();
 });
 
 test('times of 20:00, 21:00, 21:00 and 22:00 give positions 1, 2, 2 and 4', async ({ page }) => {
@@ -52,7 +52,7 @@ test('times of 20:00, 21:00, 21:00 and 22:00 give positions 1, 2, 2 and 4', asyn
 test('a search in a virtual race leads to the splits of the athlete', async ({ page }) => {
   const organizer = await createUser();
   const race = await createPublishedRace(organizer, { mode: 'virtual' });
-  await runRace((await addAthlete(race, 'Teo Marlund')).user, race, { finishTimeS: 1200 });
+  await runRace((await addAthlete(race, 'Teo Mercado')).user, race, { finishTimeS: 1200 });
   await runRace((await addAthlete(race, 'Zoë Álvarez')).user, race, { finishTimeS: 1258 });
   await openApp(page, organizer, `/races/${race.id}/results`);
 

@@ -38,7 +38,7 @@ test('phone and server agree on a run with a pause, a signal gap and a restart',
 test('a race keeps every passage after a kill with full storage', async ({ page }) => {
   const { runner } = await createRaceEntry();
   await openApp(page, runner);
-  await selectOption(page, /Harbor Lights/);
+  await selectOption(page, /Canal Bridge/);
   await startRun(page);
   await runDistance(page, 500);
   await failStorageWrites(page);

@@ -58,7 +58,7 @@ test('a race that is finished offline uploads after reconnecting and shows its r
 });
 
 test('a 4.97 km run in a virtual 5K is a dnf that says how much was missing', async ({ page }) => {
-  const { runner, race } = await createRaceEntry({ name: 'Coastline Virtual 5K', mode: 'virtual' });
+  const { runner, race } = await createRaceEntry({ name: 'Open Road 5K', mode: 'virtual' });
   await openApp(page, runner, `/races/${race.id}`);
   await pressButton(page, 'Run this race');
   await startRun(page);
@@ -66,6 +66,6 @@ test('a 4.97 km run in a virtual 5K is a dnf that says how much was missing', as
   await runDistance(page, 4971);
   await holdFinish(page);
 
-  await expect(locateText(page, 'Did not finish · Coastline Virtual 5K')).toBeVisible();
+  await expect(locateText(page, 'Did not finish · Open Road 5K')).toBeVisible();
   await expect(locateText(page, /^2\d m short of the finish$/)).toBeVisible();
 });

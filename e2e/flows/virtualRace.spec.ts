@@ -7,7 +7,7 @@ import { runDistance } from '../support/simulator';
 
 test('a virtual race by phone leads from the live rank to splits and results', async ({ page }) => {
   const { runner, race } = await createRaceEntry({ mode: 'virtual' });
-  const otherAthlete = await createUser({ displayName: 'Teo Marlund' });
+  const otherAthlete = await createUser({ displayName: 'Teo Mercado' });
   await registerAthlete(otherAthlete, race.id);
   const otherRun = await runRace(otherAthlete, race, { finishTimeS: 1200, distanceM: 2500 });
   await openApp(page, runner, `/races/${race.id}`);
@@ -26,7 +26,7 @@ test('a virtual race by phone leads from the live rank to splits and results', a
   await pressButton(page, 'Submit to race');
   await expect(locateText(page, 'Athlete splits')).toBeVisible();
   await page.goto(`/races/${race.id}/results`);
-  await expect(page.getByRole('button', { name: /^2nd, bib 1, Nora Velde/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^2nd, bib 1, Nora Vasik/ })).toBeVisible();
 });
 
 test('a 5.3 km run in a virtual 5K is timed at 5.00 km', async ({ page }) => {

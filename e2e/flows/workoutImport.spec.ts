@@ -59,6 +59,6 @@ test('a workout that is saved to history and then submitted is one run', async (
   await expect(locateText(page, 'Run summary')).toBeVisible();
   await page.goto('/import');
 
-  await expect(locateText(page, 'Already submitted to Coastline Virtual 10K')).toBeVisible();
+  await expect(locateText(page, 'Already submitted to Open Road 10K')).toBeVisible();
   expect((await listRuns({ client: runner.client })).data.items).toHaveLength(1);
 });

@@ -42,5 +42,5 @@ test('Run setup opens the import for its selected race', async ({ page }) => {
 
   await pressButton(page, /^Import/);
 
-  await expect(page.getByRole('button', { name: /^Submit to: Coastline Virtual 10K/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Submit to: Open Road 10K/ })).toBeVisible();
 });

@@ -11,9 +11,9 @@ const LONG_NAME = 'Maria Wilhelmina Constantia van der Meulen-Oosterhuis de Albu
 test('sign in', async ({ page }) => {
   await page.goto('/');
   await captureWithText(page, 'Continue with Apple', 'auth-sign-in');
-  await submitSignIn(page, 'nora.velde@example', '');
+  await submitSignIn(page, 'nora.vasik@example', '');
   await captureWithText(page, 'Enter a full e-mail address.', 'auth-sign-in-invalid');
-  await submitSignIn(page, 'nora.velde@example.com', 'wrong password');
+  await submitSignIn(page, 'nora.vasik@example.com', 'wrong password');
   await captureWithText(page, 'Forgot your password?', 'auth-sign-in-refused');
   await setConditions(page, { isOnline: false });
   await pressButton(page, 'Sign in');
@@ -22,7 +22,7 @@ test('sign in', async ({ page }) => {
 
 test('codes', async ({ page }) => {
   await page.goto('/');
-  await fillField(page, 'E-mail', 'nora.velde@example.com');
+  await fillField(page, 'E-mail', 'nora.vasik@example.com');
   await pressButton(page, 'E-mail me a code');
   await captureWithText(page, 'Sign in with a code', 'auth-request-code');
   await pressButton(page, 'Send code');
@@ -43,7 +43,7 @@ test('create account and consent', async ({ page }) => {
   await pressButton(page, 'Create account');
   await captureWithText(page, 'Use 8 to 128 characters.', 'auth-create-account-invalid');
   await pressButton(page, 'Back');
-  await signUp(page, 'Nora Velde');
+  await signUp(page, 'Nora Vasik');
   await captureWithText(page, 'Accept and continue', 'auth-consent');
   await abortRequests(page, '/me/consent');
   await pressButton(page, 'Accept and continue');
@@ -55,15 +55,15 @@ test('create account on a busy server', async ({ page }) => {
   const busyResponse = { status: 503, json: { code: 'unavailable', message: 'The server is overloaded' } };
   await page.route(`${API_URL}/auth/sign-up`, (route) => route.fulfill(busyResponse), { times: 1 });
   await page.goto('/');
-  await submitSignUp(page, 'Nora Velde', 'nora.velde@example.com');
+  await submitSignUp(page, 'Nora Vasik', 'nora.vasik@example.com');
   await captureWithText(page, 'Lots of people are signing in', 'auth-create-account-busy');
   await pressButton(page, 'Back');
   await captureWithText(page, 'Discard your changes?', 'auth-create-account-discard');
 });
 
 test('profile', async ({ page }) => {
-  await openApp(page, await createUser({ displayName: 'Nora Velde' }), '/profile');
-  await captureWithText(page, 'Nora Velde', 'profile');
+  await openApp(page, await createUser({ displayName: 'Nora Vasik' }), '/profile');
+  await captureWithText(page, 'Nora Vasik', 'profile');
   await pressButton(page, 'Edit name');
   await captureWithText(page, 'Your name', 'profile-edit-name');
   await pressButton(page, 'Close');

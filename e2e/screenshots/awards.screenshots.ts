@@ -18,13 +18,13 @@ async function openAwards(page: Page, { organizer, race }: ChurchRace) {
 
 test('awards, provisional and final', async ({ page }) => {
   const church = await createChurchRace();
-  await addFinisher(church, 'Lena Ashcombe', 1126, buildAthleteDetails('F', 25));
-  await addFinisher(church, 'Priya Holloran', 1315, buildAthleteDetails('F', 28));
+  await addFinisher(church, 'Lena Aldana', 1126, buildAthleteDetails('F', 25));
+  await addFinisher(church, 'Priya Hartley', 1315, buildAthleteDetails('F', 28));
   await addGuestEntrant(church, 'Maria de los Ángeles Fernández-Villaverde', 36_065);
-  await addFinisher(church, 'Teo Marlund', 1068);
-  await addFinisher(church, 'Idris Kovane', 1091);
-  await addFinisher(church, 'Rafa Quintero', 1091);
-  await addRunnerWithDeadBattery(church, 'Bram Oyelle');
+  await addFinisher(church, 'Teo Mercado', 1068);
+  await addFinisher(church, 'Idris Keller', 1091);
+  await addFinisher(church, 'Rafa Quiroga', 1091);
+  await addRunnerWithDeadBattery(church, 'Bram Osborn');
   await openAwards(page, church);
   await captureWithText(page, 'One prize a person', 'awards-provisional');
 

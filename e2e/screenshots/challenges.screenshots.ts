@@ -18,7 +18,7 @@ const MEMBER_DISTANCES_M = {
 };
 
 test('list and detail in every status', async ({ page }) => {
-  const user = await createUser({ displayName: 'Nora Velde' });
+  const user = await createUser({ displayName: 'Nora Vasik' });
   const active = await createChallenge(user, { name: 'Harbor 30', targetKm: 30 });
   await createChallenge(user, { name: 'Season 60', targetKm: 60, startOffsetDays: -45, endOffsetDays: 50 });
   const others = {

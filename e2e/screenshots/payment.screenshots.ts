@@ -9,7 +9,7 @@ import { createDraftRace, createPublishedRace } from '../support/races';
 
 async function openDraftPayment(page: Page, athleteLimit = 120) {
   const organizer = await createUser();
-  const race = await createDraftRace(organizer, { name: 'Riverside Turkey Trot', athleteLimit });
+  const race = await createDraftRace(organizer, { name: 'Old Town Harvest Run', athleteLimit });
   await openApp(page, organizer, `/races/${race.id}/payment`);
 }
 

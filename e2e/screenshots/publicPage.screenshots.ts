@@ -55,7 +55,7 @@ test('a live race and its provisional results', async ({ page }) => {
   await openPublicPage(page, race, '?bib=2');
   await capturePage(page, 'Avg pace', 'splits');
   await openPublicPage(page, race);
-  await capturePage(page, 'Teo Marlund', 'live');
+  await capturePage(page, 'Teo Mercado', 'live');
 
   await Promise.all(runs.map((run) => run.completeRun()));
   await capturePage(page, 'Provisional', 'provisional');
@@ -79,14 +79,14 @@ test('the start list of a five-lap race', async ({ page }) => {
   await capturePage(page, 'No athletes yet', 'empty');
 
   for (const { name, sex } of ENTRANTS) await addAthlete(race, name, sex);
-  await capturePage(page, 'Lena Ashcombe', 'start-list');
+  await capturePage(page, 'Lena Aldana', 'start-list');
   await capturePrint(page, 'start-list');
 });
 
 test('a virtual marathon without a course, with long values, in miles', async ({ page }) => {
   const { race } = await createVirtualMarathon();
   await openPublicPage(page, race, '?units=mi');
-  await capturePage(page, 'Nora Velde', 'virtual');
+  await capturePage(page, 'Nora Vasik', 'virtual');
   await capturePrint(page, 'virtual');
   await openPublicPage(page, race, '?units=mi&bib=1');
   await capturePage(page, 'Avg pace', 'splits-long');
@@ -106,7 +106,7 @@ test('connection lost, error, loading and unknown race', async ({ page }) => {
   await capturePage(page, 'Race not found', 'unknown-race');
 
   await openPublicPage(page, (await createRaceInProgress()).race);
-  await expect(locateText(page, 'Teo Marlund')).toBeVisible();
+  await expect(locateText(page, 'Teo Mercado')).toBeVisible();
   await abortRequests(page, '/public/**');
   await page.clock.fastForward(120_000);
   await capturePage(page, 'Connection lost', 'connection-lost');

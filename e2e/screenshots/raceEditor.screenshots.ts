@@ -8,7 +8,7 @@ import { runRace } from '../support/runs';
 
 test('details step', async ({ page }) => {
   await openApp(page, await createUser(), '/race-editor');
-  await locateField(page, 'Race name').fill('Riverside Turkey Trot');
+  await locateField(page, 'Race name').fill('Old Town Harvest Run');
   await captureWithText(page, 'Tell runners the basics', 'editor-details');
   await pickDateTime(page, 'Date', '2020-11-26');
   await pressButton(page, 'Next: course');

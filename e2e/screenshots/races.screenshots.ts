@@ -43,10 +43,10 @@ async function showRace(page: Page, race: RaceDetail, fields: Partial<RaceDetail
 
 test('list and search', async ({ page }) => {
   const now = new Date();
-  const [user, organizer] = await Promise.all([createUser({ displayName: 'Nora Velde' }), createUser()]);
+  const [user, organizer] = await Promise.all([createUser({ displayName: 'Nora Vasik' }), createUser()]);
   const liveRace = await createPublishedRace(organizer);
   const virtualRace = await createPublishedRace(organizer, {
-    name: 'Coastline Virtual 10K',
+    name: 'Open Road 10K',
     mode: 'virtual',
     distanceM: 10_000,
     windowStart: subDays(now, 2),
@@ -54,19 +54,19 @@ test('list and search', async ({ page }) => {
   });
   await Promise.all([liveRace, virtualRace].map(({ id }) => registerAthlete(user, id)));
   await createPublishedRace(organizer, {
-    name: 'St. Brendan’s Fun Run',
+    name: 'St. Cecilia’s Fun Run',
     distanceM: 4010,
     windowStart: addDays(now, 8),
   });
-  await createDraftRace(user, { name: 'Riverside Turkey Trot', windowStart: addDays(now, 47) });
+  await createDraftRace(user, { name: 'Old Town Harvest Run', windowStart: addDays(now, 47) });
 
   await openApp(page, user, '/races');
   await locateText(page, 'Open races').waitFor();
   await captureWithText(page, 'Registered', 'races-list');
-  await locateText(page, 'Riverside Turkey Trot').scrollIntoViewIfNeeded();
+  await locateText(page, 'Old Town Harvest Run').scrollIntoViewIfNeeded();
   await captureScreen(page, 'races-list-end');
 
-  await page.getByLabel('Search by name or race code').fill('brendan');
+  await page.getByLabel('Search by name or race code').fill('cecilia');
   await captureWithText(page, 'Matching races', 'races-search');
   await page.getByLabel('Search by name or race code').fill('Moonlight');
   await captureWithText(page, 'No race found', 'races-search-empty');
@@ -96,7 +96,7 @@ test('list without data', async ({ page }) => {
 test('join, register, withdraw and share', async ({ page }) => {
   const race = await createPublishedRace(await createUser(), { windowStart: addDays(new Date(), 1) });
   await registerAthlete(await createUser(), race.id);
-  await openApp(page, await createUser({ displayName: 'Nora Velde' }), '/join/ZZZZZZ');
+  await openApp(page, await createUser({ displayName: 'Nora Vasik' }), '/join/ZZZZZZ');
   await captureWithText(page, /^No race has this code/, 'races-join-error');
 
   await page.goto(`/join/${race.joinCode}`);
@@ -111,7 +111,7 @@ test('join, register, withdraw and share', async ({ page }) => {
   await pressButton(page, 'Register and get my bib');
   await locateText(page, 'Your entry').waitFor();
   await page.reload();
-  await captureWithText(page, 'Nora Velde', 'races-detail-bib');
+  await captureWithText(page, 'Nora Vasik', 'races-detail-bib');
   await pressButton(page, 'Share race');
   await captureWithText(page, 'Share invitation', 'races-share');
   await pressButton(page, 'Back');
@@ -139,11 +139,11 @@ test('detail states', async ({ page }) => {
 test('own results', async ({ page }) => {
   const race = await createPublishedRace(await createUser());
   const registration = await registerAthlete(await createUser(), race.id);
-  await openApp(page, await createUser({ displayName: 'Nora Velde' }));
+  await openApp(page, await createUser({ displayName: 'Nora Vasik' }));
 
   for (const [name, fields] of Object.entries(RESULT_STATES)) {
     await showRace(page, race, { registrationCount: 42, registration: { ...registration, bib: 27, ...fields } });
-    await captureWithText(page, 'Nora Velde', `races-result-${name}`);
+    await captureWithText(page, 'Nora Vasik', `races-result-${name}`);
   }
 });
 

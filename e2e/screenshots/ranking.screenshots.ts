@@ -25,18 +25,18 @@ test('a race in progress and its results', async ({ page }) => {
   const { race, user, runs } = await createRaceInProgress();
 
   await openApp(page, user, `/races/${race.id}/ranking`);
-  await captureWithText(page, 'Teo Marlund', 'ranking-live');
-  await captureSplits(page, 'Suki Darrow', 'ranking-splits-running');
+  await captureWithText(page, 'Teo Mercado', 'ranking-live');
+  await captureSplits(page, 'Suki Dalton', 'ranking-splits-running');
   await pressButton(page, 'Search athletes');
   await page.getByLabel('Search by name or bib').fill('Zed');
   await captureWithText(page, 'No athlete found', 'ranking-search-empty');
   await page.getByLabel('Search by name or bib').fill('teo');
-  await captureWithText(page, 'Mateo Brisk', 'ranking-search');
+  await captureWithText(page, 'Mateo Bravo', 'ranking-search');
 
   await Promise.all(runs.map((run) => run.completeRun()));
   await page.goto(`/races/${race.id}/results`);
   await captureWithText(page, 'Provisional', 'ranking-results');
-  await captureSplits(page, 'Lena Ashcombe', 'ranking-splits');
+  await captureSplits(page, 'Lena Aldana', 'ranking-splits');
 });
 
 test('final results with every section', async ({ page }) => {
@@ -44,9 +44,9 @@ test('final results with every section', async ({ page }) => {
 
   await openApp(page, organizer, `/races/${race.id}/results`);
   await captureWithText(page, 'Did not finish', 'ranking-results-final');
-  await captureSplits(page, 'Tess Marwick', 'ranking-splits-manual');
-  await captureSplits(page, 'Ines Corvane', 'ranking-splits-review');
-  await captureSplits(page, 'Hana Lindero', 'ranking-splits-dq');
+  await captureSplits(page, 'Tess Moreno', 'ranking-splits-manual');
+  await captureSplits(page, 'Ines Cabral', 'ranking-splits-review');
+  await captureSplits(page, 'Hana Lorenz', 'ranking-splits-dq');
   await page.getByRole('radio', { name: /^M / }).first().click();
   await captureWithText(page, 'No one in this category', 'ranking-category-empty');
 });
@@ -55,7 +55,7 @@ test('a virtual marathon with long values, in miles', async ({ page }) => {
   const { race, user } = await createVirtualMarathon();
 
   await openApp(page, user, `/races/${race.id}/results`);
-  await captureWithText(page, 'Nora Velde', 'ranking-results-long');
+  await captureWithText(page, 'Nora Vasik', 'ranking-results-long');
   await captureSplits(page, LONG_NAME, 'ranking-splits-long');
 });
 
@@ -78,19 +78,19 @@ test('a race before its start', async ({ page }) => {
   await captureWithText(page, 'No athletes yet', 'ranking-empty');
 
   for (const { name, sex } of ENTRANTS) await addAthlete(race, name, sex);
-  await captureWithText(page, 'Mateo Brisk', 'ranking-start-list');
+  await captureWithText(page, 'Mateo Bravo', 'ranking-start-list');
   await page.goto(`/races/${race.id}/results`);
   await captureWithText(page, 'No finishers yet', 'ranking-results-empty');
 });
 
 test('loading, error and offline', async ({ page }) => {
   const race = await createPublishedRace(await createUser());
-  const { user } = await addAthlete(race, 'Nora Velde');
+  const { user } = await addAthlete(race, 'Nora Vasik');
   await runRace(user, race, { distanceM: 2500 });
   await page.clock.install();
   await page.routeWebSocket(/\/ranking\/live/, (socket) => socket.close());
   await openApp(page, user, `/races/${race.id}/ranking`);
-  await expect(locateText(page, 'Nora Velde')).toBeVisible();
+  await expect(locateText(page, 'Nora Vasik')).toBeVisible();
 
   await abortRequests(page, '/races/*/ranking?*');
   await page.clock.fastForward(15_000);

@@ -25,18 +25,18 @@ async function openRegistrations(page: Page, { organizer, race }: ChurchRace) {
 test('registrations and their sheets', async ({ page }) => {
   test.slow();
   const church = await createChurchRace();
-  await addFinisher(church, 'Amara Tollen', 1478, buildAthleteDetails('F', 34));
-  await addRunnerWithDeadBattery(church, 'Bram Oyelle');
+  await addFinisher(church, 'Amara Touray', 1478, buildAthleteDetails('F', 34));
+  await addRunnerWithDeadBattery(church, 'Bram Osborn');
   await addGuestEntrant(church, 'Edith Moor', 2490);
-  await addGuestEntrant(church, 'Yara Penhale');
-  await addFinisher(church, 'Felix Dunmore', 960);
-  await addRunnerWithShortcut(church, 'Cal Wexford', 1503);
+  await addGuestEntrant(church, 'Yara Pinto');
+  await addFinisher(church, 'Felix Dressel', 960);
+  await addRunnerWithShortcut(church, 'Cal Winslow', 1503);
   const path = { race_id: church.race.id, bib: 5 };
   await disqualifyAthlete({ client: church.organizer.client, path, body: { reason: 'Rode a bicycle' } });
   await openRegistrations(page, church);
-  await captureWithText(page, 'Cal Wexford', 'registrations-loaded');
+  await captureWithText(page, 'Cal Winslow', 'registrations-loaded');
 
-  await pressButton(page, 'Disqualify Cal Wexford');
+  await pressButton(page, 'Disqualify Cal Winslow');
   await captureScreen(page, 'registrations-disqualify');
   await pressButton(page, 'Cancel');
 
@@ -49,7 +49,7 @@ test('registrations and their sheets', async ({ page }) => {
   await captureScreen(page, 'registrations-close');
   await pressButton(page, 'Keep it open');
 
-  await pressButton(page, /Amara Tollen/);
+  await pressButton(page, /Amara Touray/);
   await captureScreen(page, 'registrations-menu');
 
   await pressButton(page, 'Remove from race');

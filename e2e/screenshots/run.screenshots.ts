@@ -60,7 +60,7 @@ test('a live race from setup to the finish line', async ({ page }) => {
   const { runner, race } = await createRaceEntry();
   const windowEnd = addDays(new Date(), 3);
   const virtualRace = await createPublishedRace(runner, {
-    name: 'Coastline Virtual 10K',
+    name: 'Open Road 10K',
     mode: 'virtual',
     distanceM: 10_000,
     windowEnd,
@@ -72,9 +72,9 @@ test('a live race from setup to the finish line', async ({ page }) => {
   await registerAthlete(rival, race.id);
   await runRace(rival, race, { distanceM: 2500 });
   await openApp(page, runner);
-  await selectOption(page, /Coastline/);
+  await selectOption(page, /Open Road/);
   await captureScreen(page, 'run-setup-virtual-race');
-  await selectOption(page, /Harbor Lights/);
+  await selectOption(page, /Canal Bridge/);
   await captureScreen(page, 'run-setup-race');
 
   await setConditions(page, { gpsQuality: 'weak' });
@@ -117,7 +117,7 @@ test('a live race from setup to the finish line', async ({ page }) => {
 test('a challenge run on a phone whose storage is full', async ({ page }) => {
   const runner = await createUser();
   await createFreeRun(runner, { distanceM: 19_600 });
-  const challenge = await createChallenge(runner, { name: 'Foundry Club 50', targetKm: 50, endOffsetDays: 5 });
+  const challenge = await createChallenge(runner, { name: 'Tannery Club 50', targetKm: 50, endOffsetDays: 5 });
   await createChallenge(runner, { name: LONG_NAME });
   await openApp(page, runner, `/run?challengeId=${challenge.id}`);
   await captureWithText(page, challenge.name, 'run-setup-challenge');
@@ -143,7 +143,7 @@ test('a four-digit rank', async ({ page }) => {
     });
   });
   await openApp(page, runner);
-  await selectOption(page, /Harbor Lights/);
+  await selectOption(page, /Canal Bridge/);
   await startRun(page);
   await runDistance(page, 1200);
   await captureWithText(page, '4817', 'run-live-large-field');
@@ -173,7 +173,7 @@ test('a five-lap marathon with a long name, in miles', async ({ page }) => {
 });
 
 test('a virtual race without a network', async ({ page }) => {
-  const { runner, race } = await createRaceEntry({ name: 'Coastline Virtual 5K', mode: 'virtual' });
+  const { runner, race } = await createRaceEntry({ name: 'Open Road 5K', mode: 'virtual' });
   await openApp(page, runner, `/run?raceId=${race.id}`);
   await expect(locateText(page, 'Open now')).toBeVisible();
   await setConditions(page, { isOnline: false });

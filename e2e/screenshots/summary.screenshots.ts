@@ -6,7 +6,7 @@ import { createFreeRun, runRace } from '../support/runs';
 import { createRaceEntry, selectOption } from '../support/runScreens';
 
 test('a free run and its sticker', async ({ page }) => {
-  const runner = await createUser({ displayName: 'Nora Velde' });
+  const runner = await createUser({ displayName: 'Nora Vasik' });
   const run = await createFreeRun(runner, { distanceM: 5000, paceSPerKm: 290 });
   await openApp(page, runner, `/runs/${run.id}`);
   await captureWithText(page, 'Splits', 'summary-free');
@@ -31,7 +31,7 @@ test('an expired run of over ten hours', async ({ page }) => {
 });
 
 test('a finish under review, and a run that replaces it', async ({ page }) => {
-  const { runner, race } = await createRaceEntry({ name: 'Coastline Virtual 5K', mode: 'virtual' });
+  const { runner, race } = await createRaceEntry({ name: 'Open Road 5K', mode: 'virtual' });
   const raceRun = await runRace(runner, race, { isMocked: true, startedAt: subHours(new Date(), 3) });
   const freeRun = await createFreeRun(runner, { distanceM: 5300, paceSPerKm: 280 });
   await openApp(page, runner, `/runs/${raceRun.id}`);
@@ -39,7 +39,7 @@ test('a finish under review, and a run that replaces it', async ({ page }) => {
 
   await page.goto(`/runs/${freeRun.id}`);
   await pressButton(page, 'Submit to race');
-  await expect(page.getByRole('radio', { name: /Coastline/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Open Road/ })).toBeVisible();
   await captureScreen(page, 'summary-submit');
   await pressButton(page, 'Submit run');
   await captureWithText(page, 'Replace your result?', 'summary-replace');

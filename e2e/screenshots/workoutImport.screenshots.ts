@@ -24,7 +24,7 @@ test('the list, its sheets and a failed submission', async ({ page }) => {
 
   await pressButton(page, /^Submit to:/);
   await captureWithText(page, 'History only', 'import-targets');
-  await selectOption(page, /^Coastline Virtual 10K, Window/);
+  await selectOption(page, /^Open Road 10K, Window/);
 
   await pressButton(page, 'Submit to race');
   await captureWithText(page, 'Replace your result?', 'import-replace');

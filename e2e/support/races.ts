@@ -24,7 +24,7 @@ export interface TestRaceOptions {
   categories?: api.CategoryBand[];
 }
 
-function buildBasics({ name = 'Harbor Lights 5K', mode = 'live', ...options }: TestRaceOptions): api.RaceBasics {
+function buildBasics({ name = 'Canal Bridge 5K', mode = 'live', ...options }: TestRaceOptions): api.RaceBasics {
   const now = new Date();
   const windowStart = options.windowStart ?? subHours(now, DEFAULT_WINDOW_ELAPSED_HOURS);
   const windowEnd = options.windowEnd ?? addHours(max([windowStart, now]), DEFAULT_WINDOW_REMAINING_HOURS);
@@ -47,7 +47,7 @@ export async function createDraftRace(organizer: TestUser, options: TestRaceOpti
   if (draft.mode === 'virtual') {
     await api.setVirtualDistance({ ...request, body: { courseDistanceM: distanceM } });
   } else {
-    const file = new File([buildGpx(buildStreetLoop(distanceM / lapCount))], 'riverside-loop.gpx');
+    const file = new File([buildGpx(buildStreetLoop(distanceM / lapCount))], 'old-town-loop.gpx');
     await api.uploadCourse({ ...request, body: { file } });
     await api.setLapCount({ ...request, body: { lapCount } });
   }

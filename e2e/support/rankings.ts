@@ -12,14 +12,14 @@ import { runRace } from './runs';
 
 export const LONG_NAME = 'Maximiliana Alexandrovna Featherstonehaugh-Cholmondeley de la Cruz y Villanuevas';
 export const ENTRANTS: { name: string; sex: Sex; finishTimeS: number; distanceM?: number }[] = [
-  { name: 'Idris Kovane', sex: 'M', finishTimeS: 1091 },
-  { name: 'Suki Darrow', sex: 'F', finishTimeS: 1224, distanceM: 4500 },
-  { name: 'Lena Ashcombe', sex: 'F', finishTimeS: 1126 },
-  { name: 'Owen Tarrick', sex: 'M', finishTimeS: 1268, distanceM: 3500 },
-  { name: 'Teo Marlund', sex: 'M', finishTimeS: 1068 },
-  { name: 'Rafa Quintero', sex: 'M', finishTimeS: 1187, distanceM: 4500 },
-  { name: 'Priya Holloran', sex: 'F', finishTimeS: 1315, distanceM: 4500 },
-  { name: 'Mateo Brisk', sex: 'M', finishTimeS: 1352, distanceM: 4500 },
+  { name: 'Idris Keller', sex: 'M', finishTimeS: 1091 },
+  { name: 'Suki Dalton', sex: 'F', finishTimeS: 1224, distanceM: 4500 },
+  { name: 'Lena Aldana', sex: 'F', finishTimeS: 1126 },
+  { name: 'Owen Thorne', sex: 'M', finishTimeS: 1268, distanceM: 3500 },
+  { name: 'Teo Mercado', sex: 'M', finishTimeS: 1068 },
+  { name: 'Rafa Quiroga', sex: 'M', finishTimeS: 1187, distanceM: 4500 },
+  { name: 'Priya Hartley', sex: 'F', finishTimeS: 1315, distanceM: 4500 },
+  { name: 'Mateo Bravo', sex: 'M', finishTimeS: 1352, distanceM: 4500 },
 ];
 
 export async function addAthlete(race: RaceDetail, displayName: string, sex: Sex = 'F') {
@@ -31,8 +31,8 @@ export async function addAthlete(race: RaceDetail, displayName: string, sex: Sex
 /** Both athletes are between Km 1 and Km 2, where Teo leads Nora. */
 export async function startTwoAthletes() {
   const race = await createPublishedRace(await createUser());
-  await runRace((await addAthlete(race, 'Teo Marlund')).user, race, { paceSPerKm: 280, distanceM: 1500 });
-  const { user: nora } = await addAthlete(race, 'Nora Velde');
+  await runRace((await addAthlete(race, 'Teo Mercado')).user, race, { paceSPerKm: 280, distanceM: 1500 });
+  const { user: nora } = await addAthlete(race, 'Nora Vasik');
   const noraRun = await runRace(nora, race, { paceSPerKm: 300, distanceM: 1500 });
   return { race, nora, noraRun };
 }
@@ -45,7 +45,7 @@ export async function createRaceInProgress() {
     const run = await runRace((await addAthlete(race, name, sex)).user, race, options);
     if (options.distanceM) runs.push(run);
   }
-  const { user } = await addAthlete(race, 'Nora Velde');
+  const { user } = await addAthlete(race, 'Nora Vasik');
   runs.push(await runRace(user, race, { finishTimeS: 1452, distanceM: 3500 }));
   return { race, user, runs };
 }
@@ -55,14 +55,14 @@ export async function createClosedRace() {
   const organizer = await createUser();
   const { client } = organizer;
   const race = await createPublishedRace(organizer);
-  await runRace((await addAthlete(race, 'Lena Ashcombe')).user, race, { finishTimeS: 1126 });
-  await runRace((await addAthlete(race, 'Ines Corvane')).user, race, { isMocked: true });
-  await runRace((await addAthlete(race, 'Yara Penhale')).user, race, { distanceM: 3500 });
-  const manual = await addAthlete(race, 'Tess Marwick');
+  await runRace((await addAthlete(race, 'Lena Aldana')).user, race, { finishTimeS: 1126 });
+  await runRace((await addAthlete(race, 'Ines Cabral')).user, race, { isMocked: true });
+  await runRace((await addAthlete(race, 'Yara Pinto')).user, race, { distanceM: 3500 });
+  const manual = await addAthlete(race, 'Tess Moreno');
   await setManualTime({ client, path: manual.path, body: { timeS: 1671, reason: 'Battery died' } });
-  const disqualified = await addAthlete(race, 'Hana Lindero');
+  const disqualified = await addAthlete(race, 'Hana Lorenz');
   await disqualifyAthlete({ client, path: disqualified.path, body: { reason: 'Cut the course' } });
-  await addAthlete(race, 'Suki Darrow');
+  await addAthlete(race, 'Suki Dalton');
   await closeRace({ client, path: { race_id: race.id } });
   return { race, organizer };
 }
@@ -74,7 +74,7 @@ export async function createVirtualMarathon() {
   const race = await createPublishedRace(user, { name: LONG_NAME, mode: 'virtual', distanceM: 42_195, windowStart });
   await registerAthlete(user, race.id);
   await runRace(user, race, { finishTimeS: 36_369 });
-  await runRace((await addAthlete(race, 'Nora Velde')).user, race, { distanceM: 12_500 });
+  await runRace((await addAthlete(race, 'Nora Vasik')).user, race, { distanceM: 12_500 });
   return { race, user };
 }
 

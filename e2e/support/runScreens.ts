@@ -7,7 +7,7 @@ import { registerAthlete } from './registrations';
 
 /** Creates a race, and a runner who is registered for it. */
 export async function createRaceEntry(options: TestRaceOptions = {}, units: Units = 'km') {
-  const runner = await createUser({ displayName: 'Nora Velde', units });
+  const runner = await createUser({ displayName: 'Nora Vasik', units });
   const race = await createPublishedRace(runner, { isListed: false, ...options });
   await registerAthlete(runner, race.id);
   return { runner, race };

@@ -11,8 +11,5 @@ export const WITHHELD_ROUTE = /Tap to allow access to this route/;
 /** Registers a runner for the race that the sample workouts are made for. */
 export function createImportEntry(options: TestRaceOptions = {}, units?: Units) {
   const windowStart = startOfDay(subDays(new Date(), 3));
-  return createRaceEntry(
-    { name: 'Coastline Virtual 10K', mode: 'virtual', distanceM: 10_000, windowStart, ...options },
-    units,
-  );
+  return createRaceEntry({ name: 'Open Road 10K', mode: 'virtual', distanceM: 10_000, windowStart, ...options }, units);
 }

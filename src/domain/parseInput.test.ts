@@ -37,5 +37,5 @@ test.each([
 });
 
 test('normalizes a code typed in lower case with separators', () => {
-  expect(normalizeCode(' har b-5k ')).toBe('HARB5K');
+  expect(normalizeCode(' hxn c-7k ')).toBe('HXNC7K');
 });

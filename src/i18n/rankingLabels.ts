@@ -75,7 +75,7 @@ export function formatResultMetrics(
   ];
 }
 
-/** Formats "11th, bib 27, Nora Velde, Km 3, 14 minutes 39 seconds", for screen readers. */
+/** Formats "11th, bib 27, Nora Vasik, Km 3, 14 minutes 39 seconds", for screen readers. */
 export function formatSpokenRow(row: RankingRow, checkpoints: CheckpointDistance[], units: Units): string {
   const positionChange = getLivePositionChange(row);
   return [

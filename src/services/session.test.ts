@@ -8,7 +8,7 @@ import type { TestEnvironment } from '../../tests/testEnvironment';
 import { buildProfileQuery } from '../api/profileQuery';
 import { giveLocationConsent, shareAccountData } from './account';
 
-const OTHER_SIGN_IN = { token: 'token-user-2', user: buildProfile({ id: 'user-2', displayName: 'Nora Velde' }) };
+const OTHER_SIGN_IN = { token: 'token-user-2', user: buildProfile({ id: 'user-2', displayName: 'Nora Vasik' }) };
 
 let environment: TestEnvironment;
 

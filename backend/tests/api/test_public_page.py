@@ -44,9 +44,9 @@ async def test_page_links_the_files_of_the_build(get_race_page):
 
 
 async def test_page_has_link_preview_tags(get_race_page):
-    response = await get_race_page(name="Harbor Lights 5K", public_slug="harbor-x1")
+    response = await get_race_page(name="Canal Bridge 5K", public_slug="harbor-x1")
 
-    assert '"og:title" content="Harbor Lights 5K"' in response.text
+    assert '"og:title" content="Canal Bridge 5K"' in response.text
     assert '"og:description" content="Live ranking, results and splits. 10 October 2026."' in response.text
     assert '"og:url" content="http://testserver/r/harbor-x1"' in response.text
     assert '"og:image" content="http://testserver/r/assets/icon-d4.png"' in response.text

@@ -18,12 +18,12 @@ async function saveDetails() {
 test('creates a draft with the default window in the phone’s time zone', async () => {
   const { getLastWrite } = await openRaceEditor('new');
 
-  await fillField('Race name', ' Turkey  Trot ');
+  await fillField('Race name', ' Harvest  Run ');
   await pickDateTime('Date', '2026-11-26');
   await saveDetails();
 
   expect(getLastWrite()?.body).toEqual({
-    name: 'Turkey Trot',
+    name: 'Harvest Run',
     mode: 'live',
     date: '2026-11-26',
     startTime: '08:00:00',
@@ -76,7 +76,7 @@ test('shows a window that is already over at its field', async () => {
   const { api } = await openRaceEditor('new');
   api.addRoute<CreateRaceData, never>('POST', '/races', () => Promise.reject(new ApiRefusal(422, 'window_in_past')));
 
-  await fillField('Race name', 'Turkey Trot');
+  await fillField('Race name', 'Harvest Run');
   await pressButton('Next: course');
 
   expect(await screen.findByText(/This start window is already over/)).toBeOnTheScreen();
@@ -85,28 +85,28 @@ test('shows a window that is already over at its field', async () => {
 
 test('keeps the typed name when saving fails offline', async () => {
   const { adapters } = await openRaceEditor('new');
-  await fillField('Race name', 'Turkey Trot');
+  await fillField('Race name', 'Harvest Run');
   act(() => adapters.connectivity.setOnline(false));
 
   await pressButton('Next: course');
 
   expect(await screen.findByText('Couldn’t save')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Race name')).toHaveDisplayValue('Turkey Trot');
+  expect(screen.getByLabelText('Race name')).toHaveDisplayValue('Harvest Run');
 });
 
 test('keeps unsaved text when the organizer declines to discard it', async () => {
   await openRaceEditor('new');
-  await fillField('Race name', 'Turkey Trot');
+  await fillField('Race name', 'Harvest Run');
 
   await pressButton('Close');
   await pressButton('Keep editing');
 
-  expect(screen.getByLabelText('Race name')).toHaveDisplayValue('Turkey Trot');
+  expect(screen.getByLabelText('Race name')).toHaveDisplayValue('Harvest Run');
 });
 
 test('leaves once the organizer discards unsaved text', async () => {
   await openRaceEditor('new');
-  await fillField('Race name', 'Turkey Trot');
+  await fillField('Race name', 'Harvest Run');
 
   await pressButton('Close');
   await pressButton('Discard changes');

@@ -95,7 +95,7 @@ describe('detail', () => {
   test('shows the own row under the first five', async () => {
     await renderChallenges(buildChallenge({ leaderboard }));
 
-    await pressButton(/October 100/);
+    await pressButton(/Leaf Fall 100/);
 
     expect(await screen.findByLabelText('7th, Runner 7, You, 43.00 km')).toBeOnTheScreen();
     expect(screen.queryByText('Runner 6')).toBeNull();
@@ -103,7 +103,7 @@ describe('detail', () => {
 
   test('shows the remaining rows on request', async () => {
     await renderChallenges(buildChallenge({ leaderboard }));
-    await pressButton(/October 100/);
+    await pressButton(/Leaf Fall 100/);
 
     await pressButton('Show more');
 
@@ -112,12 +112,12 @@ describe('detail', () => {
 
   test('shares the code and the link', async () => {
     const { adapters } = await renderChallenges();
-    await pressButton(/October 100/);
+    await pressButton(/Leaf Fall 100/);
 
     await pressButton('Invite');
 
     expect(adapters.sharing.messages).toEqual([
-      'Join me in October 100 on Chipless: 100 km, 1–31 Oct. Use the code RUN234 or open chipless://join-challenge/RUN234',
+      'Join me in Leaf Fall 100 on Chipless: 100 km, 1–31 Oct. Use the code RUN234 or open chipless://join-challenge/RUN234',
     ]);
   });
 
@@ -125,7 +125,7 @@ describe('detail', () => {
     const { adapters } = await renderChallenges();
     await act(async () => adapters.connectivity.setOnline(false));
 
-    await pressButton(/October 100/);
+    await pressButton(/Leaf Fall 100/);
 
     expect(await screen.findByText('Load the leaderboard')).toBeOnTheScreen();
     expect(screen.getByText('57.8 km to go')).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('detail', () => {
 
   test('returns to a list without the challenge after leaving', async () => {
     await renderChallenges();
-    await pressButton(/October 100/);
+    await pressButton(/Leaf Fall 100/);
 
     await pressButton('Leave challenge');
     await pressButton('Leave');

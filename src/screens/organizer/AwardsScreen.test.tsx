@@ -7,7 +7,7 @@ import { renderApp } from '../../../tests/renderApp';
 import { createTestEnvironment } from '../../../tests/testEnvironment';
 import type { Awards, AwardWinner, GetAwardsData, UpdateAwardSettingsData } from '../../api/generated';
 
-const WINNER: AwardWinner = { position: 1, bib: 3, name: 'Lena Ashcombe', raceTimeS: 1200, isManual: false };
+const WINNER: AwardWinner = { position: 1, bib: 3, name: 'Lena Aldana', raceTimeS: 1200, isManual: false };
 
 async function renderAwards(overrides: Partial<Awards> = {}, isOrganizer = true) {
   const environment = await createTestEnvironment();
@@ -48,13 +48,13 @@ test('a race without a finisher has no winners yet', async () => {
 test('the one-prize switch is saved and reloads the winners', async () => {
   const { api, awards } = await renderAwards();
   api.addRoute<UpdateAwardSettingsData, void>('PUT', '/races/{race_id}/award-settings', ({ body }) => {
-    const winners = [{ ...WINNER, name: 'Nora Velde' }];
+    const winners = [{ ...WINNER, name: 'Nora Vasik' }];
     Object.assign(awards, body, { categories: [{ categoryId: 'category-1', name: 'F 18–29', winners }] });
   });
 
   fireEvent(await screen.findByRole('switch'), 'valueChange', true);
 
-  expect(await screen.findByText('Nora Velde')).toBeOnTheScreen();
+  expect(await screen.findByText('Nora Vasik')).toBeOnTheScreen();
   expect(awards.hasOnePrizePerAthlete).toBe(true);
 });
 

@@ -16,7 +16,7 @@ async function fillManualTime(timeText: string) {
 test('Accept names the reviewed run and empties the review queue', async () => {
   const { api } = await renderRegistrations([buildFlaggedEntry()]);
 
-  await pressButton('Accept Cal Wexford');
+  await pressButton('Accept Cal Winslow');
 
   expect(await screen.findByText('Finished')).toBeOnTheScreen();
   expect(api.requests).toContainEqual({
@@ -28,7 +28,7 @@ test('Accept names the reviewed run and empties the review queue', async () => {
 
 test('a disqualification shows its reason in the row', async () => {
   await renderRegistrations([buildFlaggedEntry()]);
-  await pressButton('Disqualify Cal Wexford');
+  await pressButton('Disqualify Cal Winslow');
   await fillField('Reason', 'Rode a bicycle');
 
   await pressButton('Disqualify athlete');
@@ -38,7 +38,7 @@ test('a disqualification shows its reason in the row', async () => {
 
 test('a disqualification needs a reason', async () => {
   await renderRegistrations([buildFlaggedEntry()]);
-  await pressButton('Disqualify Cal Wexford');
+  await pressButton('Disqualify Cal Winslow');
 
   await pressButton('Disqualify athlete');
 
@@ -81,7 +81,7 @@ test('a time that the server finds too fast is explained at its field', async ()
 
 test('closing a form with typed text asks first', async () => {
   await renderRegistrations([buildFlaggedEntry()]);
-  await pressButton('Disqualify Cal Wexford');
+  await pressButton('Disqualify Cal Winslow');
   await fillField('Reason', 'Rode a bicycle');
 
   await pressButton('Cancel');

@@ -7,7 +7,7 @@ import type { ExportResultsData } from '../../api/generated';
 
 const ON_COURSE_ENTRY = buildRosterEntry({
   bib: 2,
-  name: 'Bram Oyelle',
+  name: 'Bram Osborn',
   status: 'started',
   lastCheckpointOrder: 3,
   lastUploadAt: '2026-10-10T07:58:00Z',
@@ -22,9 +22,9 @@ test('an athlete on the course shows the last checkpoint and the age of the last
 test('results under review lead the list', async () => {
   await renderRegistrations([buildRosterEntry(), buildFlaggedEntry()]);
 
-  const names = await screen.findAllByText(/Zoë Müller|Cal Wexford/);
+  const names = await screen.findAllByText(/Zoë Müller|Cal Winslow/);
 
-  expect(names.map((name) => name.props.children)).toEqual(['Cal Wexford', 'Zoë Müller']);
+  expect(names.map((name) => name.props.children)).toEqual(['Cal Winslow', 'Zoë Müller']);
 });
 
 test('a status chip filters the list', async () => {
@@ -32,7 +32,7 @@ test('a status chip filters the list', async () => {
 
   await userEvent.press(await screen.findByRole('radio', { name: 'On course 1' }));
 
-  expect(screen.getByText('Bram Oyelle')).toBeOnTheScreen();
+  expect(screen.getByText('Bram Osborn')).toBeOnTheScreen();
   expect(screen.queryByText('Zoë Müller')).toBeNull();
 });
 
@@ -89,7 +89,7 @@ test('closing first names the results under review', async () => {
   await pressButton('Close race');
 
   expect(await screen.findByText('1 result is still under review')).toBeOnTheScreen();
-  expect(screen.getAllByText('Cal Wexford')).toHaveLength(2);
+  expect(screen.getAllByText('Cal Winslow')).toHaveLength(2);
 });
 
 test('closing first names an entrant without a phone who has no time', async () => {

@@ -45,15 +45,15 @@ describe('preferences', () => {
   test('shows a changed name', async () => {
     await pressButton('Edit name');
 
-    await fillField('Name', ' Ada Velde ');
+    await fillField('Name', ' Ada Vasik ');
     await pressButton('Save');
 
-    expect(await screen.findByText('Ada Velde')).toBeVisible();
+    expect(await screen.findByText('Ada Vasik')).toBeVisible();
   });
 
   test('asks before it discards a typed name', async () => {
     await pressButton('Edit name');
-    await fillField('Name', 'Ada Velde');
+    await fillField('Name', 'Ada Vasik');
 
     await pressButton('Close');
 

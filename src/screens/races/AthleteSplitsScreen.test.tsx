@@ -63,11 +63,11 @@ test('reloads the splits after a pushed passage', async () => {
 test('hides the splits of an athlete who is removed while they are open', async () => {
   const athletes = [buildAthleteSplits()];
   await renderSplits(athletes);
-  await screen.findByText('Teo Marlund');
+  await screen.findByText('Teo Mercado');
 
   athletes.pop();
   getLatestSocket().receiveMessage(buildRankingView([]));
 
   expect(await screen.findByText('This athlete is no longer in the race.')).toBeVisible();
-  expect(screen.queryByText('Teo Marlund')).toBeNull();
+  expect(screen.queryByText('Teo Mercado')).toBeNull();
 });

@@ -103,7 +103,7 @@ test('follows the page around the visible rows of 10,000 athletes', async () => 
 
 test('keeps the last ranking while offline', async () => {
   const { adapters, services } = await renderRanking('LiveRanking');
-  await screen.findByText('Teo Marlund');
+  await screen.findByText('Teo Mercado');
 
   await act(async () => {
     adapters.connectivity.setOnline(false);
@@ -111,7 +111,7 @@ test('keeps the last ranking while offline', async () => {
   });
 
   expect(await screen.findByText('You’re offline')).toBeVisible();
-  expect(screen.getByText('Teo Marlund')).toBeVisible();
+  expect(screen.getByText('Teo Mercado')).toBeVisible();
 });
 
 test('loads the ranking on Try again', async () => {
@@ -123,7 +123,7 @@ test('loads the ranking on Try again', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('Teo Marlund')).toBeVisible();
+  expect(await screen.findByText('Teo Mercado')).toBeVisible();
 });
 
 test('opens the splits of an athlete on the podium', async () => {

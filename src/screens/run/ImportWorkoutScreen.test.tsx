@@ -62,11 +62,11 @@ describe('list', () => {
   });
 
   test('preselects the race of the route', async () => {
-    const races = [buildVirtualRace(), buildVirtualRace({ id: 'race-2', name: 'Coastline 10K' })];
+    const races = [buildVirtualRace(), buildVirtualRace({ id: 'race-2', name: 'Open Road 10K' })];
 
     await renderApp(await createImportEnvironment({ races }), 'ImportWorkout', { raceId: 'race-2' });
 
-    expect(await screen.findByRole('button', { name: 'Submit to: Coastline 10K, Window: 7–13 Oct' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Submit to: Open Road 10K, Window: 7–13 Oct' })).toBeOnTheScreen();
   });
 
   test('disables Submit when another race makes the selected workout ineligible', async () => {

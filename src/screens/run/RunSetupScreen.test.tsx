@@ -9,7 +9,7 @@ import { buildRegisteredRace, createRunEnvironment } from '../../../tests/runScr
 
 const VIRTUAL_RACE = buildRegisteredRace({
   id: 'race-2',
-  name: 'Coastline 10K',
+  name: 'Open Road 10K',
   mode: 'virtual',
   course: null,
   windowEnd: '2026-10-11T20:00:00Z',
@@ -101,7 +101,7 @@ describe('the race choice', () => {
 
     await renderApp(environment, 'Home', { screen: 'Run', params: { raceId: 'race-2' } });
 
-    expect(await screen.findByRole('radio', { name: 'Coastline 10K, Run anywhere · until Sun 11 Oct' })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: 'Open Road 10K, Run anywhere · until Sun 11 Oct' })).toBeChecked();
   });
 
   test('starts a stored race while offline', async () => {

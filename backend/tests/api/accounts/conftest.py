@@ -133,7 +133,7 @@ def record_run(client):
 def insert_challenge(insert_row):
     async def insert_challenge(owner, *members):
         dates = {"start_date": date(2026, 10, 1), "end_date": date(2026, 10, 31)}
-        challenge = Challenge(owner_id=owner.id, name="October 100", target_km=100, join_code="ABCDEF", **dates)
+        challenge = Challenge(owner_id=owner.id, name="Leaf Fall 100", target_km=100, join_code="ABCDEF", **dates)
         await insert_row(challenge)
         for member in (owner, *members):
             await insert_row(ChallengeEntry(challenge_id=challenge.id, user_id=member.id))

@@ -89,7 +89,7 @@ async def test_joined_challenge_is_exported(user, create_user, insert_challenge,
 
     (challenge,) = (await export_data(user))["challenges"]
 
-    assert (challenge["name"], challenge["isJoined"], challenge["isOwner"]) == ("October 100", True, False)
+    assert (challenge["name"], challenge["isJoined"], challenge["isOwner"]) == ("Leaf Fall 100", True, False)
 
 
 async def test_export_holds_nothing_of_another_user(

@@ -37,16 +37,16 @@ async def test_update_cannot_change_the_address(client, user):
 
 
 async def test_rename_is_stored(client, user):
-    await client.patch("/me", json={"displayName": " Ada  Velde "}, headers=user.auth_headers)
+    await client.patch("/me", json={"displayName": " Ada  Vasik "}, headers=user.auth_headers)
 
-    assert (await client.get("/me", headers=user.auth_headers)).json()["displayName"] == "Ada Velde"
+    assert (await client.get("/me", headers=user.auth_headers)).json()["displayName"] == "Ada Vasik"
 
 
 async def test_rename_notifies_the_rankings(client, user, create_race, create_registration, notified_race_ids):
     race = await create_race()
     await create_registration(race, user)
 
-    await client.patch("/me", json={"displayName": "Ada Velde"}, headers=user.auth_headers)
+    await client.patch("/me", json={"displayName": "Ada Vasik"}, headers=user.auth_headers)
 
     assert notified_race_ids == [race.id]
 

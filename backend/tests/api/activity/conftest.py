@@ -17,7 +17,7 @@ def create_challenge(insert_row):
 
     async def create_challenge(*members, **fields):
         defaults = {
-            "name": "October 100",
+            "name": "Leaf Fall 100",
             "target_km": 100,
             "start_date": date(2026, 10, 1),
             "end_date": date(2026, 10, 31),

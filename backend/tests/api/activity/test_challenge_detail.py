@@ -34,13 +34,13 @@ async def test_run_on_a_local_date_outside_the_challenge_does_not_count(
 
 async def test_each_challenge_sums_the_runs_within_its_own_dates(user, create_run, create_challenge, list_challenges):
     await create_challenge(user)
-    await create_challenge(user, name="Autumn 300", start_date=date(2026, 9, 7), end_date=date(2026, 11, 29))
+    await create_challenge(user, name="Harvest 300", start_date=date(2026, 9, 7), end_date=date(2026, 11, 29))
     await create_run(user, datetime.fromisoformat("2026-09-10T07:00Z"), distance_m=8000)
     await create_run(user, datetime.fromisoformat("2026-10-01T07:00Z"), distance_m=5000)
 
     challenges = await list_challenges(user)
 
-    assert [(item["name"], item["accumulatedKm"]) for item in challenges] == [("Autumn 300", 13), ("October 100", 5)]
+    assert [(item["name"], item["accumulatedKm"]) for item in challenges] == [("Harvest 300", 13), ("Leaf Fall 100", 5)]
 
 
 async def test_leaderboard_shows_only_names_and_totals_of_members(create_runner, create_challenge, get_challenge):

@@ -9,7 +9,7 @@ from tests.run_client import get_error
 @pytest.fixture
 def post_challenge(client, user):
     async def post_challenge(**fields):
-        body = {"name": "October 100", "targetKm": 100, "startDate": "2026-10-01", "endDate": "2026-10-31"}
+        body = {"name": "Leaf Fall 100", "targetKm": 100, "startDate": "2026-10-01", "endDate": "2026-10-31"}
         return await client.post("/challenges", json=body | fields, headers=user.auth_headers)
 
     return post_challenge
@@ -121,9 +121,9 @@ async def test_code_of_an_ended_challenge_still_works_for_a_member(user, create_
 async def test_leaving_removes_only_that_membership(client, user, create_user, create_challenge, list_challenges):
     other_user = await create_user()
     challenge = await create_challenge(user, other_user, owner_id=user.id)
-    await create_challenge(user, other_user, name="Autumn 300")
+    await create_challenge(user, other_user, name="Harvest 300")
 
     await client.delete(f"/me/challenges/{challenge.id}", headers=user.auth_headers)
 
     member_counts = {item["name"]: item["memberCount"] for item in await list_challenges(other_user)}
-    assert member_counts == {"October 100": 1, "Autumn 300": 2}
+    assert member_counts == {"Leaf Fall 100": 1, "Harvest 300": 2}

@@ -6,7 +6,7 @@ import pytest
 
 from tests.run_client import RunClient
 
-NEW_CHALLENGE = {"name": "October 100", "targetKm": 100, "startDate": "2026-10-01", "endDate": "2026-10-31"}
+NEW_CHALLENGE = {"name": "Leaf Fall 100", "targetKm": 100, "startDate": "2026-10-01", "endDate": "2026-10-31"}
 
 
 @pytest.fixture

@@ -43,7 +43,7 @@ SHARED_READ_OPERATIONS = [
 ATHLETE_VALUES = ["@example.com", "1999-04-17", "5.0001"]
 # A disqualification reason and a checkout id.
 ORGANIZER_VALUES = ["Cut the course", "cs_test_"]
-CHALLENGE_MEMBER_VALUES = ["October 100"]
+CHALLENGE_MEMBER_VALUES = ["Leaf Fall 100"]
 
 
 @pytest.fixture

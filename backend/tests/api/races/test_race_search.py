@@ -65,12 +65,12 @@ async def test_open_races_exclude_own_races(client, user, create_race, create_re
 @pytest.mark.parametrize(
     ("name", "text"),
     [
-        ("Harbor Lights 5K", "LIGHTS"),
-        ("Harbor Lights 5K", " 5k  harb "),
+        ("Canal Bridge 5K", "LIGHTS"),
+        ("Canal Bridge 5K", " 5k  harb "),
         ("Corrida de São João", "sao joao"),
         ("Cafe Run", "CAFÉ"),
         ("Tromsø Straßenlauf", "tromso strassen"),
-        ("St. Brendan’s Fun Run", "st brendan's"),
+        ("St. Cecilia’s Fun Run", "st cecilia's"),
         ("100% Trail", "%"),
         ("club_run", "_"),
         ("Up\\Down", "\\"),
@@ -111,9 +111,9 @@ async def test_search_refuses_malformed_text(search_races, text):
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
 
 
-@pytest.mark.parametrize("code", ["HARB5K", "harb5k", " har b5k ", "HAR-B5K", "\uff28ARB\uff15K"])
+@pytest.mark.parametrize("code", ["HXNC7K", "hxnc7k", " hxn c7k ", "HXN-C7K", "\uff28XNC\uff17K"])
 async def test_code_finds_an_unlisted_race_as_people_type_it(create_race, look_up_code, code):
-    await create_race(name="Office 5K", join_code="HARB5K", is_listed=False)
+    await create_race(name="Office 5K", join_code="HXNC7K", is_listed=False)
 
     response = await look_up_code(code)
 
@@ -121,35 +121,35 @@ async def test_code_finds_an_unlisted_race_as_people_type_it(create_race, look_u
 
 
 async def test_code_does_not_find_a_draft(user, create_race, look_up_code):
-    await create_race(organizer=user, join_code="HARB5K", published_at=None)
+    await create_race(organizer=user, join_code="HXNC7K", published_at=None)
 
-    response = await look_up_code("HARB5K")
+    response = await look_up_code("HXNC7K")
 
     assert (response.status_code, response.json()["code"]) == (404, "race_code_not_found")
 
 
 async def test_20_failed_lookups_block_a_correct_code(create_race, look_up_code):
-    await create_race(join_code="HARB5K")
+    await create_race(join_code="HXNC7K")
     for _ in range(20):
         await look_up_code("AAAAAA")
 
-    assert (await look_up_code("HARB5K")).status_code == 429
+    assert (await look_up_code("HXNC7K")).status_code == 429
 
 
 async def test_successful_lookups_are_not_limited(create_race, look_up_code):
-    await create_race(join_code="HARB5K")
+    await create_race(join_code="HXNC7K")
     for _ in range(20):
-        await look_up_code("HARB5K")
+        await look_up_code("HXNC7K")
 
-    assert (await look_up_code("HARB5K")).status_code == 200
+    assert (await look_up_code("HXNC7K")).status_code == 200
 
 
 async def test_20_failed_code_searches_block_a_correct_code(create_race, search_races):
-    await create_race(join_code="HARB5K")
+    await create_race(join_code="HXNC7K")
     for _ in range(20):
         await search_races("AAAAAA")
 
-    assert (await search_races("HARB5K")).status_code == 429
+    assert (await search_races("HXNC7K")).status_code == 429
 
 
 async def test_search_matches_only_names_while_codes_are_blocked(create_race, search_races, look_up_code):

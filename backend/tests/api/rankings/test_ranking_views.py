@@ -13,13 +13,13 @@ def list_field(view, name):
 
 async def test_row_holds_only_public_fields(race, create_registration, create_user, fetch_view):
     await create_registration(race, passage_times_s=FINISH_TIMES_S)
-    await create_registration(race, await create_user(display_name="Nora Velde"), [0, 300, None, 879])
+    await create_registration(race, await create_user(display_name="Nora Vasik"), [0, 300, None, 879])
 
     view = await fetch_view()
 
     assert view["page"]["rows"][1] == {
         "bib": 2,
-        "name": "Nora Velde",
+        "name": "Nora Vasik",
         "categoryName": "F 18–29",
         "section": "onCourse",
         "position": 2,

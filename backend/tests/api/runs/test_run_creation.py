@@ -12,7 +12,7 @@ from tests.run_client import RunClient, get_error
 @pytest.fixture
 async def challenge(insert_row):
     dates = {"start_date": date(2026, 10, 1), "end_date": date(2026, 10, 31)}
-    return await insert_row(Challenge(name="October 100", target_km=100, join_code="OCT234", **dates))
+    return await insert_row(Challenge(name="Leaf Fall 100", target_km=100, join_code="OCT234", **dates))
 
 
 async def test_race_run_marks_the_registration_started(race, start_run, get_result):
@@ -116,7 +116,7 @@ async def test_run_for_a_joined_challenge_names_the_challenge(client, athlete, c
     await run.create_run(kind="challenge", challengeId=str(challenge.id))
 
     detail = await run.get_detail()
-    assert (detail["kind"], detail["challengeName"]) == ("challenge", "October 100")
+    assert (detail["kind"], detail["challengeName"]) == ("challenge", "Leaf Fall 100")
 
 
 async def test_run_for_a_left_challenge_is_a_free_run(client, athlete, challenge):
