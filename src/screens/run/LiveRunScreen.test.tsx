@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildProfile, buildRace } from '../../../tests/builders';
+import { failStorageWrites } from '../../../tests/recordingEnvironment';
 import { pressButton, renderApp } from '../../../tests/renderApp';
 import { advanceClock, buildRaceProgress, finishRun, moveRunner, runDistance, startRun } from '../../../tests/runner';
 import { activateFinish, createRunEnvironment } from '../../../tests/runScreens';
@@ -80,7 +80,7 @@ describe('notices', () => {
 
   test('warns when a point cannot be written', async () => {
     const environment = await renderLiveRun();
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
+    failStorageWrites();
 
     await act(() => moveRunner(environment, 1, 3));
 
