@@ -15,7 +15,7 @@ export const ENTRANTS: { name: string; sex: Sex; finishTimeS: number; distanceM?
   { name: 'Idris Keller', sex: 'M', finishTimeS: 1091 },
   { name: 'Suki Dalton', sex: 'F', finishTimeS: 1224, distanceM: 4500 },
   { name: 'Lena Aldana', sex: 'F', finishTimeS: 1126 },
-  { name: 'Owen Thorne', sex: 'M', finishTimeS: 1268, distanceM: 3500 },
+  { name: 'Owen Toscani', sex: 'M', finishTimeS: 1268, distanceM: 3500 },
   { name: 'Teo Mercado', sex: 'M', finishTimeS: 1068 },
   { name: 'Rafa Quiroga', sex: 'M', finishTimeS: 1187, distanceM: 4500 },
   { name: 'Priya Hartley', sex: 'F', finishTimeS: 1315, distanceM: 4500 },

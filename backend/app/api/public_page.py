@@ -9,9 +9,9 @@ from sqlalchemy.exc import SQLAlchemyError
 from app.api.dependencies import Context
 from app.api.templates import templates
 from app.core.errors import MissingResourceError
+from app.db.engine import CONNECTION_ERRORS
 from app.services.public_page import PageFiles, load_asset, load_page_files
 from app.services.ranking_access import load_public_ranking
-from app.services.ranking_listener import CONNECTION_ERRORS
 
 COMMON_HEADERS = {"X-Content-Type-Options": "nosniff", "X-Robots-Tag": "noindex"}
 PAGE_HEADERS = COMMON_HEADERS | {

@@ -4,20 +4,21 @@ from collections.abc import Mapping
 from typing import cast
 
 import asyncpg
-from sqlalchemy import ClauseElement, select
-from sqlalchemy.dialects.postgresql.asyncpg import PGDialect_asyncpg
+from sqlalchemy import URL, ClauseElement, select
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.sql.compiler import SQLCompiler
 
-from app.db.engine import CONNECTION_ERRORS
+from app.db.engine import CONNECTION_ERRORS, DRIVER_NAME
+
+DIALECT = URL.create(DRIVER_NAME).get_dialect()()
 
 
 class DriverStatement:
     """No column type converts values: a JSON parameter is text, and an enum column is returned as text."""
 
     def __init__(self, statement: ClauseElement) -> None:
-        compiled = cast(SQLCompiler, statement.compile(dialect=PGDialect_asyncpg()))
+        compiled = cast(SQLCompiler, statement.compile(dialect=DIALECT))
         self._sql = compiled.string
         self._parameter_names = compiled.positiontup or []
         self._literals = {name: bind.value for bind, name in compiled.bind_names.items() if not bind.required}

@@ -8,13 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from app.core.settings import DatabaseSettings
 
+DRIVER_NAME = "postgresql+asyncpg"
 CONNECT_TIMEOUT_S = 5
 CONNECTION_ERRORS = (OSError, PostgresError, InterfaceError, InternalClientError)
 
 
 def parse_database_url(database_url: str) -> URL:
     """Select the asyncpg driver, so that the postgres:// address of a hosting provider works unchanged."""
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+    return make_url(database_url).set(drivername=DRIVER_NAME)
 
 
 def encode_json(value: object) -> str:

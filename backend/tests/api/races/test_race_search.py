@@ -65,8 +65,8 @@ async def test_open_races_exclude_own_races(client, user, create_race, create_re
 @pytest.mark.parametrize(
     ("name", "text"),
     [
-        ("Canal Bridge 5K", "LIGHTS"),
-        ("Canal Bridge 5K", " 5k  harb "),
+        ("Canal Bridge 5K", "BRIDGE"),
+        ("Canal Bridge 5K", " 5k  cana "),
         ("Corrida de São João", "sao joao"),
         ("Cafe Run", "CAFÉ"),
         ("Tromsø Straßenlauf", "tromso strassen"),
