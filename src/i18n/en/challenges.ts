@@ -6,7 +6,7 @@ export const challenges = {
     create: 'Create a challenge',
   },
   memberCount_one: '1 runner',
-  memberCount_other: '{{count}} runners',
+  memberCount_other: '{{count, number}} runners',
   tags: {
     daysLeft_zero: 'Last day',
     daysLeft_one: '1 day left',
@@ -69,7 +69,7 @@ export const challenges = {
   leaderboard: {
     title: 'Leaderboard',
     retry: 'Load the leaderboard',
-    ownPosition: 'You’re {{position}} of {{count}}',
+    ownPosition: 'You’re {{position}} of {{count, number}}',
   },
   runs: {
     title: 'Runs that counted',

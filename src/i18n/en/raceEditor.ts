@@ -219,7 +219,7 @@ export const raceEditorErrors = {
   too_many_checkpoints: 'A race can have up to {{limit}} checkpoints.',
   too_many_categories: 'A race can have up to {{limit}} category bands. Remove one to add another.',
   duplicate_category_name: 'There is already a band called “{{name}}”.',
-  limit_below_registrations: '{{registrationCount}} athletes have registered, so the limit can’t be lower.',
+  limit_below_registrations: '{{registrationCount, number}} athletes have registered, so the limit can’t be lower.',
   payment_required: 'A race for more than {{limit}} athletes must be paid before it is published.',
   payment_submitted: 'You’ve sent a payment for this race. See it under “Continue to payment” before you delete.',
   race_published: 'This race is published, so it can’t be deleted.',

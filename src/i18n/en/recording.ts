@@ -32,6 +32,6 @@ export const recordingErrors = {
   run_incomplete: 'This run hasn’t finished uploading yet.',
   run_not_found: 'We couldn’t find that run. It may have been discarded.',
   start_in_future: 'Its start time is in the future. Check your phone’s date and time.',
-  too_many_points: 'It has more than the {{limit}} GPS points that a run can hold.',
+  too_many_points: 'It has more than the {{limit, number}} GPS points that a run can hold.',
   track_expired: 'Its route was deleted after 90 days, so it can no longer be sent.',
 } as const;

@@ -10,7 +10,7 @@ export const run = {
     free: {
       title: 'Any day. Any route.',
       message: 'Distance, pace and splits, with your phone locked in a pocket.',
-      speech: 'Spoken splits',
+      speech: 'Voice updates',
     },
     race: {
       list: 'Race to run',
@@ -123,7 +123,7 @@ export const run = {
     minutesUnit: 'min:s',
     hoursUnit: 'h:min:s',
     rank: 'Rank',
-    ofCount: 'of {{count}}',
+    ofCount: 'of {{count, number}}',
     rankLabel: 'Rank {{position}} of {{count}}',
     rankOfflineLabel: 'Rank offline',
     noRankLabel: 'No rank yet',

@@ -12,7 +12,7 @@ export const summary = {
     raceTime: 'Race time',
     manualTime: 'Manual time',
     movingTime: 'Moving time',
-    position: '{{position}} of {{count}}',
+    position: '{{position}} of {{count, number}}',
     workout: 'Watch workout',
   },
   metrics: { distance: 'Distance', time: 'Time', averagePace: 'Avg pace', best: { km: 'Best km', mi: 'Best mile' } },
