@@ -48,7 +48,7 @@ test('a finish under review, and a run that replaces it', async ({ page }) => {
 test('the summary while loading and after a failure', async ({ page }) => {
   const runner = await createUser();
   const run = await createFreeRun(runner);
-  await suspendRequests(page, '/runs/*');
+  await suspendRequests(page, '/runs{*,/*}');
   await openApp(page, runner, `/runs/${run.id}`);
   await captureWithText(page, 'Run summary', 'summary-loading');
 
@@ -56,6 +56,8 @@ test('the summary while loading and after a failure', async ({ page }) => {
   await page.reload();
   await captureWithText(page, 'Couldn’t load this run', 'summary-error');
 
+  await page.unrouteAll();
+  await abortRequests(page, '/runs/*');
   await page.goto('/progress');
   await pressButton(page, /Free run/);
   await captureWithText(page, 'Route and splits need a connection', 'summary-offline');

@@ -25,6 +25,7 @@ export * from './Screen';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Skeleton';
+export * from './SkeletonCards';
 export * from './StatePanel';
 export * from './StatusTag';
 export * from './SwitchRow';

@@ -6,9 +6,8 @@ import { searchRacesOptions } from '../../api/generated/@tanstack/react-query.ge
 import { SEARCH_DEBOUNCE_MS } from '../../domain/search';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { t } from '../../i18n';
-import { ActionButton, QueryContent, StatePanel } from '../common';
+import { ActionButton, QueryContent, SkeletonSection, StatePanel } from '../common';
 import { RaceSection } from './RaceSections';
-import { RaceSectionSkeleton } from './RaceSectionSkeleton';
 
 /** `text` must not be empty. */
 export function RaceSearchResults({ text, nowMs }: { text: string; nowMs: number }): ReactElement {
@@ -27,7 +26,7 @@ export function RaceSearchResults({ text, nowMs }: { text: string; nowMs: number
     <QueryContent
       query={{ ...query, data }}
       errorTitle={t('races.list.searchFailed')}
-      skeleton={<RaceSectionSkeleton rowCount={3} />}
+      skeleton={<SkeletonSection rowCount={3} />}
     >
       {(races) =>
         races.length > 0 ? (

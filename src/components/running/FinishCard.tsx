@@ -82,7 +82,7 @@ export function FinishCard({ run }: { run: HeadlineRun }): ReactElement {
   return (
     <Row accessible align="stretch" style={[styles.card, { backgroundColor: colors[tokens.background] }]}>
       <Column flex={1} style={styles.content}>
-        <AppText variant="label" color={tokens.label} numberOfLines={2}>
+        <AppText variant="label" color={tokens.label} numberOfLines={2} style={styles.label}>
           {text.label}
         </AppText>
         <Row align="baseline">
@@ -109,6 +109,7 @@ export function FinishCard({ run }: { run: HeadlineRun }): ReactElement {
 const styles = StyleSheet.create({
   card: { borderRadius: radius.panel, overflow: 'hidden' },
   content: { paddingVertical: 16, paddingLeft: 20, paddingRight: 8 },
+  label: { marginRight: 12 },
   numeral: { flexShrink: 1 },
   flag: { width: 3 * FLAG_CELL_SIZE },
 });

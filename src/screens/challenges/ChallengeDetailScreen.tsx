@@ -16,6 +16,8 @@ import {
   ScreenScroll,
   SkeletonBlock,
   SkeletonGroup,
+  SkeletonHeadlineCard,
+  SkeletonSection,
   StatePanel,
   TopBar,
 } from '../../components/common';
@@ -25,18 +27,12 @@ import { useToday } from '../../hooks/useToday';
 import { t } from '../../i18n';
 import { getErrorText } from '../../i18n/errorText';
 import type { StackScreenProps } from '../../navigation/stack';
-import { radius } from '../../theme';
 
-const LEADERBOARD_SKELETON = (
-  <>
-    <SkeletonBlock height={22} width={120} borderRadius={radius.tag} />
-    <SkeletonBlock height={228} />
-  </>
-);
+const LEADERBOARD_SKELETON = <SkeletonSection rowCount={3} />;
 
 const SKELETON = (
   <>
-    <SkeletonBlock height={228} borderRadius={radius.panel} />
+    <SkeletonHeadlineCard height={228} />
     <SkeletonBlock height={74} />
     {LEADERBOARD_SKELETON}
   </>

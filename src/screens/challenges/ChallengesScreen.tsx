@@ -1,18 +1,24 @@
 import type { ReactElement } from 'react';
 
 import { ChallengeList } from '../../components/challenges/ChallengeList';
-import { ActionButton, QueryContent, Screen, ScreenScroll, SkeletonBlock, TabTitleBar } from '../../components/common';
+import {
+  ActionButton,
+  QueryContent,
+  Screen,
+  ScreenScroll,
+  SkeletonHeadlineCard,
+  TabTitleBar,
+} from '../../components/common';
 import { useChallenges } from '../../hooks/useChallenges';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { t } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/stack';
-import { radius } from '../../theme';
 
 const SKELETON = (
   <>
-    <SkeletonBlock height={228} borderRadius={radius.panel} />
-    <SkeletonBlock height={134} />
-    <SkeletonBlock height={134} />
+    <SkeletonHeadlineCard height={228} />
+    <SkeletonHeadlineCard height={134} />
+    <SkeletonHeadlineCard height={134} />
   </>
 );
 

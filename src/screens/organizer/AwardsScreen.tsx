@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { getAwardsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { AwardList } from '../../components/awards/AwardList';
-import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import { QueryContent, Screen, ScreenScroll, SkeletonBlock, SkeletonSection, TopBar } from '../../components/common';
 import { useRace } from '../../hooks/useRace';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
@@ -13,8 +13,8 @@ const POLL_INTERVAL_MS = 15_000;
 const skeleton = (
   <>
     <SkeletonBlock height={44} width="60%" />
-    <SkeletonBlock height={252} />
-    <SkeletonBlock height={252} />
+    <SkeletonSection rowCount={3} />
+    <SkeletonSection rowCount={3} />
   </>
 );
 

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import {
+  QueryContent,
+  Screen,
+  ScreenScroll,
+  SkeletonBlock,
+  SkeletonHeadlineCard,
+  TopBar,
+} from '../../components/common';
 import { PaymentActions } from '../../components/payment/PaymentActions';
 import { PaymentOverview } from '../../components/payment/PaymentOverview';
 import { useBanner } from '../../hooks/useBanner';
@@ -11,8 +18,7 @@ import type { StackScreenProps } from '../../navigation/stack';
 const skeleton = (
   <>
     <SkeletonBlock height={68} width="85%" />
-    <SkeletonBlock height={264} />
-    <SkeletonBlock height={124} />
+    <SkeletonHeadlineCard height={264} />
   </>
 );
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { WeeklyChart } from '../../components/charts/WeeklyChart';
+import { WeeklyChartSkeleton } from '../../components/charts/WeeklyChartSkeleton';
 import {
   ActionButton,
   AppText,
@@ -9,8 +10,8 @@ import {
   Screen,
   ScreenScroll,
   SectionHeader,
-  SkeletonBlock,
   SkeletonGroup,
+  SkeletonSection,
   StaleDataNotice,
   StatePanel,
   TabTitleBar,
@@ -22,15 +23,12 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRunHistory } from '../../hooks/useRunHistory';
 import { t } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/stack';
-import { radius, space } from '../../theme';
-
-const CHART_SKELETON = <SkeletonBlock height={372} />;
+import { space } from '../../theme';
 
 const SKELETON = (
   <>
-    {CHART_SKELETON}
-    <SkeletonBlock height={22} width={80} borderRadius={radius.tag} />
-    <SkeletonBlock height={196} />
+    <WeeklyChartSkeleton />
+    <SkeletonSection rowCount={3} />
   </>
 );
 
@@ -90,7 +88,11 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
         header={
           <Column gap={space.cardGap}>
             <StaleDataNotice error={progress.error ?? history.error} />
-            {progress.isPending && <SkeletonGroup>{CHART_SKELETON}</SkeletonGroup>}
+            {progress.isPending && (
+              <SkeletonGroup>
+                <WeeklyChartSkeleton />
+              </SkeletonGroup>
+            )}
             {progress.data && <WeeklyChart weeks={progress.data} />}
             <SectionHeader
               title={t('progress.history.title')}

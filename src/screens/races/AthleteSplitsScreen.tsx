@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { isNotFoundError } from '../../api/notFoundError';
-import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import {
+  QueryContent,
+  Screen,
+  ScreenScroll,
+  SkeletonHeadlineCard,
+  SkeletonSection,
+  TopBar,
+} from '../../components/common';
 import { AthletePassages } from '../../components/ranking/AthletePassages';
 import { AthleteResultCard } from '../../components/ranking/AthleteResultCard';
 import { useAthleteSplits } from '../../hooks/useAthleteSplits';
@@ -11,11 +18,8 @@ import type { StackScreenProps } from '../../navigation/stack';
 
 const skeleton = (
   <>
-    <SkeletonBlock height={146} />
-    <SkeletonBlock height={18} width="50%" />
-    <SkeletonBlock height={280} />
-    <SkeletonBlock height={18} width="20%" />
-    <SkeletonBlock height={162} />
+    <SkeletonHeadlineCard height={146} />
+    <SkeletonSection rowCount={4} />
   </>
 );
 

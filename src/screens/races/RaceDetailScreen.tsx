@@ -1,7 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
 import type { RaceDetail } from '../../api/generated';
-import { IconButton, QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import {
+  IconButton,
+  QueryContent,
+  Screen,
+  ScreenScroll,
+  SkeletonBlock,
+  SkeletonMetricCard,
+  TopBar,
+} from '../../components/common';
 import { RaceDetailContent } from '../../components/races/RaceDetailContent';
 import { RaceFooter } from '../../components/races/RaceFooter';
 import { RegisterSheet } from '../../components/races/RegisterSheet';
@@ -21,7 +29,7 @@ const SKELETON = (
     <SkeletonBlock height={296} borderRadius={radius.panel} />
     <SkeletonBlock height={32} width="70%" borderRadius={radius.tag} />
     <SkeletonBlock height={14} width="35%" />
-    <SkeletonBlock height={64} />
+    <SkeletonMetricCard />
   </>
 );
 

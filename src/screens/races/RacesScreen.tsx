@@ -7,13 +7,13 @@ import {
   QueryContent,
   Screen,
   ScreenScroll,
+  SkeletonSection,
   TabTitleBar,
   TextField,
 } from '../../components/common';
 import { JoinRacePanel } from '../../components/races/JoinRacePanel';
 import { RaceSearchResults } from '../../components/races/RaceSearchResults';
 import { RaceSections } from '../../components/races/RaceSections';
-import { RaceSectionSkeleton } from '../../components/races/RaceSectionSkeleton';
 import { MAX_SEARCH_LENGTH } from '../../domain/search';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useRaceLists } from '../../hooks/useRaceLists';
@@ -25,8 +25,8 @@ const CLOCK_INTERVAL_MS = 15_000;
 
 const SKELETON = (
   <>
-    <RaceSectionSkeleton rowCount={3} />
-    <RaceSectionSkeleton rowCount={2} />
+    <SkeletonSection rowCount={3} />
+    <SkeletonSection rowCount={2} />
   </>
 );
 

@@ -2,7 +2,15 @@ import { type ReactElement, useState } from 'react';
 
 import { isRetryableError } from '../../api/apiFailure';
 import type { Units } from '../../api/generated';
-import { QueryContent, Screen, ScreenScroll, SkeletonBlock, TopBar } from '../../components/common';
+import {
+  QueryContent,
+  Screen,
+  ScreenScroll,
+  SkeletonBlock,
+  SkeletonHeadlineCard,
+  SkeletonMetricCard,
+  TopBar,
+} from '../../components/common';
 import { RunSummaryContent } from '../../components/running/RunSummaryContent';
 import { StoredRunSummary } from '../../components/running/StoredRunSummary';
 import { SummaryFooter } from '../../components/running/SummaryFooter';
@@ -23,8 +31,8 @@ const FINISH_CARD_HEIGHT = 176;
 
 const SKELETON = (
   <>
-    <SkeletonBlock height={FINISH_CARD_HEIGHT} borderRadius={radius.panel} />
-    <SkeletonBlock height={72} />
+    <SkeletonHeadlineCard height={FINISH_CARD_HEIGHT} />
+    <SkeletonMetricCard />
     <SkeletonBlock height={224} borderRadius={radius.panel} />
   </>
 );
