@@ -10,6 +10,8 @@ from app.models.race import Checkpoint, Race
 from app.schemas.race_editing import CheckpointUpdate, NewCheckpoint
 from app.services.course_editing import begin_course_change, calculate_lap_index, load_lap_points, measure_laps
 from app.timing.course import find_position
+from app.timing.course_index import SAMPLE_SPACING_M
+from app.timing.geo import Coordinate, calculate_distance_m
 
 MAX_CHECKPOINT_COUNT = 300
 MIN_CHECKPOINT_SPACING_M = 50
@@ -22,6 +24,7 @@ async def insert_checkpoint(db: AsyncSession, race: Race, new_checkpoint: NewChe
     await begin_course_change(db, race, now)
     checkpoint = Checkpoint(lat=None, lon=None, radius_m=new_checkpoint.radius_m)
     await _set_distance(db, race, checkpoint, new_checkpoint.distance_from_start_m)
+    _validate_radius(race, checkpoint)
     race.checkpoints.append(checkpoint)
     _renumber_checkpoints(race)
 
@@ -37,6 +40,7 @@ async def change_checkpoint(
         _validate_intermediate(race, checkpoint)
         await _set_distance(db, race, checkpoint, distance_m)
         _renumber_checkpoints(race)
+    _validate_radius(race, checkpoint)
 
 
 async def delete_checkpoint(db: AsyncSession, race: Race, checkpoint_id: UUID, now: datetime) -> None:
@@ -69,6 +73,17 @@ def _validate_distance(race: Race, checkpoint: Checkpoint, distance_m: float) ->
     if min(gaps_m) < MIN_CHECKPOINT_SPACING_M:
         message = f"distanceFromStartM={distance_m:.0f} is within {MIN_CHECKPOINT_SPACING_M} m of another checkpoint"
         raise RuleViolationError("checkpoint_too_close", message, {"limit": MIN_CHECKPOINT_SPACING_M})
+
+
+def _validate_radius(race: Race, checkpoint: Checkpoint) -> None:
+    """The timing engine can count laps only if a course sample lies outside the radius."""
+    if race.course is None or checkpoint.lat is None or checkpoint.lon is None:
+        return
+    center = Coordinate(checkpoint.lat, checkpoint.lon)
+    max_distance_m = max(calculate_distance_m(center, Coordinate(lat, lon)) for lat, lon in race.course.outline)
+    if checkpoint.radius_m + SAMPLE_SPACING_M > max_distance_m:
+        message = f"radiusM={checkpoint.radius_m} covers a course that stays within {max_distance_m:.0f} m"
+        raise RuleViolationError("checkpoint_radius_too_large", message)
 
 
 async def _set_distance(db: AsyncSession, race: Race, checkpoint: Checkpoint, distance_m: float) -> None:

@@ -216,6 +216,7 @@ export const raceEditorErrors = {
   checkpoint_fixed: 'The start and the finish can’t be moved or removed.',
   checkpoint_past_finish: 'That is past the finish.',
   checkpoint_too_close: 'Keep checkpoints at least {{limit}} m apart.',
+  checkpoint_radius_too_large: 'That radius covers the whole course, so laps can’t be counted. Use a smaller one.',
   too_many_checkpoints: 'A race can have up to {{limit}} checkpoints.',
   too_many_categories: 'A race can have up to {{limit}} category bands. Remove one to add another.',
   duplicate_category_name: 'There is already a band called “{{name}}”.',

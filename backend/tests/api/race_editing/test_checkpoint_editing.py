@@ -96,3 +96,21 @@ async def test_checkpoint_count_is_limited(create_editor):
     editor = await create_editor(checkpoints=[build_checkpoint(order) for order in range(300)])
 
     assert (await editor.add_checkpoint(500)).json()["code"] == "too_many_checkpoints"
+
+
+@pytest.mark.parametrize(("radius_m", "expected_code"), [(80, None), (100, "checkpoint_radius_too_large")])
+async def test_finish_radius_cannot_contain_a_whole_lap(editor, radius_m, expected_code):
+    await editor.upload_points(build_circular_loop(300))
+    finish = (await editor.set_lap_count(8)).json()["checkpoints"][-1]
+
+    response = await editor.send_request("PUT", f"/checkpoints/{finish['id']}", json={"radiusM": radius_m})
+
+    assert response.json().get("code") == expected_code
+
+
+async def test_radius_of_an_added_checkpoint_cannot_contain_a_whole_lap(editor):
+    await editor.upload_points(build_circular_loop(300))
+
+    response = await editor.send_request("POST", "/checkpoints", json={"distanceFromStartM": 150, "radiusM": 100})
+
+    assert response.json()["code"] == "checkpoint_radius_too_large"
