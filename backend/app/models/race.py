@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from app.core.limits import FREE_ATHLETE_LIMIT
+from app.core.text import fold_text
 from app.db.base import Base
 
 AUTOMATIC_CLOSE_DELAY = dt.timedelta(hours=24)
@@ -80,6 +81,8 @@ class Race(Base):
     # None after the organizer deleted their account.
     organizer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     name: Mapped[str]
+    # fold_text(name), which a search compares. A rename must set it too.
+    folded_name: Mapped[str] = mapped_column(default=lambda insert: fold_text(insert.get_current_parameters()["name"]))
     date: Mapped[dt.date]
     time_zone: Mapped[str]
     window_start: Mapped[dt.datetime]

@@ -1,6 +1,5 @@
 """The base class and field types of every request and response."""
 
-import unicodedata
 from datetime import date, datetime
 from typing import Annotated, TypeVar
 
@@ -9,11 +8,12 @@ from pydantic.alias_generators import to_camel
 
 from app.core.errors import ErrorDetails
 from app.core.limits import MAX_NAME_LENGTH
+from app.core.text import normalize_text
 
 MIN_YEAR = 1900
 MAX_YEAR = 2200
 # PostgreSQL text cannot hold NUL, and no other control character belongs in one line of text.
-SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f]*$"
+SINGLE_LINE_PATTERN = r"^[^\x00-\x1f\x7f-\x9f]*$"
 
 DateOrInstant = TypeVar("DateOrInstant", date, datetime)
 
@@ -28,9 +28,8 @@ class Schema(BaseModel):
     )
 
 
-def normalize_text(value: object) -> object:
-    """Compose accents and collapse whitespace, so that pasted text equals typed text."""
-    return " ".join(unicodedata.normalize("NFC", value).split()) if isinstance(value, str) else value
+def normalize_if_text(value: object) -> object:
+    return normalize_text(value) if isinstance(value, str) else value
 
 
 def validate_year(value: DateOrInstant) -> DateOrInstant:
@@ -43,7 +42,7 @@ def validate_year(value: DateOrInstant) -> DateOrInstant:
 Name = Annotated[
     str,
     StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH, pattern=SINGLE_LINE_PATTERN),
-    BeforeValidator(normalize_text),
+    BeforeValidator(normalize_if_text),
 ]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_year)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]

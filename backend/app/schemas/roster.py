@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import BeforeValidator, Field, StringConstraints
 
 from app.models.registration import RegistrationStatus
-from app.schemas.base import SINGLE_LINE_PATTERN, Name, Schema, normalize_text
+from app.schemas.base import SINGLE_LINE_PATTERN, Name, Schema, normalize_if_text
 from app.schemas.race import AthleteDetails
 from app.schemas.review_flag import RunReviewFlag
 
@@ -17,7 +17,7 @@ MAX_MANUAL_TIME_S = 100 * 3600 - 1
 Reason = Annotated[
     str,
     StringConstraints(min_length=1, max_length=MAX_REASON_LENGTH, pattern=SINGLE_LINE_PATTERN),
-    BeforeValidator(normalize_text),
+    BeforeValidator(normalize_if_text),
 ]
 
 

@@ -1,20 +1,12 @@
 """Finds athletes by name or bib."""
 
-import unicodedata
 from collections.abc import Iterable
 from functools import cached_property
 
+from app.core.text import fold_text
 from app.services.ranking import Athlete
 
 MAX_CACHED_SEARCH_COUNT = 1024
-
-
-def fold_text(text: str) -> str:
-    """Remove case and accents, so that "jose" finds "José". Phones type a curly apostrophe."""
-    characters = unicodedata.normalize("NFKD", text.casefold().replace("’", "'"))
-    if characters.isascii():
-        return characters
-    return "".join(character for character in characters if not unicodedata.combining(character))
 
 
 def map_names_by_bib(athletes: Iterable[Athlete]) -> dict[int, str]:

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RuleViolationError
 from app.core.limits import FREE_ATHLETE_LIMIT
+from app.core.text import fold_text
 from app.gateways.payment import CheckoutStatus, PaymentGateway, ProcessorUnavailableError
 from app.models.race import Race
 from app.models.registration import Registration
@@ -64,6 +65,7 @@ async def change_basics(db: AsyncSession, race: Race, basics: RaceBasics, now: d
     if basics.name != race.name and race.published_at is None:
         race.public_slug = _generate_slug(basics.name)
     race.name = basics.name
+    race.folded_name = fold_text(basics.name)
     await notify_ranking_changed(db, race.id)
 
 

@@ -3,10 +3,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, literal_column, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import MissingResourceError
+from app.core.text import fold_text
 from app.models.race import AUTOMATIC_CLOSE_DELAY, Race
 from app.schemas.race import RaceSummary
 from app.services.join_codes import GuessQuota, parse_join_code
@@ -14,11 +15,6 @@ from app.services.own_races import IS_PUBLISHED, build_registered_filter
 from app.services.race_details import load_race_summaries
 
 MAX_RESULT_COUNT = 30
-
-# Combining accents, apostrophes and periods.
-IGNORED_CHARACTER_PATTERN = r"[\u0300-\u036f'’.]"
-# Unicode has no decomposition for these letters.
-LETTER_REPLACEMENTS = {"ß": "ss", "æ": "ae", "œ": "oe", "ø": "o", "ł": "l", "đ": "d", "\u0131": "i"}
 
 
 async def load_open_races(db: AsyncSession, user_id: UUID, now: datetime) -> list[RaceSummary]:
@@ -43,7 +39,7 @@ async def load_matching_races(
 ) -> list[RaceSummary]:
     """Return the race whose join code is `text`, then the listed races whose name contains every word of `text`."""
     # strpos has no wildcards, unlike LIKE.
-    word_filters = [func.strpos(_fold_text(Race.name), _fold_text(word)) > 0 for word in text.split()]
+    word_filters = [func.strpos(Race.folded_name, word) > 0 for word in fold_text(text).split()]
     name_matches = await load_race_summaries(db, _select_listed_races(now).where(*word_filters), user_id, now)
     # A word such as "turkey" is also a valid code, so an exhausted quota must not hide name matches.
     if name_matches and quota.is_exhausted():
@@ -73,12 +69,3 @@ def _select_listed_races(now: datetime) -> Select[Race]:
         .order_by(Race.window_start, Race.id)
         .limit(MAX_RESULT_COUNT)
     )
-
-
-def _fold_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
-    """Remove case and accents with built-in functions, so that the database needs no extension."""
-    decomposed = func.lower(func.normalize(text, literal_column("NFKD")))
-    folded = func.regexp_replace(decomposed, IGNORED_CHARACTER_PATTERN, "", "g")
-    for letter, replacement in LETTER_REPLACEMENTS.items():
-        folded = func.replace(folded, letter, replacement)
-    return folded

@@ -149,6 +149,14 @@ def test_search_matches_parts_of_a_name_or_a_whole_bib(search, expected_bibs):
     assert SearchIndex({7: "José Álvarez", 27: "Nora O’Neil"}).find_bibs(search) == expected_bibs
 
 
+@pytest.mark.parametrize(
+    ("name", "search"),
+    [("Søren Holm", "soren"), ("Łukasz Wrona", "lukasz"), ("Nora O’Neil", "oneil"), ("J.P. Ames", "jp")],
+)
+def test_search_matches_a_name_typed_on_an_english_keyboard(name, search):
+    assert SearchIndex({7: name, 8: "Ada Brandt"}).find_bibs(search) == [7]
+
+
 @pytest.mark.parametrize(("athlete_count", "expected_s"), [(200, 0), (1000, 0.2), (5000, 1), (10_000, 1)])
 def test_rebuild_interval_grows_with_the_race_up_to_one_second(athlete_count, expected_s):
     assert calculate_rebuild_interval(athlete_count) == timedelta(seconds=expected_s)

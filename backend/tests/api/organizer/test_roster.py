@@ -77,7 +77,27 @@ async def test_guest_cannot_be_added_to_a_draft(create_race, add_guest):
     assert get_error(await add_guest(race)) == (422, "race_is_draft")
 
 
-@pytest.mark.parametrize("fields", [{"name": " "}, {"name": "x" * 81}, {"birthDate": "2027-01-01"}, {"sex": "any"}])
+@pytest.mark.parametrize(
+    ("name", "expected_name"),
+    [
+        pytest.param(" Edith\u00a0 Moor\n", "Edith Moor", id="whitespace"),
+        pytest.param("Rene\u0301e", "Renée", id="decomposed accent"),
+        pytest.param("\ufeffEdith\u200b Moor", "Edith Moor", id="zero-width space"),
+        pytest.param("Edith \u202eMoor", "Edith Moor", id="direction override"),
+        pytest.param("נועה כהן", "נועה כהן", id="right-to-left"),
+        pytest.param("🏃\u200d♀\ufe0f", "🏃\u200d♀\ufe0f", id="joined emoji"),
+    ],
+)
+async def test_guest_name_is_normalized(race, add_guest, name, expected_name):
+    assert (await add_guest(race, name=name)).json()["name"] == expected_name
+
+
+@pytest.mark.parametrize("name", [" ", "\u200b", "\u200d \u200d", "Edith\x00", "Edith\x9b"])
+async def test_invisible_name_or_control_character_is_refused(race, add_guest, name):
+    assert (await add_guest(race, name=name)).json()["details"] == {"field": "name"}
+
+
+@pytest.mark.parametrize("fields", [{"name": "x" * 81}, {"birthDate": "2027-01-01"}, {"sex": "any"}])
 async def test_invalid_guest_is_refused(race, add_guest, fields):
     assert (await add_guest(race, **fields)).status_code == 422
 

@@ -138,3 +138,11 @@ async def test_draft_can_be_deleted(draft_editor):
 
 async def test_published_race_cannot_be_deleted(editor):
     assert (await editor.delete_race()).json()["code"] == "race_published"
+
+
+async def test_search_finds_a_renamed_race_by_its_new_name(client, editor):
+    await editor.update_basics(name="Tromsø Mile")
+
+    response = await client.get("/race-search", params={"text": "tromso"}, headers=editor.user.auth_headers)
+
+    assert [race["name"] for race in response.json()] == ["Tromsø Mile"]

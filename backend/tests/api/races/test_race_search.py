@@ -75,6 +75,7 @@ async def test_open_races_exclude_own_races(client, user, create_race, create_re
         ("club_run", "_"),
         ("Up\\Down", "\\"),
         ("서울 마라톤", "서울"),
+        ("ΜΑΡΑΘΩΝΙΟΣ", "μαραθώνιος"),
     ],
 )
 async def test_search_matches_a_name_as_people_type_it(create_race, search_races, name, text):
