@@ -5,7 +5,7 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 
 class NoStoreMiddleware:
-    """Adds `Cache-Control: no-store` to each JSON response that has no such header."""
+    """Adds `Cache-Control: no-store` to each response that has no such header."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -13,9 +13,7 @@ class NoStoreMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_message(message: Message) -> None:
             if message["type"] == "http.response.start":
-                headers = MutableHeaders(scope=message)
-                if headers.get("Content-Type") == "application/json":
-                    headers.setdefault("Cache-Control", "no-store")
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
             await send(message)
 
         await self._app(scope, receive, send_message)

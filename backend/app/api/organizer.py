@@ -8,7 +8,7 @@ from pydantic import TypeAdapter
 
 from app.api import awards
 from app.api.dependencies import CurrentUser, CurrentUserId, Database, Now
-from app.api.rankings import build_conditional_response
+from app.api.encoded_responses import build_json_response
 from app.models.registration import Registration
 from app.schemas.roster import Disqualification, ManualTime, NewGuest, ResultAcceptance, RosterEntry
 from app.services.organizer_decisions import (
@@ -52,7 +52,7 @@ async def list_registrations(
     """The app polls the whole list, so it is compressed and omits null fields."""
     roster = await load_roster(db, race_id, user_id, now)
     json_text = ROSTER_ADAPTER.dump_json(roster, exclude_none=True).decode()
-    return build_conditional_response(request, EncodedBody(json_text))
+    return build_json_response(request, EncodedBody(json_text))
 
 
 @router.post("/races/{race_id}/registrations", status_code=HTTPStatus.CREATED, response_model_exclude_none=True)

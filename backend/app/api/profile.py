@@ -46,5 +46,4 @@ async def withdraw_consent(body: ConsentWithdrawal, user: CurrentUser, now: Now)
 @router.get("/me/export")
 async def export_account_data(user_id: CurrentUserId, context: Context) -> StreamingResponse:
     """Stream everything stored about the caller as one JSON document, which docs/privacy.md describes."""
-    headers = {"Cache-Control": "no-store"}
-    return StreamingResponse(stream_export(context, user_id), media_type="application/json", headers=headers)
+    return StreamingResponse(stream_export(context, user_id), media_type="application/json")

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Depends, Request, Response
 from sqlalchemy.exc import SQLAlchemyError
 
 from app.api.dependencies import Context
+from app.api.encoded_responses import accepts_gzip
 from app.api.templates import templates
 from app.core.errors import MissingResourceError
 from app.db.engine import CONNECTION_ERRORS
@@ -56,7 +57,7 @@ async def get_public_page(
 def get_page_asset(file_name: str, context: Context, request: Request) -> Response:
     """Not async, so that FastAPI reads and compresses the file in a worker thread."""
     asset = load_asset(context.settings.public_page_directory, file_name)
-    if asset.gzip_content and "gzip" in request.headers.get("Accept-Encoding", ""):
+    if asset.gzip_content and accepts_gzip(request):
         headers = ASSET_HEADERS | {"Content-Encoding": "gzip"}
         return Response(asset.gzip_content, headers=headers, media_type=asset.media_type)
     return Response(asset.content, headers=ASSET_HEADERS, media_type=asset.media_type)

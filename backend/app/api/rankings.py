@@ -3,7 +3,6 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
-from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
@@ -11,12 +10,12 @@ from fastapi import APIRouter, FastAPI, Query, Request, Response, WebSocket, Web
 from sqlalchemy.exc import SQLAlchemyError
 
 from app.api.dependencies import Context, CurrentSessionId
+from app.api.encoded_responses import build_cacheable_response
 from app.context import AppContext
 from app.core.errors import MissingResourceError
 from app.db.engine import CONNECTION_ERRORS
 from app.schemas.ranking import AthleteSplits, PublicRace, RankingQuery, RankingView
 from app.services.ranking_access import load_public_ranking, load_visible_ranking
-from app.services.ranking_encoder import EncodedBody
 from app.services.ranking_stream import stream_view_messages
 
 NOT_FOUND_CLOSE_CODE = 4404
@@ -39,7 +38,7 @@ async def get_ranking(
     race_id: UUID, query: ViewQuery, session_id: CurrentSessionId, context: Context, request: Request
 ) -> Response:
     encoder = await load_visible_ranking(context, session_id, race_id)
-    return build_conditional_response(request, encoder.encode_view(query))
+    return build_cacheable_response(request, encoder.encode_view(query))
 
 
 @router.get("/races/{race_id}/athletes/{bib}", response_model=AthleteSplits)
@@ -47,25 +46,25 @@ async def get_athlete_splits(
     race_id: UUID, bib: int, session_id: CurrentSessionId, context: Context, request: Request
 ) -> Response:
     encoder = await load_visible_ranking(context, session_id, race_id)
-    return build_conditional_response(request, encoder.encode_splits(bib))
+    return build_cacheable_response(request, encoder.encode_splits(bib))
 
 
 @router.get("/public/{slug}", response_model=PublicRace)
 async def get_public_race(slug: str, context: Context, request: Request) -> Response:
     encoder = await load_public_ranking(context.ranking_cache, slug)
-    return build_conditional_response(request, encoder.encode_race())
+    return build_cacheable_response(request, encoder.encode_race())
 
 
 @router.get("/public/{slug}/ranking", response_model=RankingView)
 async def get_public_ranking(slug: str, query: ViewQuery, context: Context, request: Request) -> Response:
     encoder = await load_public_ranking(context.ranking_cache, slug)
-    return build_conditional_response(request, encoder.encode_view(query))
+    return build_cacheable_response(request, encoder.encode_view(query))
 
 
 @router.get("/public/{slug}/athletes/{bib}", response_model=AthleteSplits)
 async def get_public_athlete_splits(slug: str, bib: int, context: Context, request: Request) -> Response:
     encoder = await load_public_ranking(context.ranking_cache, slug)
-    return build_conditional_response(request, encoder.encode_splits(bib))
+    return build_cacheable_response(request, encoder.encode_splits(bib))
 
 
 @router.websocket("/public/{slug}/ranking/live")
@@ -96,13 +95,3 @@ async def send_messages(websocket: WebSocket, messages: AsyncIterator[str]) -> N
             await websocket.close(NOT_FOUND_CLOSE_CODE, error.code)
         except (SQLAlchemyError, *CONNECTION_ERRORS):
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "unavailable")
-
-
-def build_conditional_response(request: Request, body: EncodedBody) -> Response:
-    # no-cache lets a client store the body, and makes it revalidate with the ETag before each use.
-    headers = {"ETag": body.etag, "Cache-Control": "no-cache", "Vary": "Accept-Encoding", "X-Robots-Tag": "noindex"}
-    if body.etag in request.headers.get("If-None-Match", ""):
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-    if "gzip" in request.headers.get("Accept-Encoding", ""):
-        return Response(body.gzip_bytes, headers=headers | {"Content-Encoding": "gzip"}, media_type="application/json")
-    return Response(body.json_bytes, headers=headers, media_type="application/json")
