@@ -7,7 +7,7 @@ from fastapi.responses import PlainTextResponse
 from pydantic import TypeAdapter
 
 from app.api import awards
-from app.api.dependencies import CurrentUser, CurrentUserId, Database, Now
+from app.api.dependencies import Context, CurrentUser, CurrentUserId, Database, Now
 from app.api.encoded_responses import build_json_response
 from app.models.registration import Registration
 from app.schemas.roster import Disqualification, ManualTime, NewGuest, ResultAcceptance, RosterEntry
@@ -96,8 +96,8 @@ async def undo_acceptance(registration: OrganizedRegistration, db: Database) -> 
 
 
 @router.post("/races/{race_id}/close", status_code=HTTPStatus.NO_CONTENT)
-async def close_race(race_id: UUID, user_id: CurrentUserId, db: Database, now: Now) -> None:
-    await close_organized_race(db, race_id, user_id, now)
+async def close_race(race_id: UUID, user_id: CurrentUserId, db: Database, context: Context, now: Now) -> None:
+    await close_organized_race(db, context.gateways.payment, race_id, user_id, now)
 
 
 @router.get("/races/{race_id}/results.csv", response_class=CsvResponse)

@@ -30,7 +30,7 @@ class RaceCategory(Schema):
 
 
 class RaceCourse(Schema):
-    file_name: str
+    file_name: str = Field(description="Empty unless the caller organizes the race")
     point_count: int
     lap_count: int
     is_loop: bool

@@ -4,19 +4,20 @@ import logging
 from uuid import UUID
 
 from cryptography.fernet import InvalidToken
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.context import AppContext
 from app.gateways.identity import InvalidIdentityError, ProviderUnavailableError
-from app.gateways.payment import PaymentGateway, ProcessorUnavailableError
-from app.models.race import Race
+from app.gateways.payment import PaymentGateway
+from app.models.payment import Payment
+from app.models.race import Course, Race
 from app.models.run import Run
 from app.models.user import PlatformIdentity, User
 from app.services.accounts import notify_user_rankings
 from app.services.attempt_limits import CODE_LIMIT, DAILY_CODE_LIMIT, PASSWORD_LIMIT, clear_attempts
 from app.services.email_codes import delete_verifications
-from app.services.payments import expire_open_checkout
+from app.services.payments import expire_checkout_if_reachable
 from app.services.secret_hashing import create_token_cipher
 from app.services.sessions import load_session_user_id
 
@@ -28,7 +29,7 @@ async def delete_user(context: AppContext, session_id: UUID) -> None:
     async with context.session_factory.begin() as db:
         user_id = await load_session_user_id(db, session_id, context.get_time())
         identities = list(await db.scalars(select(PlatformIdentity).where(PlatformIdentity.user_id == user_id)))
-        await _delete_drafts(db, context.gateways.payment, user_id)
+        await _release_organized_races(db, context.gateways.payment, user_id)
         await notify_user_rankings(db, user_id)
         # An upload locks its run and then its registration. The same order here avoids a deadlock.
         await db.execute(delete(Run).where(Run.user_id == user_id))
@@ -42,16 +43,14 @@ async def delete_user(context: AppContext, session_id: UUID) -> None:
             await _revoke_apple_token(context, identity.encrypted_refresh_token)
 
 
-async def _delete_drafts(db: AsyncSession, payment_gateway: PaymentGateway, user_id: UUID) -> None:
-    drafts = await db.scalars(
-        select(Race).where(Race.organizer_id == user_id, Race.published_at.is_(None)).with_for_update()
-    )
-    for draft in drafts.all():
-        try:
-            await expire_open_checkout(db, payment_gateway, draft)
-        except ProcessorUnavailableError:
-            logger.error("The checkout of deleted race id=%s stays open until it expires", draft.id)
-        await db.execute(delete(Race).where(Race.id == draft.id))
+async def _release_organized_races(db: AsyncSession, payment_gateway: PaymentGateway, user_id: UUID) -> None:
+    """Expire open checkouts, delete drafts, and clear course file names, which can hold the user's name."""
+    is_organized = Race.organizer_id == user_id
+    races_with_payment = select(Race).join(Payment).where(is_organized).with_for_update(of=Race, key_share=True)
+    for race in await db.scalars(races_with_payment):
+        await expire_checkout_if_reachable(db, payment_gateway, race)
+    await db.execute(delete(Race).where(is_organized, Race.published_at.is_(None)))
+    await db.execute(update(Course).where(Course.race_id == Race.id, is_organized).values(file_name=""))
 
 
 async def _revoke_apple_token(context: AppContext, encrypted_refresh_token: str) -> None:

@@ -7,9 +7,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import MissingResourceError, RuleViolationError
+from app.gateways.payment import PaymentGateway
 from app.models.race import Race, RaceStatus
 from app.models.registration import Registration
 from app.schemas.roster import ManualTime
+from app.services.payments import expire_checkout_if_reachable
 from app.services.race_access import load_organized_race
 from app.services.ranking_events import notify_ranking_changed
 from app.timing.track_filter import MAX_SPEED_MPS
@@ -54,7 +56,9 @@ async def save_accepted_run(db: AsyncSession, registration: Registration, run_id
     await notify_ranking_changed(db, registration.race_id, registration.id)
 
 
-async def close_organized_race(db: AsyncSession, race_id: UUID, user_id: UUID, now: datetime) -> None:
+async def close_organized_race(
+    db: AsyncSession, payment_gateway: PaymentGateway, race_id: UUID, user_id: UUID, now: datetime
+) -> None:
     """A race that is already closed keeps its closing time."""
     race = await load_organized_race(db, race_id, user_id, lock=True)
     status = race.get_status(now)
@@ -62,6 +66,7 @@ async def close_organized_race(db: AsyncSession, race_id: UUID, user_id: UUID, n
         raise RuleViolationError("race_is_draft", f"Race id={race_id} is not published")
     if status is not RaceStatus.CLOSED:
         race.closed_at = now
+        await expire_checkout_if_reachable(db, payment_gateway, race)
         await notify_ranking_changed(db, race_id)
 
 

@@ -64,6 +64,14 @@ async def expire_open_checkout(db: AsyncSession, gateway: PaymentGateway, race: 
     return checkout.status
 
 
+async def expire_checkout_if_reachable(db: AsyncSession, gateway: PaymentGateway, race: Race) -> None:
+    """Like expire_open_checkout, for a change that must not depend on the card processor."""
+    try:
+        await expire_open_checkout(db, gateway, race)
+    except ProcessorUnavailableError:
+        logger.error("The unneeded checkout of race id=%s stays open until it expires", race.id)
+
+
 async def record_checkout(db: AsyncSession, checkout: Checkout) -> None:
     """Store what the processor reported. A checkout that is not the latest of any payment is ignored."""
     race = await db.scalar(

@@ -47,7 +47,7 @@ async def build_race_details(
             is_listed=race.is_listed,
             join_code=race.join_code,
             public_slug=race.public_slug,
-            course=build_race_course(race.course) if race.course else None,
+            course=_build_course(race.course, is_organizer=overview.is_organizer) if race.course else None,
             checkpoints=[RaceCheckpoint.model_validate(checkpoint) for checkpoint in race.checkpoints],
             categories=[RaceCategory.model_validate(category) for category in race.categories],
         )
@@ -109,9 +109,9 @@ async def _build_overviews(
     ]
 
 
-def build_race_course(course: Course) -> RaceCourse:
+def _build_course(course: Course, *, is_organizer: bool) -> RaceCourse:
     return RaceCourse(
-        file_name=course.file_name,
+        file_name=course.file_name if is_organizer else "",
         point_count=course.point_count,
         lap_count=course.lap_count,
         is_loop=is_loop(_read_outline(course)),

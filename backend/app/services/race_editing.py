@@ -1,6 +1,5 @@
 """Creates, edits, publishes and deletes a race. Every `race` parameter is locked by the caller."""
 
-import logging
 import secrets
 from datetime import datetime
 from uuid import UUID
@@ -12,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import RuleViolationError
 from app.core.limits import FREE_ATHLETE_LIMIT
 from app.core.text import fold_text
-from app.gateways.payment import CheckoutStatus, PaymentGateway, ProcessorUnavailableError
+from app.gateways.payment import CheckoutStatus, PaymentGateway
 from app.models.race import Race
 from app.models.registration import Registration
 from app.schemas.race_editing import RaceBasics, RegistrationSettings
@@ -20,15 +19,13 @@ from app.services.category_editing import build_categories, reassign_categories
 from app.services.category_presets import DEFAULT_PRESET
 from app.services.course_editing import change_mode, validate_not_closed
 from app.services.join_codes import generate_join_code
-from app.services.payments import expire_open_checkout
+from app.services.payments import expire_checkout_if_reachable, expire_open_checkout
 from app.services.ranking_events import notify_ranking_changed
 from app.services.start_windows import StartWindow, build_start_window, validate_window_end
 
 MAX_SLUG_NAME_LENGTH = 40
 # The suffix is all that protects the public page of an unlisted race.
 SLUG_SUFFIX_BYTES = 6
-
-logger = logging.getLogger(__name__)
 
 
 async def create_draft(db: AsyncSession, organizer_id: UUID, basics: RaceBasics, now: datetime) -> Race:
@@ -80,13 +77,8 @@ async def change_registration_settings(
         raise RuleViolationError("limit_below_registrations", message, {"registrationCount": registration_count})
     race.athlete_limit = settings.athlete_limit
     race.is_listed = settings.is_listed
-    if race.athlete_limit > FREE_ATHLETE_LIMIT:
-        return
-    try:
-        await expire_open_checkout(db, payment_gateway, race)
-    except ProcessorUnavailableError:
-        # A free race must not depend on the card processor.
-        logger.error("The checkout of free race id=%s stays open until it expires", race.id)
+    if race.athlete_limit <= FREE_ATHLETE_LIMIT:
+        await expire_checkout_if_reachable(db, payment_gateway, race)
 
 
 async def publish_draft(db: AsyncSession, race: Race, now: datetime) -> None:

@@ -5,6 +5,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from app.core.errors import MissingResourceError
+from app.schemas.base import Coordinate
 from app.schemas.race import RaceCategory, RaceCheckpoint
 from app.schemas.ranking import (
     AthleteSplits,
@@ -14,7 +15,6 @@ from app.schemas.ranking import (
     RankingSummary,
     SectionCounts,
 )
-from app.services.race_details import build_race_course
 from app.services.ranking import Athlete, rank_athletes
 from app.services.ranking_snapshot import RankingSnapshot
 from app.timing.track_filter import METERS_PER_KM
@@ -73,7 +73,6 @@ def build_athlete_splits(snapshot: RankingSnapshot, bib: int) -> AthleteSplits:
 
 def build_public_race(snapshot: RankingSnapshot) -> PublicRace:
     race = snapshot.race
-    course = build_race_course(race.course) if race.course else None
     return PublicRace(
         name=race.name,
         date=race.date,
@@ -83,10 +82,9 @@ def build_public_race(snapshot: RankingSnapshot) -> PublicRace:
         mode=race.mode,
         status=snapshot.status,
         join_code=race.join_code,
-        athlete_limit=race.athlete_limit,
         course_distance_m=race.course_distance_m,
-        lap_count=course.lap_count if course else 1,
-        outline=course.outline if course else [],
+        lap_count=race.course.lap_count if race.course else 1,
+        outline=[Coordinate(lat=lat, lon=lon) for lat, lon in race.course.outline] if race.course else [],
         checkpoints=[RaceCheckpoint.model_validate(checkpoint) for checkpoint in race.checkpoints],
         categories=[RaceCategory.model_validate(category) for category in race.categories],
     )

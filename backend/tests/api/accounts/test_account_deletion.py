@@ -39,6 +39,23 @@ async def test_shared_races_and_challenges_hold_no_data_of_the_deleted_user(
         assert await find_tables(value) == set()
 
 
+async def test_published_race_loses_the_name_of_its_course_file(user, create_race, find_tables, delete_account):
+    await create_race(organizer=user)
+
+    await delete_account()
+
+    assert await find_tables("canal.gpx") == set()
+
+
+async def test_draft_of_another_organizer_is_unchanged(client, create_race, delete_account):
+    draft = await create_race(published_at=None)
+
+    await delete_account()
+
+    response = await client.get(f"/races/{draft.id}", headers=draft.organizer.auth_headers)
+    assert response.raise_for_status().json()["course"]["fileName"] == "canal.gpx"
+
+
 async def test_published_race_and_results_of_other_athletes_remain(
     client, user, create_race, create_registration, delete_account
 ):
@@ -118,6 +135,15 @@ async def test_deletion_succeeds_while_apple_is_unavailable(auth, user, gateways
 
 async def test_deletion_expires_the_checkout_of_a_draft(user, gateways, create_draft_with_checkout, delete_account):
     await create_draft_with_checkout(user)
+
+    await delete_account()
+
+    assert [checkout.session.status for checkout in gateways.payment.checkouts.values()] == ["expired"]
+
+
+async def test_deletion_expires_the_checkout_of_a_published_race(client, user, gateways, create_race, delete_account):
+    race = await create_race(user, athlete_limit=51)
+    await client.post(f"/races/{race.id}/checkout", headers=user.auth_headers)
 
     await delete_account()
 

@@ -1,4 +1,4 @@
-"""What happens to a checkout when its race becomes free or is deleted."""
+"""What happens to a checkout when its race becomes free, is closed or is deleted."""
 
 import pytest
 
@@ -37,6 +37,15 @@ async def test_limit_can_be_lowered_while_the_processor_is_unavailable(checkout,
     gateways.payment.is_available = False
 
     assert (await set_athlete_limit(50)).json()["athleteLimit"] == 50
+
+
+async def test_closing_a_race_expires_its_checkout(client, create_race, start_checkout, gateways):
+    race = await create_race(athlete_limit=51)
+    await start_checkout(race)
+
+    await client.post(f"/races/{race.id}/close", headers=race.organizer.auth_headers)
+
+    assert [checkout.session.status for checkout in gateways.payment.checkouts.values()] == ["expired"]
 
 
 async def test_deleting_a_draft_expires_its_checkout(checkout, delete_draft):
