@@ -110,6 +110,7 @@ class PublicRace(Schema):
     mode: RaceMode
     status: RaceStatus
     join_code: str
+    athlete_limit: int
     course_distance_m: float | None
     lap_count: int
     outline: list[Coordinate] = Field(description="One lap. Empty for a virtual race without a course file")

@@ -82,6 +82,7 @@ def build_public_race(snapshot: RankingSnapshot) -> PublicRace:
         mode=race.mode,
         status=snapshot.status,
         join_code=race.join_code,
+        athlete_limit=race.effective_athlete_limit,
         course_distance_m=race.course_distance_m,
         lap_count=race.course.lap_count if race.course else 1,
         outline=[Coordinate(lat=lat, lon=lon) for lat, lon in race.course.outline] if race.course else [],
