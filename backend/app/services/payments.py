@@ -14,6 +14,7 @@ from app.models.payment import Payment, PaymentStatus
 from app.models.race import Race, RaceStatus
 from app.schemas.payment import RacePayment
 from app.services.race_access import load_organized_race
+from app.services.ranking_events import notify_ranking_changed
 
 logger = logging.getLogger(__name__)
 
@@ -42,7 +43,8 @@ async def open_checkout(db: AsyncSession, context: AppContext, race_id: UUID, us
 
     payment = await _find_payment(db, race_id)
     if payment is not None and payment.status is PaymentStatus.PENDING:
-        _apply_checkout(race, payment, await context.gateways.payment.retrieve_checkout(payment.provider_ref))
+        checkout = await context.gateways.payment.retrieve_checkout(payment.provider_ref)
+        await _apply_checkout(db, race, payment, checkout)
     if payment is None or payment.status is PaymentStatus.FAILED:
         payment_id = payment.id if payment else uuid4()
         payment = await db.merge(await _create_pending_payment(context, race, payment_id))
@@ -60,7 +62,7 @@ async def expire_open_checkout(db: AsyncSession, gateway: PaymentGateway, race: 
     checkout = await gateway.retrieve_checkout(payment.provider_ref)
     if checkout.status is CheckoutStatus.OPEN:
         checkout = await gateway.expire_checkout(checkout.id)
-    _apply_checkout(race, payment, checkout)
+    await _apply_checkout(db, race, payment, checkout)
     return checkout.status
 
 
@@ -80,12 +82,12 @@ async def record_checkout(db: AsyncSession, checkout: Checkout) -> None:
     # A separate statement sees what the previous holder of the lock committed.
     payment = await _find_payment(db, race.id) if race else None
     if race and payment and payment.provider_ref == checkout.id:
-        _apply_checkout(race, payment, checkout)
+        await _apply_checkout(db, race, payment, checkout)
     elif checkout.status is CheckoutStatus.PAID:
         logger.error("Paid checkout id=%s belongs to no race, and may need a refund", checkout.id)
 
 
-def _apply_checkout(race: Race, payment: Payment, checkout: Checkout) -> None:
+async def _apply_checkout(db: AsyncSession, race: Race, payment: Payment, checkout: Checkout) -> None:
     """Reports repeat and arrive in any order, so the status only advances: pending, failed, paid."""
     if payment.status is PaymentStatus.PAID or checkout.status is CheckoutStatus.OPEN:
         return
@@ -96,6 +98,7 @@ def _apply_checkout(race: Race, payment: Payment, checkout: Checkout) -> None:
         payment.status = PaymentStatus.PAID
         payment.is_expired = False
         race.paid = True
+        await notify_ranking_changed(db, race.id)
     elif checkout.status in (CheckoutStatus.FAILED, CheckoutStatus.EXPIRED):
         payment.status = PaymentStatus.FAILED
         payment.is_expired = checkout.status is CheckoutStatus.EXPIRED

@@ -77,6 +77,7 @@ async def change_registration_settings(
         raise RuleViolationError("limit_below_registrations", message, {"registrationCount": registration_count})
     race.athlete_limit = settings.athlete_limit
     race.is_listed = settings.is_listed
+    await notify_ranking_changed(db, race.id)
     if race.athlete_limit <= FREE_ATHLETE_LIMIT:
         await expire_checkout_if_reachable(db, payment_gateway, race)
 

@@ -20,6 +20,14 @@ def submit_checkout(app, gateways, client, start_checkout):
     return submit_checkout
 
 
+@pytest.fixture
+def get_public_limit(client):
+    async def get_public_limit(race):
+        return (await client.get(f"/public/{race.public_slug}")).json()["athleteLimit"]
+
+    return get_public_limit
+
+
 async def test_limit_of_50_publishes_without_a_payment(create_race, publish_race):
     draft = await create_race(athlete_limit=50, published_at=None)
 
@@ -47,3 +55,22 @@ async def test_raised_limit_takes_effect_only_when_paid(client, create_race, sub
     await submit_checkout(race, outcome)
 
     assert (await client.get(f"/races/{race.id}", headers=headers)).json()["effectiveAthleteLimit"] == expected_limit
+
+
+async def test_public_race_shows_a_raised_limit_once_it_is_paid(create_race, submit_checkout, get_public_limit):
+    race = await create_race(athlete_limit=120)
+    unpaid_limit = await get_public_limit(race)
+
+    await submit_checkout(race, "pay")
+
+    assert (unpaid_limit, await get_public_limit(race)) == (50, 120)
+
+
+async def test_cached_public_race_follows_a_change_of_the_limit(client, create_race, get_public_limit):
+    race = await create_race(athlete_limit=30)
+    await get_public_limit(race)
+    settings = {"athleteLimit": 45, "isListed": True}
+
+    await client.put(f"/races/{race.id}/registration-settings", json=settings, headers=race.organizer.auth_headers)
+
+    assert await get_public_limit(race) == 45
