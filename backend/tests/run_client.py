@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from app.services.track_storage import load_batches, unpack_points
 from tests.factories import WINDOW_START, locate_on_course
 
 # At this speed a point falls every 4 m, so a checkpoint's 30 m radius is entered 28 m and 7 s before its center.
@@ -30,6 +31,10 @@ def build_pause(start_s, end_s):
 
 def get_error(response):
     return response.status_code, response.json().get("code")
+
+
+async def load_points(db, run_id):
+    return unpack_points(await load_batches(db, run_id))
 
 
 class RunClient:

@@ -31,6 +31,13 @@ async def get_current_time(context: Context) -> datetime:
 Now = Annotated[datetime, Depends(get_current_time)]
 
 
+async def get_ip_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else "unknown"
+
+
+IpAddress = Annotated[str, Depends(get_ip_address)]
+
+
 async def open_transaction(context: Context) -> AsyncIterator[AsyncSession]:
     """Commit when the route returns, and roll back when it raises."""
     async with context.session_factory() as db:

@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
@@ -46,7 +47,7 @@ async def lock_organized_race(race_id: UUID, user_id: CurrentUserId, db: Databas
 LockedRace = Annotated[Race, Depends(lock_organized_race)]
 
 
-@router.post("/races", status_code=201)
+@router.post("/races", status_code=HTTPStatus.CREATED)
 async def create_race(basics: RaceBasics, user_id: CurrentUserId, db: Database, now: Now) -> RaceDetail:
     race = await create_draft(db, user_id, basics, now)
     return await build_race_detail(db, race, user_id, now)
@@ -60,7 +61,7 @@ async def update_race(
     return await build_race_detail(db, race, user_id, now)
 
 
-@router.delete("/races/{race_id}", status_code=204)
+@router.delete("/races/{race_id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_race(race: LockedRace, db: Database, context: Context) -> None:
     await delete_draft(db, context.gateways.payment, race)
 
@@ -93,7 +94,7 @@ async def set_virtual_distance(
     return await build_race_detail(db, race, user_id, now)
 
 
-@router.post("/races/{race_id}/checkpoints", status_code=201)
+@router.post("/races/{race_id}/checkpoints", status_code=HTTPStatus.CREATED)
 async def add_checkpoint(
     race: LockedRace, checkpoint: NewCheckpoint, user_id: CurrentUserId, db: Database, now: Now
 ) -> RaceDetail:

@@ -9,7 +9,7 @@ from uuid import UUID
 from fastapi import APIRouter, FastAPI, Query, Request, Response, WebSocket, WebSocketDisconnect, status
 from sqlalchemy.exc import SQLAlchemyError
 
-from app.api.dependencies import Context, CurrentSessionId
+from app.api.dependencies import Context, CurrentSessionId, IpAddress
 from app.api.encoded_responses import build_cacheable_response
 from app.context import AppContext
 from app.core.errors import MissingResourceError
@@ -68,9 +68,10 @@ async def get_public_athlete_splits(slug: str, bib: int, context: Context, reque
 
 
 @router.websocket("/public/{slug}/ranking/live")
-async def push_ranking(slug: str, query: ViewQuery, context: Context, websocket: WebSocket) -> None:
+async def push_ranking(
+    slug: str, query: ViewQuery, ip_address: IpAddress, context: Context, websocket: WebSocket
+) -> None:
     await websocket.accept()
-    ip_address = websocket.client.host if websocket.client else "unknown"
     if not context.socket_counter.has_capacity(ip_address):
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "too_many_sockets")
         return

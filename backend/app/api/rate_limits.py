@@ -13,7 +13,7 @@ from limits import RateLimitItem, RateLimitItemPerMinute
 from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
 
-from app.api.dependencies import CurrentUserId
+from app.api.dependencies import CurrentUserId, IpAddress
 from app.core.errors import RateLimitError
 
 WINDOW_MINUTES = 10
@@ -64,8 +64,7 @@ async def limit_gpx_uploads(user_id: CurrentUserId, limiter: Limiter) -> None:
     Quota(limiter, GPX_UPLOADS_PER_USER, str(user_id)).admit_request()
 
 
-async def limit_auth_requests(request: Request, limiter: Limiter) -> None:
-    ip_address = request.client.host if request.client else "unknown"
+async def limit_auth_requests(ip_address: IpAddress, limiter: Limiter) -> None:
     Quota(limiter, AUTH_REQUESTS_PER_IP_ADDRESS, ip_address).admit_request()
 
 

@@ -12,9 +12,9 @@ from pydantic import ValidationError
 from app.api.dependencies import Context, CurrentSessionId
 from app.api.route_classes import read_body
 from app.core.limits import MAX_RUN_POINT_COUNT
+from app.core.offloading import offload_computation
 from app.db.base import JsonObject
 from app.schemas.run_upload import Workout, WorkoutImport
-from app.services.track_analysis import offload_computation
 from app.services.track_storage import pack_track
 from app.services.workout_import import PackedWorkout
 

@@ -1,6 +1,7 @@
 import datetime as dt
 from enum import StrEnum
 from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import Double, ForeignKey, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -126,3 +127,16 @@ class Race(Base):
         if now >= self.closes_at:
             return RaceStatus.CLOSED
         return RaceStatus.RUNNING if now >= self.window_start else RaceStatus.OPEN
+
+    def is_closed(self, now: dt.datetime) -> bool:
+        return self.get_status(now) is RaceStatus.CLOSED
+
+    def is_visible_to(self, user_id: UUID) -> bool:
+        return self.published_at is not None or self.organizer_id == user_id
+
+    def convert_to_local_time(self, instant: dt.datetime) -> dt.datetime:
+        """The UTC offset in a response lets a phone show local race times without a time zone database."""
+        return instant.astimezone(ZoneInfo(self.time_zone))
+
+
+IS_PUBLISHED = Race.published_at.is_not(None)

@@ -6,10 +6,9 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
-from app.core.limits import MAX_ATHLETE_LIMIT
+from app.core.limits import MAX_AGE, MAX_ATHLETE_LIMIT
 from app.models.race import CategorySex, RaceMode
 from app.schemas.base import CalendarDate, Name, Schema
-from app.services.categories import MAX_AGE
 from app.timing.checkpoints import DEFAULT_RADIUS_M
 from app.timing.course import MAX_COURSE_DISTANCE_M, MIN_COURSE_DISTANCE_M
 

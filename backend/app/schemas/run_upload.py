@@ -14,7 +14,7 @@ from app.schemas.run import RunResult
 # 1 January 2200.
 MAX_UNIX_TIME_MS = 7_258_118_400_000
 # The circumference of the Earth.
-MAX_ACCURACY_M = 40_075_000
+MAX_REPORTED_ACCURACY_M = 40_075_000
 MAX_PAUSE_COUNT = 1_000
 MAX_UTC_OFFSET_MINUTES = 14 * 60
 MAX_WORKOUT_ID_LENGTH = 200
@@ -28,7 +28,7 @@ class RunPoint(Schema):
     t: UnixTimeMs
     lat: Latitude
     lon: Longitude
-    accuracy_m: float | None = Field(default=None, ge=0, le=MAX_ACCURACY_M)
+    accuracy_m: float | None = Field(default=None, ge=0, le=MAX_REPORTED_ACCURACY_M)
     mocked: bool = False
 
 

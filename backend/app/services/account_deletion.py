@@ -11,7 +11,7 @@ from app.context import AppContext
 from app.gateways.identity import InvalidIdentityError, ProviderUnavailableError
 from app.gateways.payment import PaymentGateway
 from app.models.payment import Payment
-from app.models.race import Course, Race
+from app.models.race import IS_PUBLISHED, Course, Race
 from app.models.run import Run
 from app.models.user import PlatformIdentity, User
 from app.services.accounts import notify_user_rankings
@@ -49,7 +49,7 @@ async def _release_organized_races(db: AsyncSession, payment_gateway: PaymentGat
     races_with_payment = select(Race).join(Payment).where(is_organized).with_for_update(of=Race, key_share=True)
     for race in await db.scalars(races_with_payment):
         await expire_checkout_if_reachable(db, payment_gateway, race)
-    await db.execute(delete(Race).where(is_organized, Race.published_at.is_(None)))
+    await db.execute(delete(Race).where(is_organized, ~IS_PUBLISHED))
     await db.execute(update(Course).where(Course.race_id == Race.id, is_organized).values(file_name=""))
 
 

@@ -2,9 +2,9 @@
 
 from itertools import pairwise
 
+from app.core.limits import MAX_AGE
 from app.models.race import CategorySex
 from app.schemas.race_editing import CategoryBand, CategoryPreset, CategoryPresetId
-from app.services.categories import MAX_AGE
 
 
 def _format_age_range(min_age: int, max_age: int) -> str:

@@ -8,20 +8,16 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RuleViolationError
-from app.models.race import Checkpoint, Course, Race, RaceMode, RaceStatus
+from app.core.offloading import offload_computation
+from app.models.race import Checkpoint, Course, Race, RaceMode
 from app.models.registration import HAS_STARTED, Registration
 from app.services.gpx_import import ImportedCourse
+from app.services.race_access import validate_not_closed
 from app.services.ranking_events import notify_ranking_changed
-from app.services.track_analysis import offload_computation
 from app.timing.checkpoints import DEFAULT_RADIUS_M, generate_checkpoint_distances_m, generate_checkpoints
 from app.timing.course import MAX_COURSE_DISTANCE_M, MAX_LOOP_OPENING_M, is_loop, measure_course, repeat_laps
 from app.timing.course import Course as CourseGeometry
 from app.timing.geo import Coordinate
-
-
-def validate_not_closed(race: Race, now: datetime) -> None:
-    if race.get_status(now) is RaceStatus.CLOSED:
-        raise RuleViolationError("race_closed", f"Race id={race.id} is closed")
 
 
 async def validate_course_editable(db: AsyncSession, race: Race, now: datetime) -> None:

@@ -22,7 +22,7 @@ from app.schemas.data_export import ExportedAccount, ExportedChallenge, Exported
 from app.services.race_access import select_races
 from app.services.race_details import build_own_registration, build_race_details
 from app.services.results import select_result_rows
-from app.services.track_storage import PackedBatch, convert_to_unix_ms, is_track_expired, unpack_points
+from app.services.track_storage import convert_to_unix_ms, is_track_expired, load_batches, unpack_points
 
 PAGE_POINT_COUNT = 2000
 
@@ -59,14 +59,8 @@ async def _stream_points(context: AppContext, run: Run) -> AsyncIterator[str]:
 
 async def _load_point_page(db: AsyncSession, run: Run, start_index: int) -> list[ExportedPoint]:
     """Return the points of the batches that begin in the page at start_index."""
-    rows = await db.execute(
-        select(*TrackBatch.__table__.c[PackedBatch._fields])
-        .where(
-            TrackBatch.run_id == run.id,
-            TrackBatch.first_point_index.between(start_index, start_index + PAGE_POINT_COUNT - 1),
-        )
-        .order_by(TrackBatch.first_point_index)
-    )
+    is_in_page = TrackBatch.first_point_index.between(start_index, start_index + PAGE_POINT_COUNT - 1)
+    batches = await load_batches(db, run.id, is_in_page)
     origin_ms = convert_to_unix_ms(run.started_at)
     return [
         ExportedPoint(
@@ -77,7 +71,7 @@ async def _load_point_page(db: AsyncSession, run: Run, start_index: int) -> list
             accuracy_m=None if point.accuracy_m is None else round(point.accuracy_m, 2),
             mocked=point.is_mocked,
         )
-        for point in unpack_points(PackedBatch(*row) for row in rows)
+        for point in unpack_points(batches)
     ]
 
 
@@ -106,7 +100,7 @@ async def _load_registrations(db: AsyncSession, user_id: UUID, now: datetime) ->
     )
     return [
         ExportedRegistration(
-            **vars(build_own_registration(row, row.Race.get_status(now))),
+            **vars(build_own_registration(row, row.Race.is_closed(now))),
             race_id=row.Race.id,
             race_name=row.Race.name,
             birth_date=row.Registration.birth_date,

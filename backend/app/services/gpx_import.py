@@ -21,7 +21,6 @@ _import_lock = asyncio.Lock()
 @dataclass(frozen=True, slots=True)
 class ImportedCourse:
     points: list[Coordinate]
-    distance_m: float
     outline: list[Coordinate]
 
 
@@ -34,7 +33,6 @@ async def import_gpx(data: bytes, timeout_s: int = IMPORT_TIMEOUT_S) -> Imported
         raise InvalidGpxError(GpxErrorCause(output["cause"]), output["message"], output["value"], output["limit"])
     return ImportedCourse(
         points=[Coordinate(lat, lon) for lat, lon in output["points"]],
-        distance_m=output["distance_m"],
         outline=[Coordinate(lat, lon) for lat, lon in output["outline"]],
     )
 

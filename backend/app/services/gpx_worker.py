@@ -4,7 +4,6 @@ import json
 import sys
 
 from app.services.gpx_parsing import InvalidGpxError, parse_gpx
-from app.timing.course import measure_course
 from app.timing.outline import simplify_outline
 
 
@@ -13,7 +12,7 @@ def build_output(data: bytes) -> dict[str, object]:
         points = parse_gpx(data)
     except InvalidGpxError as error:
         return {"cause": error.cause, "message": error.message, "value": error.value, "limit": error.limit}
-    return {"points": points, "distance_m": measure_course(points).distance_m, "outline": simplify_outline(points)}
+    return {"points": points, "outline": simplify_outline(points)}
 
 
 if __name__ == "__main__":

@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import MissingResourceError, RuleViolationError
 from app.gateways.payment import PaymentGateway
-from app.models.race import Race, RaceStatus
+from app.models.race import Race
 from app.models.registration import Registration
 from app.schemas.roster import ManualTime
 from app.services.payments import expire_checkout_if_reachable
-from app.services.race_access import load_organized_race
+from app.services.race_access import load_organized_race, validate_published
 from app.services.ranking_events import notify_ranking_changed
 from app.timing.track_filter import MAX_SPEED_MPS
 
@@ -61,10 +61,8 @@ async def close_organized_race(
 ) -> None:
     """A race that is already closed keeps its closing time."""
     race = await load_organized_race(db, race_id, user_id, lock=True)
-    status = race.get_status(now)
-    if status is RaceStatus.DRAFT:
-        raise RuleViolationError("race_is_draft", f"Race id={race_id} is not published")
-    if status is not RaceStatus.CLOSED:
+    validate_published(race)
+    if not race.is_closed(now):
         race.closed_at = now
         await expire_checkout_if_reachable(db, payment_gateway, race)
         await notify_ranking_changed(db, race_id)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.models.race import Race
+from app.models.race import IS_PUBLISHED, Race
 from app.models.registration import Registration
 from app.schemas.race import MyRaces, RaceDetail, RacePage
 from app.services.race_access import select_races
@@ -20,8 +20,6 @@ MAX_DETAIL_COUNT = 8
 # Equals the age of the oldest workout that the app offers for import.
 RECENT_RACE_PERIOD = timedelta(days=14)
 PAST_RACE_PAGE_SIZE = 10
-
-IS_PUBLISHED = Race.published_at.is_not(None)
 
 
 def build_registered_filter(user_id: UUID) -> ColumnElement[bool]:

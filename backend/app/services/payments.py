@@ -11,7 +11,7 @@ from app.core.errors import RuleViolationError
 from app.core.limits import FREE_ATHLETE_LIMIT
 from app.gateways.payment import Checkout, CheckoutRequest, CheckoutStatus, PaymentGateway, ProcessorUnavailableError
 from app.models.payment import Payment, PaymentStatus
-from app.models.race import Race, RaceStatus
+from app.models.race import Race
 from app.schemas.payment import RacePayment
 from app.services.race_access import load_organized_race
 from app.services.ranking_events import notify_ranking_changed
@@ -38,7 +38,7 @@ async def open_checkout(db: AsyncSession, context: AppContext, race_id: UUID, us
     race = await load_organized_race(db, race_id, user_id, lock=True)
     if race.athlete_limit <= FREE_ATHLETE_LIMIT:
         raise RuleViolationError("payment_not_needed", f"athleteLimit={race.athlete_limit} is free")
-    if race.get_status(context.get_time()) is RaceStatus.CLOSED:
+    if race.is_closed(context.get_time()):
         raise RuleViolationError("payment_not_needed", f"Race id={race_id} is closed")
 
     payment = await _find_payment(db, race_id)

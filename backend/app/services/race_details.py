@@ -4,13 +4,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from app.models.race import Course, Race, RaceStatus
+from app.models.race import Course, Race
 from app.models.registration import HAS_STARTED, Registration
 from app.schemas.base import Coordinate
 from app.schemas.race import (
@@ -25,9 +24,7 @@ from app.schemas.race import (
 from app.services.results import derive_result, select_result_rows
 from app.timing import geo
 from app.timing.course import downsample_points, is_loop
-
-MAX_THUMBNAIL_POINT_COUNT = 40
-THUMBNAIL_DECIMAL_COUNT = 5
+from app.timing.outline import MAX_THUMBNAIL_POINT_COUNT, OUTLINE_DECIMAL_COUNT
 
 
 async def build_race_detail(db: AsyncSession, race: Race, viewer_id: UUID, now: datetime) -> RaceDetail:
@@ -83,8 +80,8 @@ async def _build_overviews(
         .add_columns(Registration.race_id)
         .where(Registration.user_id == viewer_id, Registration.race_id.in_(race_ids))
     )
-    statuses = {race.id: race.get_status(now) for race in races}
-    registrations = {row.race_id: build_own_registration(row, statuses[row.race_id]) for row in own_rows}
+    closed_race_ids = {race.id for race in races if race.is_closed(now)}
+    registrations = {row.race_id: build_own_registration(row, row.race_id in closed_race_ids) for row in own_rows}
 
     return [
         RaceOverview(
@@ -92,11 +89,10 @@ async def _build_overviews(
             name=race.name,
             date=race.date,
             time_zone=race.time_zone,
-            # The race's UTC offset lets a phone show local race times without a time zone database.
-            window_start=race.window_start.astimezone(ZoneInfo(race.time_zone)),
-            window_end=race.window_end.astimezone(ZoneInfo(race.time_zone)),
+            window_start=race.convert_to_local_time(race.window_start),
+            window_end=race.convert_to_local_time(race.window_end),
             mode=race.mode,
-            status=statuses[race.id],
+            status=race.get_status(now),
             course_distance_m=race.course_distance_m,
             athlete_limit=race.athlete_limit,
             effective_athlete_limit=race.effective_athlete_limit,
@@ -126,13 +122,12 @@ def _read_outline(course: Course) -> list[geo.Coordinate]:
 def _build_thumbnail(course: Course) -> list[Coordinate]:
     points = downsample_points(_read_outline(course), MAX_THUMBNAIL_POINT_COUNT)
     return [
-        Coordinate(lat=round(lat, THUMBNAIL_DECIMAL_COUNT), lon=round(lon, THUMBNAIL_DECIMAL_COUNT))
-        for lat, lon in points
+        Coordinate(lat=round(lat, OUTLINE_DECIMAL_COUNT), lon=round(lon, OUTLINE_DECIMAL_COUNT)) for lat, lon in points
     ]
 
 
-def build_own_registration(row: Row[*tuple[Any, ...]], race_status: RaceStatus) -> OwnRegistration:
-    result = derive_result(row, is_race_closed=race_status is RaceStatus.CLOSED)
+def build_own_registration(row: Row[*tuple[Any, ...]], is_race_closed: bool) -> OwnRegistration:
+    result = derive_result(row, is_race_closed)
     return OwnRegistration(
         id=row.id,
         bib=row.bib,

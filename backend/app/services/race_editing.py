@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from slugify import slugify
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RuleViolationError
@@ -13,13 +13,14 @@ from app.core.limits import FREE_ATHLETE_LIMIT
 from app.core.text import fold_text
 from app.gateways.payment import CheckoutStatus, PaymentGateway
 from app.models.race import Race
-from app.models.registration import Registration
 from app.schemas.race_editing import RaceBasics, RegistrationSettings
 from app.services.category_editing import build_categories, reassign_categories
 from app.services.category_presets import DEFAULT_PRESET
-from app.services.course_editing import change_mode, validate_not_closed
+from app.services.course_editing import change_mode
 from app.services.join_codes import generate_join_code
 from app.services.payments import expire_checkout_if_reachable, expire_open_checkout
+from app.services.race_access import validate_not_closed
+from app.services.race_registration import count_registrations
 from app.services.ranking_events import notify_ranking_changed
 from app.services.start_windows import StartWindow, build_start_window, validate_window_end
 
@@ -70,8 +71,7 @@ async def change_registration_settings(
     db: AsyncSession, payment_gateway: PaymentGateway, race: Race, settings: RegistrationSettings
 ) -> None:
     """A limit above the free limit is stored; Race.effective_athlete_limit applies it once the race is paid."""
-    count_rows = await db.execute(select(func.count()).where(Registration.race_id == race.id))
-    registration_count = count_rows.scalar_one()
+    registration_count = await count_registrations(db, race.id)
     if settings.athlete_limit < registration_count:
         message = f"athleteLimit={settings.athlete_limit} is below the registration count of {registration_count}"
         raise RuleViolationError("limit_below_registrations", message, {"registrationCount": registration_count})

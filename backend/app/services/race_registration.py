@@ -7,11 +7,12 @@ from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RaceFullError, RuleViolationError
+from app.core.limits import MAX_AGE
 from app.models.race import Race, RaceStatus
 from app.models.registration import Registration
 from app.models.user import User
 from app.schemas.race import AthleteDetails, CategoryPreview, OwnRegistration, RaceCategory
-from app.services.categories import MAX_AGE, calculate_age, match_category
+from app.services.categories import calculate_age, match_category
 from app.services.race_access import load_visible_race
 from app.services.race_details import build_own_registration
 from app.services.ranking_events import notify_ranking_changed
@@ -65,7 +66,7 @@ async def register_user(
         registration = await add_registration(db, race, athlete, now, user_id=user_id)
         await db.execute(update(User).where(User.id == user_id).values(birth_date=athlete.birth_date, sex=athlete.sex))
     rows = await db.execute(select_result_rows().where(Registration.id == registration.id))
-    return build_own_registration(rows.one(), race.get_status(now))
+    return build_own_registration(rows.one(), race.is_closed(now))
 
 
 async def withdraw_user(db: AsyncSession, race_id: UUID, user_id: UUID, now: datetime) -> None:
@@ -78,7 +79,7 @@ async def withdraw_user(db: AsyncSession, race_id: UUID, user_id: UUID, now: dat
     has_decision = registration.dq_reason is not None or registration.manual_time_s is not None
     if has_decision or registration.run_id is not None:
         raise RuleViolationError("withdrawal_after_start", f"Registration id={registration.id} has a run or a result")
-    if race.get_status(now) is RaceStatus.CLOSED:
+    if race.is_closed(now):
         raise RuleViolationError("withdrawal_after_close", f"Race id={race_id} is closed")
     await db.delete(registration)
     await notify_ranking_changed(db, race_id, registration.id)
@@ -91,6 +92,11 @@ async def build_category_preview(
     age = _validate_age(athlete.birth_date, race.date, now)
     category = match_category(race.categories, athlete.sex, age)
     return CategoryPreview(age=age, category=RaceCategory.model_validate(category) if category else None)
+
+
+async def count_registrations(db: AsyncSession, race_id: UUID) -> int:
+    counts = await db.scalars(select(func.count()).where(Registration.race_id == race_id))
+    return counts.one()
 
 
 async def _lock_own_registration(db: AsyncSession, race_id: UUID, user_id: UUID) -> Registration | None:
@@ -121,7 +127,6 @@ def _validate_age(birth_date: date, race_date: date, now: datetime) -> int:
 
 
 async def _validate_capacity(db: AsyncSession, race: Race) -> None:
-    counts = await db.scalars(select(func.count()).where(Registration.race_id == race.id))
     limit = race.effective_athlete_limit
-    if counts.one() >= limit:
+    if await count_registrations(db, race.id) >= limit:
         raise RaceFullError("race_full", f"Race id={race.id} has reached athleteLimit={limit}", {"athleteLimit": limit})

@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import MissingResourceError
 from app.core.text import fold_text
-from app.models.race import AUTOMATIC_CLOSE_DELAY, Race
+from app.models.race import AUTOMATIC_CLOSE_DELAY, IS_PUBLISHED, Race
 from app.schemas.race import RaceSummary
 from app.services.join_codes import GuessQuota, parse_join_code
-from app.services.own_races import IS_PUBLISHED, build_registered_filter
+from app.services.own_races import build_registered_filter
 from app.services.race_details import load_race_summaries
 
 MAX_RESULT_COUNT = 30

@@ -3,8 +3,7 @@
 from uuid import UUID
 
 from app.context import AppContext
-from app.core.errors import MissingResourceError
-from app.models.race import RaceStatus
+from app.services.race_access import MissingRaceError
 from app.services.ranking_cache import RankingCache
 from app.services.ranking_encoder import RankingEncoder
 from app.services.sessions import load_session_user_id
@@ -15,8 +14,8 @@ async def load_visible_ranking(context: AppContext, session_id: UUID, race_id: U
     async with context.session_factory() as db:
         user_id = await load_session_user_id(db, session_id, context.get_time())
     encoder = await context.ranking_cache.get_fresh_encoder(race_id)
-    if encoder.snapshot.status is RaceStatus.DRAFT and encoder.snapshot.race.organizer_id != user_id:
-        raise MissingResourceError("race_not_found", f"No race with id={race_id}")
+    if not encoder.snapshot.race.is_visible_to(user_id):
+        raise MissingRaceError(race_id)
     return encoder
 
 

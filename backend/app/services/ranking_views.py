@@ -2,7 +2,6 @@
 
 from collections import Counter
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from app.core.errors import MissingResourceError
 from app.schemas.base import Coordinate
@@ -77,8 +76,8 @@ def build_public_race(snapshot: RankingSnapshot) -> PublicRace:
         name=race.name,
         date=race.date,
         time_zone=race.time_zone,
-        window_start=race.window_start.astimezone(ZoneInfo(race.time_zone)),
-        window_end=race.window_end.astimezone(ZoneInfo(race.time_zone)),
+        window_start=race.convert_to_local_time(race.window_start),
+        window_end=race.convert_to_local_time(race.window_end),
         mode=race.mode,
         status=snapshot.status,
         join_code=race.join_code,

@@ -8,12 +8,11 @@ from uuid import UUID
 from sqlalchemy import Row, Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.errors import RuleViolationError
-from app.models.race import Category, RaceStatus
+from app.models.race import Category
 from app.models.registration import Registration, RegistrationStatus
 from app.models.run import Run
 from app.schemas.roster import NewGuest, ResultReview, RosterEntry
-from app.services.race_access import load_organized_race
+from app.services.race_access import load_organized_race, validate_published
 from app.services.race_registration import add_registration
 from app.services.results import derive_result, select_result_rows
 
@@ -21,19 +20,18 @@ from app.services.results import derive_result, select_result_rows
 async def load_roster(db: AsyncSession, race_id: UUID, user_id: UUID, now: datetime) -> list[RosterEntry]:
     race = await load_organized_race(db, race_id, user_id)
     rows = await db.execute(_select_roster_rows().where(Registration.race_id == race_id).order_by(Registration.bib))
-    race_status = race.get_status(now)
+    is_race_closed = race.is_closed(now)
     # Building 10,000 entries on the event loop would stall this worker's uploads.
-    return await asyncio.to_thread(lambda: [_build_entry(row, race_status) for row in rows])
+    return await asyncio.to_thread(lambda: [_build_entry(row, is_race_closed) for row in rows])
 
 
 async def register_guest(db: AsyncSession, race_id: UUID, user_id: UUID, guest: NewGuest, now: datetime) -> RosterEntry:
     """A closed race accepts a guest too, because an organizer may enter paper results afterwards."""
     race = await load_organized_race(db, race_id, user_id, lock=True)
-    if race.get_status(now) is RaceStatus.DRAFT:
-        raise RuleViolationError("race_is_draft", f"Race id={race_id} is not published")
+    validate_published(race)
     registration = await add_registration(db, race, guest, now, guest_name=guest.name)
     rows = await db.execute(_select_roster_rows().where(Registration.id == registration.id))
-    return _build_entry(rows.one(), race.get_status(now))
+    return _build_entry(rows.one(), race.is_closed(now))
 
 
 def _select_roster_rows() -> Select[*tuple[Any, ...]]:
@@ -49,8 +47,8 @@ def _select_roster_rows() -> Select[*tuple[Any, ...]]:
     )
 
 
-def _build_entry(row: Row[*tuple[Any, ...]], race_status: RaceStatus) -> RosterEntry:
-    result = derive_result(row, is_race_closed=race_status is RaceStatus.CLOSED)
+def _build_entry(row: Row[*tuple[Any, ...]], is_race_closed: bool) -> RosterEntry:
+    result = derive_result(row, is_race_closed)
     return RosterEntry(
         bib=row.bib,
         name=row.name,

@@ -13,6 +13,7 @@ from app.models.run import Run, RunKind, RunSource, RunState
 from app.schemas.run import RunDetail
 from app.schemas.run_upload import RunSubmission
 from app.services.course_cache import get_prepared_course
+from app.services.race_access import ClosedRaceError
 from app.services.race_entries import (
     LockedRegistration,
     NotRegisteredError,
@@ -103,7 +104,7 @@ def _validate_replacement(
     current_time_s = registration.counted_run.race_time_s if registration.counted_run else None
     # A closed race admits a first finish only, which build_outcome has flagged as late.
     if is_race_closed and (current_time_s is not None or outcome.race_time_s is None):
-        raise RuleViolationError("race_closed", f"Race id={submission.race_id} is closed")
+        raise ClosedRaceError(submission.race_id)
     if current_time_s is None:
         return
     if outcome.race_time_s is None:

@@ -1,33 +1,28 @@
-"""Computations over a whole track. They run outside the event loop, so that uploads continue meanwhile."""
+"""Times and summarizes a whole track, outside the event loop."""
 
-import asyncio
-from collections.abc import Callable, Sequence
-from concurrent.futures import ProcessPoolExecutor
+from collections.abc import Sequence
 from functools import partial
-from multiprocessing import get_context
-from typing import NamedTuple, TypeVar
+from typing import NamedTuple
 
+from app.core.offloading import offload_computation
 from app.models.run import Segments
 from app.services.track_storage import PackedBatch, count_points, unpack_points
 from app.timing.course import downsample_points
 from app.timing.engine import TimingState, advance_timing
 from app.timing.geo import Coordinate
 from app.timing.moving_time import Pause
-from app.timing.outline import MAX_OUTLINE_POINT_COUNT, simplify_outline
+from app.timing.outline import (
+    MAX_OUTLINE_POINT_COUNT,
+    MAX_THUMBNAIL_POINT_COUNT,
+    OUTLINE_DECIMAL_COUNT,
+    simplify_outline,
+)
 from app.timing.prepared_course import PreparedCourse
 from app.timing.track_filter import TrackState, build_route_segments
 
-MAX_THREAD_POINT_COUNT = 25_000
-MAX_THUMBNAIL_POINT_COUNT = 48
 # Simplification costs more per point than timing does, so it reads a multiple of its output size only.
 SIMPLIFICATION_INPUT_RATIO = 3
 MIN_MEAN_SEGMENT_POINT_COUNT = 4
-ROUTE_DECIMAL_COUNT = 5
-
-ReturnType = TypeVar("ReturnType")
-
-# One subprocess at a time bounds the CPU and memory that long tracks take from a race in progress.
-_subprocess_lock = asyncio.Lock()
 
 
 class TrackSummary(NamedTuple):
@@ -38,18 +33,6 @@ class TrackSummary(NamedTuple):
     mile_times_s: list[int]
     route: Segments
     thumbnail: Segments
-
-
-async def offload_computation(compute: Callable[[], ReturnType], point_count: int) -> ReturnType:
-    """A thread starts at once but competes for the GIL, so a long track gets a subprocess. compute must pickle."""
-    if point_count <= MAX_THREAD_POINT_COUNT:
-        return await asyncio.to_thread(compute)
-    async with _subprocess_lock:
-        executor = ProcessPoolExecutor(max_workers=1, mp_context=get_context("spawn"))
-        try:
-            return await asyncio.wrap_future(executor.submit(compute))
-        finally:
-            executor.shutdown(wait=False)
 
 
 async def replay_track(batches: list[PackedBatch], pauses: list[Pause], course: PreparedCourse) -> TimingState:
@@ -96,6 +79,6 @@ def _simplify_segments(segments: Sequence[list[Coordinate]], target_point_count:
 
 def _round_segments(segments: Sequence[list[Coordinate]]) -> Segments:
     return [
-        [[round(lat, ROUTE_DECIMAL_COUNT), round(lon, ROUTE_DECIMAL_COUNT)] for lat, lon in segment]
+        [[round(lat, OUTLINE_DECIMAL_COUNT), round(lon, OUTLINE_DECIMAL_COUNT)] for lat, lon in segment]
         for segment in segments
     ]

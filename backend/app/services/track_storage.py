@@ -81,27 +81,19 @@ def count_points(batches: Iterable[PackedBatch]) -> int:
 
 async def insert_track(db: Executor, run_id: UUID, batches: Sequence[PackedBatch]) -> None:
     """Store the output of pack_track."""
-    rows = [
-        {"run_id": run_id, "first_point_index": index * MAX_BATCH_POINT_COUNT, **batch._asdict()}
-        for index, batch in enumerate(batches)
-    ]
-    for row in rows:
+    for index, batch in enumerate(batches):
         # One statement per batch returns control to the event loop between batches.
+        row = {"run_id": run_id, "first_point_index": index * MAX_BATCH_POINT_COUNT, **batch._asdict()}
         await db.execute(insert(TrackBatch), row)
 
 
-async def load_batches(db: Executor, run_id: UUID) -> list[PackedBatch]:
+async def load_batches(db: Executor, run_id: UUID, *batch_filters: ColumnElement[bool]) -> list[PackedBatch]:
     rows = await db.execute(
         select(*TrackBatch.__table__.c[PackedBatch._fields])
-        .where(TrackBatch.run_id == run_id)
+        .where(TrackBatch.run_id == run_id, *batch_filters)
         .order_by(TrackBatch.first_point_index)
     )
     return [PackedBatch(*row) for row in rows]
-
-
-async def load_points(db: Executor, run_id: UUID) -> list[TrackPoint]:
-    """Return every stored point in upload order, including those that the track filter rejects."""
-    return unpack_points(await load_batches(db, run_id))
 
 
 def is_track_expired(track_expires_at: datetime | None, now: datetime) -> bool:

@@ -32,7 +32,6 @@ class RaceTiming:
     origin_time_s: int
     # None until the finish is passed.
     race_time_s: int | None
-    last_checkpoint_index: int | None
     next_checkpoint_index: int | None
     progress_m: float
     review_flags: list[ReviewFlag]
@@ -76,7 +75,6 @@ def summarize_race(state: TimingState, course: PreparedCourse) -> RaceTiming:
         passage_times_s=times_s,
         origin_time_s=origin_time_s,
         race_time_s=None if times_s[-1] is None else times_s[-1] - origin_time_s,
-        last_checkpoint_index=race.leg_start_index if race.passage_times_ms else None,
         next_checkpoint_index=None if is_finished else race.next_checkpoint_index,
         progress_m=_calculate_progress_m(race, course),
         review_flags=flags,

@@ -8,6 +8,9 @@ from app.timing.course import downsample_points
 from app.timing.geo import Coordinate, Position, calculate_distance_m
 
 MAX_OUTLINE_POINT_COUNT = 500
+MAX_THUMBNAIL_POINT_COUNT = 48
+# Five decimals of a degree resolve about 1 m.
+OUTLINE_DECIMAL_COUNT = 5
 MAX_INPUT_POINT_COUNT = 5000
 INITIAL_TOLERANCE_M = 2
 MAX_TOLERANCE_M = 512

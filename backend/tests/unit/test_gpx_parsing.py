@@ -140,7 +140,7 @@ def test_dense_course_is_downsampled_and_keeps_its_length():
 async def test_import_returns_course_from_subprocess():
     course = await import_gpx(build_document().encode())
 
-    assert (course.points, course.outline, round(course.distance_m)) == (EXPECTED_POINTS, EXPECTED_POINTS, 1112)
+    assert (course.points, course.outline) == (EXPECTED_POINTS, EXPECTED_POINTS)
 
 
 async def test_import_raises_refusal_from_subprocess():

@@ -2,8 +2,7 @@ import asyncio
 
 import pytest
 
-from app.services.track_storage import load_points
-from tests.run_client import FINISH_PASSAGE_TIMES_S, build_pause, build_points, get_error
+from tests.run_client import FINISH_PASSAGE_TIMES_S, build_pause, build_points, get_error, load_points
 
 POINTS = build_points(400)
 

@@ -1,5 +1,4 @@
-from app.services.track_storage import load_points
-from tests.run_client import RunClient
+from tests.run_client import RunClient, load_points
 
 
 async def test_discard_withdraws_the_result(record_run, race, get_result):

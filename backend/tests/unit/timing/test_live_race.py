@@ -30,7 +30,7 @@ def test_passage_is_first_point_inside_radius():
 def test_unfinished_run_reports_next_checkpoint_and_progress():
     timing = time_run(STRAIGHT_3K, run_meridian(0, 1500))
 
-    assert (timing.race_time_s, timing.last_checkpoint_index, timing.next_checkpoint_index) == (None, 1, 2)
+    assert (timing.race_time_s, timing.next_checkpoint_index) == (None, 2)
     assert timing.progress_m == pytest.approx(1500, abs=30)
 
 
