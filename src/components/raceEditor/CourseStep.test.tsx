@@ -133,6 +133,16 @@ test('a distance preset is exact in miles too', async () => {
   expect(getLastWrite()?.body).toEqual({ courseDistanceM: 42_195 });
 });
 
+test('a distance preset replaces a course distance that reads the same', async () => {
+  const { getLastWrite } = await openRaceEditor('course', { mode: 'virtual', courseDistanceM: 5008 });
+
+  await pressButton('Use only a distance instead');
+  await selectOption('5K');
+  await saveSheet();
+
+  expect(getLastWrite()?.body).toEqual({ courseDistanceM: 5000 });
+});
+
 test('a course that is not a loop offers no laps', async () => {
   await openRaceEditor('course');
 

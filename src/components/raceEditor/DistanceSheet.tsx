@@ -38,7 +38,7 @@ export function DistanceSheet({ race, onClose }: { race: RaceDetail; onClose: ()
   const initialDistanceM = race.courseDistanceM ?? PRESETS[0].distanceM;
 
   function parseText(text: string): number | null {
-    return parseDistanceM(text, units, [initialDistanceM, ...PRESETS.map(({ distanceM }) => distanceM)]);
+    return parseDistanceM(text, units, [...PRESETS.map(({ distanceM }) => distanceM), initialDistanceM]);
   }
 
   const { control, formState, handleSubmit } = useForm({
