@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 import type { ChallengeSummary, Units } from '../../api/generated';
 import { calculateCompletedFraction } from '../../domain/challenges';
 import { formatDateTime, parseLocalDateTime } from '../../domain/dates';
-import { formatShortDistance, joinDetails } from '../../domain/format';
+import { joinDetails } from '../../domain/format';
 import { METERS_PER_UNIT } from '../../domain/units';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
+import { formatChallengeProgress } from '../../i18n/challengeLabels';
 import { space } from '../../theme';
 import { ActionButton, AppText, Column, IconDisc, ProgressBar } from '../common';
 import { ChoiceCard } from './ChoiceCard';
@@ -21,13 +22,10 @@ interface ChallengeChoicesProps {
   onSelect: (challengeId: string) => void;
 }
 
-function describeChallenge({ accumulatedKm, targetKm, endDate }: ChallengeSummary, units: Units): string {
+function describeChallenge(challenge: ChallengeSummary, units: Units): string {
   return joinDetails(
-    t('run.setup.challenge.progress', {
-      distance: formatShortDistance(accumulatedKm * METERS_PER_UNIT.km, units),
-      target: formatShortDistance(targetKm * METERS_PER_UNIT.km, units),
-    }),
-    t('run.setup.challenge.ends', { date: formatDateTime(parseLocalDateTime(endDate), 'dayMonth') }),
+    formatChallengeProgress(challenge, units),
+    t('run.setup.challenge.ends', { date: formatDateTime(parseLocalDateTime(challenge.endDate), 'dayMonth') }),
   );
 }
 

@@ -31,7 +31,6 @@ export const run = {
     },
     challenge: {
       list: 'Challenge to run for',
-      progress: '{{distance}} of {{target}}',
       ends: 'ends {{date}}',
       hint: 'Every run counts toward all of your active challenges.',
       loadFailed: 'Couldn’t load your challenges',
