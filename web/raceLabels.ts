@@ -1,9 +1,7 @@
-import { isSameDay } from 'date-fns';
-
 import type { PublicRace, Units } from '../src/api/generated';
-import { formatStartWindow, getForeignTimeZoneName, parseLocalDateTime } from '../src/domain/dates';
 import { formatDistanceWithUnit, joinDetails } from '../src/domain/format';
 import { t } from '../src/i18n';
+import { formatWindowTimes } from '../src/i18n/raceLabels';
 
 export function formatCourseDistance({ courseDistanceM }: PublicRace, units: Units): string | null {
   return courseDistanceM === null ? null : formatDistanceWithUnit(courseDistanceM, units);
@@ -18,9 +16,8 @@ export function formatCourseDetails(race: PublicRace, units: Units): string {
   );
 }
 
-/** Formats "Start window 8:00–8:30" and names a foreign time zone. Returns null for a window of several days. */
+/** Formats "Start window 8:00–8:30". Returns null for a window of several days. */
 export function formatStartTimes(race: PublicRace): string | null {
-  if (!isSameDay(parseLocalDateTime(race.windowStart), parseLocalDateTime(race.windowEnd))) return null;
-  const times = [formatStartWindow(race), getForeignTimeZoneName(race)].filter(Boolean).join(' ');
-  return t('publicPage.startWindow', { times });
+  const times = formatWindowTimes(race);
+  return times && t('publicPage.startWindow', { times });
 }

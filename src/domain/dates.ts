@@ -1,4 +1,6 @@
-import { format, isSameDay, isSameMonth, parseISO } from 'date-fns';
+import { differenceInDays, format, isSameDay, isSameMonth, parseISO } from 'date-fns';
+
+import type { StartWindow } from './raceWindow';
 
 const DATE_PATTERNS = {
   time: 'H:mm',
@@ -13,6 +15,12 @@ const DATE_PATTERNS = {
 };
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
+
+interface LocalWindow {
+  start: Date;
+  end: Date;
+  isSingleDay: boolean;
+}
 
 export function formatDateTime(date: Date, style: DateStyle): string {
   return format(date, DATE_PATTERNS[style]);
@@ -35,11 +43,15 @@ export function formatDateRange(start: Date, end: Date): string {
     : `${formatDateTime(start, 'dayMonth')} – ${endText}`;
 }
 
-/** Formats a start window in the race's time zone: "8:00–8:30" within a day, otherwise the date range. */
-export function formatStartWindow(race: { windowStart: string; windowEnd: string }): string {
+/** Returns the window in the race's time zone. One under 24 hours belongs to its first day, even past midnight. */
+export function parseLocalWindow(race: StartWindow): LocalWindow {
   const start = parseLocalDateTime(race.windowStart);
   const end = parseLocalDateTime(race.windowEnd);
-  if (!isSameDay(start, end)) return formatDateRange(start, end);
+  return { start, end, isSingleDay: differenceInDays(end, start) === 0 };
+}
+
+/** Formats "8:00–8:30". */
+export function formatTimeRange(start: Date, end: Date): string {
   return `${formatDateTime(start, 'time')}–${formatDateTime(end, 'time')}`;
 }
 

@@ -1,25 +1,13 @@
 /** What the public page derives from a race and its ranking summary. The summary is pushed, so its status is the newer one. */
 import type { PublicRace, RankingSummary } from '../api/generated';
-import { getRacePhase } from './raceWindow';
+import { getRacePhase, type StartWindow } from './raceWindow';
 
 // Above this count, checkpoints without athletes are omitted.
 const MAX_LISTED_CHECKPOINT_COUNT = 8;
 
-type StartWindow = Pick<PublicRace, 'windowStart' | 'windowEnd'>;
-
-export type RankingStatus = 'startList' | 'live' | 'provisional' | 'final';
-
 export interface CheckpointCount {
   order: number;
   athleteCount: number;
-}
-
-export function getRankingStatus(race: StartWindow, summary: RankingSummary, nowMs: number): RankingStatus {
-  if (summary.status === 'closed') return 'final';
-  if (summary.status !== 'running') return 'startList';
-  const { onCourse, finished } = summary.sectionCounts;
-  const isAwaitingStarts = finished === 0 && nowMs <= Date.parse(race.windowEnd);
-  return onCourse > 0 || isAwaitingStarts ? 'live' : 'provisional';
 }
 
 export function isRegistrationPossible(

@@ -1,6 +1,6 @@
 import type { RaceSummary } from '../api/generated';
 
-type StartWindow = Pick<RaceSummary, 'windowStart' | 'windowEnd'>;
+export type StartWindow = Pick<RaceSummary, 'windowStart' | 'windowEnd'>;
 
 export type RacePhase = 'draft' | 'beforeWindow' | 'inWindow' | 'afterWindow' | 'closed';
 

@@ -1,8 +1,9 @@
 /** Paging state of a ranking. The app and the public page share it, so it imports no React Native. */
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { type QueryKey, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { RankingSummary, RankingView } from '../api/generated';
+import { isNotFoundError } from '../api/notFoundError';
 
 // A fast scroll passes many pages, and only the last one is worth a request.
 export const PAGE_DEBOUNCE_MS = 150;
@@ -54,4 +55,15 @@ export function useLatestView(filterKey: string, pageQuery: UseQueryResult<Ranki
     isFetching,
     refetch,
   };
+}
+
+/** Reloads the query `raceQueryKey` after a 404, which means that the race or the selected category was deleted. */
+export function useOutdatedRaceReload(raceQueryKey: QueryKey, rankingError: unknown): void {
+  const queryClient = useQueryClient();
+  const isRaceOutdated = isNotFoundError(rankingError);
+  const reloadRace = useEffectEvent(() => void queryClient.invalidateQueries({ queryKey: raceQueryKey }));
+
+  useEffect(() => {
+    if (isRaceOutdated) reloadRace();
+  }, [isRaceOutdated]);
 }

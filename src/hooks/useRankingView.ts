@@ -2,11 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import type { RaceDetail } from '../api/generated';
-import { getRankingOptions } from '../api/generated/@tanstack/react-query.gen';
+import { getRaceQueryKey, getRankingOptions } from '../api/generated/@tanstack/react-query.gen';
 import { RANKING_POLL_INTERVAL_MS, useRankingPush } from '../api/rankingPush';
 import { buildRankingSocketUrl } from '../api/rankingSocket';
 import { PAGE_ROW_COUNT } from '../domain/rankingLayout';
-import { type LatestView, type RankingFilter, useLatestView, usePageOffset } from './useRankingPaging';
+import {
+  type LatestView,
+  type RankingFilter,
+  useLatestView,
+  useOutdatedRaceReload,
+  usePageOffset,
+} from './useRankingPaging';
 import { useServices } from './useServices';
 
 export interface RankingViewState extends LatestView {
@@ -27,6 +33,7 @@ export function useRankingView(race: RaceDetail, filter: RankingFilter): Ranking
   const pageQuery = useQuery({ ...options, refetchInterval: RANKING_POLL_INTERVAL_MS, enabled: isFocused });
   const hasPush = isFocused && race.status !== 'draft';
   useRankingPush(options.queryKey, hasPush ? buildRankingSocketUrl(apiUrl, race.publicSlug, query) : null);
+  useOutdatedRaceReload(getRaceQueryKey({ path: { race_id: race.id } }), pageQuery.error);
 
   return { ...useLatestView(filterKey, pageQuery), filterKey, setOffset };
 }

@@ -1,35 +1,41 @@
-import { differenceInCalendarDays, isSameDay, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, isSameYear } from 'date-fns';
 
 import type { RaceSummary } from '../api/generated';
 import {
   formatDateRange,
   formatDateTime,
-  formatStartWindow,
+  formatTimeRange,
   getForeignTimeZoneName,
-  parseLocalDateTime,
+  parseLocalWindow,
 } from '../domain/dates';
 import { joinDetails } from '../domain/format';
+import type { StartWindow } from '../domain/raceWindow';
 import { t } from '.';
 
-type RaceSchedule = Pick<RaceSummary, 'windowStart' | 'windowEnd' | 'timeZone'>;
+type ZonedWindow = Pick<RaceSummary, 'windowStart' | 'windowEnd' | 'timeZone'>;
 
 /** Formats "Sun 18 Oct" or "3–11 Oct", with the year unless it is that of `nowMs`. */
-export function formatRaceDates(race: RaceSchedule, nowMs?: number): string {
-  const start = parseLocalDateTime(race.windowStart);
-  const end = parseLocalDateTime(race.windowEnd);
-  const dates = isSameDay(start, end) ? formatDateTime(start, 'weekdayDayMonth') : formatDateRange(start, end);
-  return nowMs !== undefined && isSameYear(end, nowMs) ? dates : `${dates} ${end.getFullYear()}`;
+export function formatRaceDates(race: StartWindow, nowMs?: number): string {
+  const { start, end, isSingleDay } = parseLocalWindow(race);
+  const dates = isSingleDay ? formatDateTime(start, 'weekdayDayMonth') : formatDateRange(start, end);
+  const lastDate = isSingleDay ? start : end;
+  return nowMs !== undefined && isSameYear(lastDate, nowMs) ? dates : `${dates} ${lastDate.getFullYear()}`;
 }
 
-/** Formats "Today · 8:00–8:30". A window of several days has no times, and a foreign time zone is named. */
-export function formatRaceSchedule(race: RaceSchedule, nowMs: number): string {
-  const start = parseLocalDateTime(race.windowStart);
-  const dates = formatRaceDates(race, nowMs);
-  if (!isSameDay(start, parseLocalDateTime(race.windowEnd))) return dates;
+/** Formats "8:00–8:30" and names a foreign time zone. Returns null for a window of several days. */
+export function formatWindowTimes(race: ZonedWindow): string | null {
+  const { start, end, isSingleDay } = parseLocalWindow(race);
+  return isSingleDay ? [formatTimeRange(start, end), getForeignTimeZoneName(race)].filter(Boolean).join(' ') : null;
+}
 
-  const timeZoneName = getForeignTimeZoneName(race);
-  if (timeZoneName) return joinDetails(dates, `${formatStartWindow(race)} ${timeZoneName}`);
+/** Returns "Today" or "Tomorrow", unless the race is in another time zone, where the date can differ. */
+function findRelativeDayName(race: ZonedWindow, nowMs: number): string | undefined {
+  const { start, isSingleDay } = parseLocalWindow(race);
+  if (!isSingleDay || getForeignTimeZoneName(race)) return undefined;
+  return [t('races.today'), t('races.tomorrow')][differenceInCalendarDays(start, nowMs)];
+}
 
-  const relativeDayNames = [t('races.today'), t('races.tomorrow')];
-  return joinDetails(relativeDayNames[differenceInCalendarDays(start, nowMs)] ?? dates, formatStartWindow(race));
+/** Formats "Today · 8:00–8:30" or "3–11 Oct". */
+export function formatRaceSchedule(race: ZonedWindow, nowMs: number): string {
+  return joinDetails(findRelativeDayName(race, nowMs) ?? formatRaceDates(race, nowMs), formatWindowTimes(race));
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { PublicRace } from '../../src/api/generated';
-import { getRankingStatus, isRegistrationPossible } from '../../src/domain/publicRace';
+import { isRegistrationPossible } from '../../src/domain/publicRace';
 import { MAX_PAGE_ROW_COUNT } from '../../src/domain/rankingLayout';
+import { getRankingStatus } from '../../src/domain/rankingStatus';
 import { PrintSheet } from '../components/print/PrintSheet';
 import { SplitsDialog } from '../components/splits/SplitsDialog';
 import { useMediaQuery } from '../hooks/useMediaQuery';

@@ -1,5 +1,5 @@
 import type { PublicRace } from '../../src/api/generated';
-import type { RankingStatus } from '../../src/domain/publicRace';
+import type { RankingStatus } from '../../src/domain/rankingStatus';
 import type { PublicRanking } from '../hooks/usePublicRanking';
 import type { ViewOptions } from '../hooks/useViewOptions';
 

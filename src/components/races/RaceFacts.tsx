@@ -1,19 +1,17 @@
-import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RaceDetail } from '../../api/generated';
-import { formatDateTime, formatStartWindow, getForeignTimeZoneName, parseLocalDateTime } from '../../domain/dates';
+import { formatDateTime, formatTimeRange, getForeignTimeZoneName, parseLocalWindow } from '../../domain/dates';
 import { t } from '../../i18n';
 import { AppText, ListCard, type Metric, MetricRow } from '../common';
 
 function buildWindowMetrics(race: RaceDetail): Metric[] {
-  const start = parseLocalDateTime(race.windowStart);
-  const end = parseLocalDateTime(race.windowEnd);
-  if (isSameDay(start, end)) {
+  const { start, end, isSingleDay } = parseLocalWindow(race);
+  if (isSingleDay) {
     return [
       { value: formatDateTime(start, 'dayMonth'), label: formatDateTime(start, 'weekday') },
-      { value: formatStartWindow(race), label: t('races.detail.startWindow') },
+      { value: formatTimeRange(start, end), label: t('races.detail.startWindow') },
     ];
   }
   return [

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { RankingSummary } from '../../api/generated';
+import type { RaceDetail, RankingSummary } from '../../api/generated';
 import { joinDetails } from '../../domain/format';
+import { getRankingStatus, type RankingStatus } from '../../domain/rankingStatus';
 import { useSystemTimeMs } from '../../hooks/useSystemTimeMs';
 import { t } from '../../i18n';
 import { formatDataAge } from '../../i18n/rankingLabels';
@@ -11,10 +12,8 @@ import { space } from '../../theme';
 import { AppText, Row, StatusTag, TextLink } from '../common';
 import { STATUS_TAGS } from './rankingTones';
 
-const LIVE_STATUSES = { draft: 'startList', open: 'startList', running: 'live', closed: 'final' } as const;
-
 interface StatusLineProps {
-  status: keyof typeof STATUS_TAGS;
+  status: RankingStatus;
   text: string;
   children: ReactNode;
 }
@@ -49,10 +48,16 @@ function formatCounts({ status, athleteCount, sectionCounts }: RankingSummary): 
   );
 }
 
-export function LiveStatusLine(props: { summary: RankingSummary; receivedAtMs: number }): ReactElement {
+interface LiveStatusLineProps {
+  race: RaceDetail;
+  summary: RankingSummary;
+  receivedAtMs: number;
+}
+
+export function LiveStatusLine({ race, summary, receivedAtMs }: LiveStatusLineProps): ReactElement {
   return (
-    <StatusLine status={LIVE_STATUSES[props.summary.status]} text={formatCounts(props.summary)}>
-      <DataAge receivedAtMs={props.receivedAtMs} />
+    <StatusLine status={getRankingStatus(race, summary, receivedAtMs)} text={formatCounts(summary)}>
+      <DataAge receivedAtMs={receivedAtMs} />
     </StatusLine>
   );
 }

@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
 import type { RaceSummary } from '../../api/generated';
-import { formatStartWindow } from '../../domain/dates';
 import { formatShortDistance, joinDetails } from '../../domain/format';
 import { listRacesForSubmission } from '../../domain/raceChoices';
 import type { SummaryRun } from '../../domain/runSummary';
 import { useMyRaces } from '../../hooks/useMyRaces';
 import { useUnits } from '../../hooks/useProfile';
 import { useRunSubmission } from '../../hooks/useRunSubmission';
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
+import { formatRaceSchedule } from '../../i18n/raceLabels';
 import { ActionButton, BibTag, BottomSheet, Column, InlineNotice, QueryContent, SkeletonBlock } from '../common';
 import { ChoiceCard } from './ChoiceCard';
 import { SubmissionFailure } from './SubmissionFailure';
@@ -20,6 +21,7 @@ interface SubmitToRaceSheetProps {
 
 function SubmissionForm({ run, races, onClose }: SubmitToRaceSheetProps & { races: RaceSummary[] }): ReactElement {
   const units = useUnits();
+  const nowMs = useServices().adapters.clock.getTimeMs();
   const submission = useRunSubmission(run.id, onClose);
   const [chosenRaceId, setChosenRaceId] = useState(run.race?.id);
   const selectedRace = races.find(({ id }) => id === chosenRaceId) ?? races[0];
@@ -41,7 +43,10 @@ function SubmissionForm({ run, races, onClose }: SubmitToRaceSheetProps & { race
           <ChoiceCard
             key={race.id}
             title={race.name}
-            subtitle={joinDetails(formatShortDistance(race.courseDistanceM ?? 0, units), formatStartWindow(race))}
+            subtitle={joinDetails(
+              formatShortDistance(race.courseDistanceM ?? 0, units),
+              formatRaceSchedule(race, nowMs),
+            )}
             leading={race.registration && <BibTag bib={race.registration.bib} />}
             isSelected={race === selectedRace}
             onSelect={() => setChosenRaceId(race.id)}

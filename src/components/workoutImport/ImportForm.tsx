@@ -79,7 +79,7 @@ export function ImportForm({
     <>
       <ScreenScroll onRefresh={onRefresh}>
         <ConnectionNotice refreshError={refreshError} />
-        <TargetField races={races} selectedRace={race} isDisabled={isBusy} onChange={selectRace} />
+        <TargetField races={races} selectedRace={race} nowMs={nowMs} isDisabled={isBusy} onChange={selectRace} />
         {measuredWorkouts.every(({ routeStatus }) => routeStatus === 'missing') && <MissingRoutesNotice />}
         <SectionHeader
           title={t('workoutImport.list.title')}

@@ -1,11 +1,10 @@
-import { isSameDay } from 'date-fns';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatDateTime, formatStartWindow, parseLocalDateTime } from '../../domain/dates';
 import { joinDetails } from '../../domain/format';
 import { IMPORT_PERIOD_DAYS, type ImportRace } from '../../domain/workoutEligibility';
 import { t } from '../../i18n';
+import { formatRaceSchedule } from '../../i18n/raceLabels';
 import { AppText, BibTag, BottomSheet, Column, FieldFrame, Icon, IconDisc, Touchable } from '../common';
 import { ChoiceCard } from '../running/ChoiceCard';
 
@@ -13,6 +12,7 @@ interface TargetFieldProps {
   races: ImportRace[];
   /** Null stands for history only. */
   selectedRace: ImportRace | null;
+  nowMs: number;
   isDisabled: boolean;
   onChange: (race: ImportRace | null) => void;
 }
@@ -23,13 +23,7 @@ interface TargetDescription {
   leading: ReactNode;
 }
 
-function formatDatedWindow(race: ImportRace): string {
-  const start = parseLocalDateTime(race.windowStart);
-  const isOneDay = isSameDay(start, parseLocalDateTime(race.windowEnd));
-  return isOneDay ? `${formatDateTime(start, 'dayMonth')}, ${formatStartWindow(race)}` : formatStartWindow(race);
-}
-
-function describeTarget(race: ImportRace | null): TargetDescription {
+function describeTarget(race: ImportRace | null, nowMs: number): TargetDescription {
   if (!race) {
     return {
       title: t('workoutImport.target.historyTitle'),
@@ -40,7 +34,7 @@ function describeTarget(race: ImportRace | null): TargetDescription {
   return {
     title: race.name,
     subtitle: joinDetails(
-      t('workoutImport.target.window', { window: formatDatedWindow(race) }),
+      t('workoutImport.target.window', { window: formatRaceSchedule(race, nowMs) }),
       race.status === 'closed' && t('workoutImport.target.closed'),
     ),
     leading: race.registration && <BibTag bib={race.registration.bib} />,
@@ -48,10 +42,10 @@ function describeTarget(race: ImportRace | null): TargetDescription {
 }
 
 /** The "Submit to" field, which opens a sheet of races. */
-export function TargetField({ races, selectedRace, isDisabled, onChange }: TargetFieldProps): ReactElement {
+export function TargetField({ races, selectedRace, nowMs, isDisabled, onChange }: TargetFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const label = t('workoutImport.target.label');
-  const { title, subtitle, leading } = describeTarget(selectedRace);
+  const { title, subtitle, leading } = describeTarget(selectedRace, nowMs);
 
   function selectRace(race: ImportRace | null): void {
     setIsOpen(false);
@@ -88,7 +82,7 @@ export function TargetField({ races, selectedRace, isDisabled, onChange }: Targe
             {[...races, null].map((race) => (
               <ChoiceCard
                 key={race?.id ?? 'history'}
-                {...describeTarget(race)}
+                {...describeTarget(race, nowMs)}
                 isSelected={race === selectedRace}
                 onSelect={() => selectRace(race)}
               />

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { addRaceRoutes } from '../../../dev/inMemoryApi/raceRoutes';
 import { addAthleteSplitsRoute, addRankingRoute } from '../../../dev/inMemoryApi/rankingRoutes';
 import { buildRace, buildRegistration } from '../../../tests/builders';
@@ -72,6 +73,25 @@ test('shows the positions of the selected category', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'F 18–29' }));
 
   expect(await screen.findByRole('button', { name: /^1st, bib 27/ })).toBeVisible();
+});
+
+test('returns to the overall ranking when the organizer has removed the selected category', async () => {
+  const { api } = await renderRanking('LiveRanking', ({ categoryId }) => {
+    if (categoryId) throw new ApiRefusal(404, 'category_not_found');
+    return overallView;
+  });
+  const chip = await screen.findByRole('radio', { name: 'F 18–29' });
+  addRaceRoutes(api, [buildRace({ categories: [] })]);
+
+  await userEvent.press(chip);
+
+  expect(await screen.findByRole('radio', { name: 'Overall', checked: true })).toBeVisible();
+});
+
+test('stops calling the ranking live once nobody is on the course', async () => {
+  await renderRanking('LiveRanking', () => buildRankingView([winner]));
+
+  expect(await screen.findByText('Provisional')).toBeVisible();
 });
 
 test('says when a search matches no athlete', async () => {

@@ -44,7 +44,9 @@ function RaceRanking({ race, mode }: { race: RaceDetail; mode: RankingMode }): R
         }
       />
       {!summary && !hasLoadFailed && <SkeletonStatusLine />}
-      {summary && mode === 'live' && <LiveStatusLine summary={summary} receivedAtMs={ranking.receivedAtMs} />}
+      {summary && mode === 'live' && (
+        <LiveStatusLine race={race} summary={summary} receivedAtMs={ranking.receivedAtMs} />
+      )}
       {summary && mode === 'results' && <ResultsStatusLine summary={summary} raceId={race.id} />}
       {!hasLoadFailed && (
         <RankingFilters

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { RankingSection } from '../../../src/api/generated';
 import { SECTION_TONES, STATUS_TAGS } from '../../../src/components/ranking/rankingTones';
-import type { RankingStatus } from '../../../src/domain/publicRace';
+import type { RankingStatus } from '../../../src/domain/rankingStatus';
 import { t } from '../../../src/i18n';
 import type { Tone } from '../../../src/theme/colors';
 import { getToneStyle } from './toneStyle';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PublicRace, RankingSummary, Units } from '../../../src/api/generated';
 import { joinDetails } from '../../../src/domain/format';
-import type { RankingStatus } from '../../../src/domain/publicRace';
+import type { RankingStatus } from '../../../src/domain/rankingStatus';
 import { t } from '../../../src/i18n';
 import { formatRaceDates } from '../../../src/i18n/raceLabels';
 import { formatCourseDistance, formatStartTimes } from '../../raceLabels';

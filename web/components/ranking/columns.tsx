@@ -52,7 +52,7 @@ function formatPace({ row, units }: CellData): string | null {
 const POSITION_COLUMN: Column = {
   name: 'position',
   title: t('ranking.columns.position'),
-  renderCell: ({ row }) => <PositionPlate position={row.position} canWinMedal={row.section === 'finished'} />,
+  renderCell: ({ row }) => <PositionPlate position={row.position} canWinMedal={hasRankedTime(row)} />,
 };
 
 const BIB_COLUMN: Column = {
