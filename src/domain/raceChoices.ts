@@ -1,20 +1,11 @@
 /** Decides which races a run can be started for or submitted to. The server enforces the same window. */
 
 import type { RaceDetail, RaceSummary, RunDetail } from '../api/generated';
-import { canStartRun } from './raceEntry';
-import { getRacePhase, isInStartWindow } from './raceWindow';
+import { canPrepareRun } from './raceEntry';
+import { isInStartWindow } from './raceWindow';
 
 /** A phone run may start this far outside the window, which allows for clock error. */
 export const PHONE_WINDOW_TOLERANCE_MS = 2 * 60_000;
-
-// Runners acquire GPS before the gun, so a race can be chosen this long before its window opens.
-const PREPARATION_TIME_MS = 15 * 60_000;
-
-function canPrepareRun(race: RaceDetail, nowMs: number): boolean {
-  const earliestStartMs = Math.max(nowMs, Date.parse(race.windowStart));
-  if (!race.registration || earliestStartMs - nowMs > PREPARATION_TIME_MS) return false;
-  return canStartRun(race.registration, getRacePhase(race, earliestStartMs));
-}
 
 /** Returns the races that are open or about to open, the one whose window ends first at the top. */
 export function listRacesToRun(races: RaceDetail[], nowMs: number): RaceDetail[] {

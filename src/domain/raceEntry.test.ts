@@ -1,30 +1,37 @@
 import { buildRace, buildRegistration, TEST_TIME_MS } from '../../tests/builders';
 import { canImportWorkout, canWithdraw, getPrimaryAction, selectFeaturedRace } from './raceEntry';
 
+/** The window of buildRace is 8:00 to 10:00 on this day. */
+function parseRaceDayTime(time: string) {
+  return Date.parse(`2026-10-10T${time}:00Z`);
+}
+
 test.each([
-  ['draft', 'resumeDraft'],
-  ['beforeWindow', 'register'],
-  ['inWindow', 'register'],
-  ['afterWindow', 'liveRanking'],
-  ['closed', 'results'],
-] as const)('without a registration, phase %s leads with %s', (phase, expectedAction) => {
-  expect(getPrimaryAction(buildRace(), phase)).toBe(expectedAction);
+  ['draft', '07:00', 'resumeDraft'],
+  ['open', '07:00', 'register'],
+  ['running', '10:00', 'register'],
+  ['running', '10:01', 'liveRanking'],
+  ['closed', '09:00', 'results'],
+] as const)('without a registration, race status %s at %s leads with %s', (status, time, expectedAction) => {
+  expect(getPrimaryAction(buildRace({ status }), parseRaceDayTime(time))).toBe(expectedAction);
 });
 
 test('an unpaid limit above 50 gives no further slots', () => {
   const race = buildRace({ athleteLimit: 80, effectiveAthleteLimit: 50, registrationCount: 50 });
 
-  expect(getPrimaryAction(race, 'beforeWindow')).toBe('liveRanking');
+  expect(getPrimaryAction(race, TEST_TIME_MS)).toBe('liveRanking');
 });
 
 test.each([
-  ['registered', 'beforeWindow', 'liveRanking'],
-  ['registered', 'inWindow', 'run'],
-  ['dnf', 'inWindow', 'run'],
-  ['finished', 'inWindow', 'liveRanking'],
-  ['dq', 'inWindow', 'liveRanking'],
-] as const)('status %s in phase %s leads with %s', (status, phase, expectedAction) => {
-  expect(getPrimaryAction(buildRace({ registration: buildRegistration({ status }) }), phase)).toBe(expectedAction);
+  ['registered', '07:44', 'liveRanking'],
+  ['registered', '07:45', 'run'],
+  ['dnf', '09:00', 'run'],
+  ['finished', '09:00', 'liveRanking'],
+  ['dq', '09:00', 'liveRanking'],
+] as const)('registration status %s at %s leads with %s', (status, time, expectedAction) => {
+  const race = buildRace({ registration: buildRegistration({ status }) });
+
+  expect(getPrimaryAction(race, parseRaceDayTime(time))).toBe(expectedAction);
 });
 
 test.each([

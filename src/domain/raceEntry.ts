@@ -1,9 +1,13 @@
 /** Decides which actions a race offers. The server enforces the same rules. */
 
 import type { OwnRegistration, RaceSummary } from '../api/generated';
-import type { RacePhase } from './raceWindow';
+import { getRacePhase, type RacePhase, type StartWindow } from './raceWindow';
 
-type RaceEntryState = Pick<RaceSummary, 'effectiveAthleteLimit' | 'registrationCount' | 'registration' | 'windowEnd'>;
+// Runners acquire GPS before the gun, so a race can be chosen this long before its window opens.
+const PREPARATION_TIME_MS = 15 * 60_000;
+
+type RaceEntryState = StartWindow &
+  Pick<RaceSummary, 'status' | 'effectiveAthleteLimit' | 'registrationCount' | 'registration'>;
 
 export type RaceAction = 'resumeDraft' | 'register' | 'run' | 'liveRanking' | 'results';
 
@@ -16,8 +20,11 @@ function hasOrganizerDecision(registration: OwnRegistration): boolean {
   return registration.status === 'dq' || registration.isManual;
 }
 
-export function canStartRun(registration: OwnRegistration, phase: RacePhase): boolean {
-  return phase === 'inWindow' && !hasOrganizerDecision(registration);
+export function canPrepareRun(race: RaceEntryState, nowMs: number): boolean {
+  if (!race.registration || hasOrganizerDecision(race.registration)) return false;
+  const phase = getRacePhase(race, nowMs);
+  const isAboutToOpen = phase === 'beforeWindow' && Date.parse(race.windowStart) - nowMs <= PREPARATION_TIME_MS;
+  return isAboutToOpen || phase === 'inWindow';
 }
 
 export function canImportWorkout(registration: OwnRegistration, phase: RacePhase): boolean {
@@ -28,12 +35,12 @@ export function canWithdraw(registration: OwnRegistration, phase: RacePhase): bo
   return registration.status === 'registered' && phase !== 'closed';
 }
 
-export function getPrimaryAction(race: RaceEntryState, phase: RacePhase): RaceAction {
+export function getPrimaryAction(race: RaceEntryState, nowMs: number): RaceAction {
   const { registration } = race;
+  const phase = getRacePhase(race, nowMs);
   if (phase === 'draft') return 'resumeDraft';
   if (phase === 'closed') return 'results';
-  if (registration)
-    return registration.status !== 'finished' && canStartRun(registration, phase) ? 'run' : 'liveRanking';
+  if (registration) return registration.status !== 'finished' && canPrepareRun(race, nowMs) ? 'run' : 'liveRanking';
   return phase !== 'afterWindow' && countOpenSlots(race) > 0 ? 'register' : 'liveRanking';
 }
 

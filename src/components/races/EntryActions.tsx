@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import type { OwnRegistration } from '../../api/generated';
+import type { OwnRegistration, RaceDetail } from '../../api/generated';
 import { getRaceOptions, withdrawFromRaceMutation } from '../../api/generated/@tanstack/react-query.gen';
-import { canImportWorkout, canStartRun, canWithdraw } from '../../domain/raceEntry';
-import type { RacePhase } from '../../domain/raceWindow';
+import { canImportWorkout, canPrepareRun, canWithdraw } from '../../domain/raceEntry';
+import { getRacePhase } from '../../domain/raceWindow';
 import { useBanner } from '../../hooks/useBanner';
 import { t } from '../../i18n';
 import { ConfirmationSheet, IconDisc, ListCard, ListRow, SectionHeader } from '../common';
@@ -39,17 +39,18 @@ function WithdrawSheet({ raceId, bib, onClose }: { raceId: string; bib: number; 
 }
 
 interface EntryActionsProps {
-  raceId: string;
+  race: RaceDetail;
   registration: OwnRegistration;
-  phase: RacePhase;
+  nowMs: number;
   onRun: () => void;
 }
 
 /** The secondary actions of a registered athlete. */
-export function EntryActions({ raceId, registration, phase, onRun }: EntryActionsProps): ReactElement | null {
+export function EntryActions({ race, registration, nowMs, onRun }: EntryActionsProps): ReactElement | null {
   const navigation = useNavigation();
   const [isConfirmingWithdrawal, setIsConfirmingWithdrawal] = useState(false);
-  const hasRunAgain = registration.status === 'finished' && canStartRun(registration, phase);
+  const phase = getRacePhase(race, nowMs);
+  const hasRunAgain = registration.status === 'finished' && canPrepareRun(race, nowMs);
   const hasImport = canImportWorkout(registration, phase);
   const hasWithdraw = canWithdraw(registration, phase);
   if (!hasRunAgain && !hasImport && !hasWithdraw) return null;
@@ -72,7 +73,7 @@ export function EntryActions({ raceId, registration, phase, onRun }: EntryAction
             subtitle={t('races.entry.importWorkoutHint')}
             leading={<IconDisc icon="watch-outline" />}
             accessibilityLabel={t('races.entry.importWorkout')}
-            onPress={() => navigation.navigate('ImportWorkout', { raceId })}
+            onPress={() => navigation.navigate('ImportWorkout', { raceId: race.id })}
           />
         )}
         {hasWithdraw && (
@@ -85,7 +86,7 @@ export function EntryActions({ raceId, registration, phase, onRun }: EntryAction
         )}
       </ListCard>
       {isConfirmingWithdrawal && (
-        <WithdrawSheet raceId={raceId} bib={registration.bib} onClose={() => setIsConfirmingWithdrawal(false)} />
+        <WithdrawSheet raceId={race.id} bib={registration.bib} onClose={() => setIsConfirmingWithdrawal(false)} />
       )}
     </>
   );

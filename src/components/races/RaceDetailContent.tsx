@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { RaceDetail } from '../../api/generated';
-import type { RacePhase } from '../../domain/raceWindow';
+import { getRacePhase } from '../../domain/raceWindow';
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatRaceDates } from '../../i18n/raceLabels';
@@ -17,14 +17,15 @@ import { RaceStateNotice } from './RaceStateNotice';
 
 interface RaceDetailContentProps {
   race: RaceDetail;
-  phase: RacePhase;
+  nowMs: number;
   onRun: () => void;
 }
 
 /** The map leads until the viewer registers; then their bib does. */
-export function RaceDetailContent({ race, phase, onRun }: RaceDetailContentProps): ReactElement {
+export function RaceDetailContent({ race, nowMs, onRun }: RaceDetailContentProps): ReactElement {
   const { displayName } = useProfile();
   const { registration } = race;
+  const phase = getRacePhase(race, nowMs);
   const organizerActions = race.isOrganizer && phase !== 'draft' && <OrganizerActions race={race} />;
 
   if (!registration) {
@@ -60,7 +61,7 @@ export function RaceDetailContent({ race, phase, onRun }: RaceDetailContentProps
       {organizerActions}
       <RaceCourseCard race={race} mapHeight={200} />
       <CategoryList race={race} />
-      <EntryActions raceId={race.id} registration={registration} phase={phase} onRun={onRun} />
+      <EntryActions race={race} registration={registration} nowMs={nowMs} onRun={onRun} />
     </>
   );
 }

@@ -4,18 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import type { RaceDetail } from '../../api/generated';
 import { getPrimaryAction, type RaceAction } from '../../domain/raceEntry';
-import type { RacePhase } from '../../domain/raceWindow';
+import { getRacePhase } from '../../domain/raceWindow';
 import { t } from '../../i18n';
 import { ActionButton, ActionFooter, Row } from '../common';
 
 interface RaceFooterProps {
   race: RaceDetail;
-  phase: RacePhase;
+  nowMs: number;
   onRegister: () => void;
   onRun: () => void;
 }
 
-export function RaceFooter({ race, phase, onRegister, onRun }: RaceFooterProps): ReactElement {
+export function RaceFooter({ race, nowMs, onRegister, onRun }: RaceFooterProps): ReactElement {
   const navigation = useNavigation();
   const params = { raceId: race.id };
   const handlers: Record<RaceAction, () => void> = {
@@ -25,7 +25,8 @@ export function RaceFooter({ race, phase, onRegister, onRun }: RaceFooterProps):
     liveRanking: () => navigation.navigate('LiveRanking', params),
     results: () => navigation.navigate('Results', params),
   };
-  const primaryAction = getPrimaryAction(race, phase);
+  const phase = getRacePhase(race, nowMs);
+  const primaryAction = getPrimaryAction(race, nowMs);
   const isRankingPrimary = primaryAction === 'liveRanking';
 
   return (

@@ -14,7 +14,6 @@ import { RaceDetailContent } from '../../components/races/RaceDetailContent';
 import { RaceFooter } from '../../components/races/RaceFooter';
 import { RegisterSheet } from '../../components/races/RegisterSheet';
 import { joinDetails } from '../../domain/format';
-import { getRacePhase } from '../../domain/raceWindow';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useRace } from '../../hooks/useRace';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -68,19 +67,10 @@ export function RaceDetailScreen({ navigation, route }: StackScreenProps<'RaceDe
       {/* The key resets the scroll offset after registering, so that the new bib is in view. */}
       <ScreenScroll key={race?.registration?.id} onRefresh={query.refetch}>
         <QueryContent query={query} errorTitle={t('races.detail.loadFailed')} skeleton={SKELETON}>
-          {(loadedRace) => (
-            <RaceDetailContent race={loadedRace} phase={getRacePhase(loadedRace, nowMs)} onRun={openRunSetup} />
-          )}
+          {(loadedRace) => <RaceDetailContent race={loadedRace} nowMs={nowMs} onRun={openRunSetup} />}
         </QueryContent>
       </ScreenScroll>
-      {race && (
-        <RaceFooter
-          race={race}
-          phase={getRacePhase(race, nowMs)}
-          onRegister={() => setIsRegistering(true)}
-          onRun={openRunSetup}
-        />
-      )}
+      {race && <RaceFooter race={race} nowMs={nowMs} onRegister={() => setIsRegistering(true)} onRun={openRunSetup} />}
       {race && isRegistering && <RegisterSheet race={race} onClose={() => setIsRegistering(false)} />}
     </Screen>
   );
