@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { LOCAL_MUTATION_OPTIONS } from '../api/queryClient';
 import type { RunTarget } from '../domain/runTarget';
 import { t } from '../i18n';
 import { requestRunPermissions, type RunPermissions } from '../services/recording/runPermissions';
@@ -39,6 +40,7 @@ export function useRunPreparation(): RunPreparation {
   // A warning that the runner has continued past is not repeated until the next launch.
   const [acknowledgedRefusals] = useState(() => new Set<PermissionRefusal>());
   const request = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: () => requestRunPermissions(adapters),
     onError: () =>
       showBanner({ tone: 'danger', title: t('run.setup.permissionsFailed'), message: t('errors.unknown') }),

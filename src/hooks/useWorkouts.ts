@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { useMemo, useRef, useState } from 'react';
 
 import type { WorkoutReadResult } from '../adapters/healthStore/types';
+import { LOCAL_MUTATION_OPTIONS } from '../api/queryClient';
 import { type MeasuredWorkout, measureWorkout, type Workout, type WorkoutPoint } from '../domain/workout';
 import { getImportPeriodStartMs } from '../domain/workoutEligibility';
 import { useServices } from './useServices';
@@ -41,6 +42,7 @@ export function useMeasuredWorkouts(workouts: Workout[]): MeasuredWorkouts {
   const [pointsByWorkoutId, setPointsByWorkoutId] = useState<Record<string, WorkoutPoint[] | null>>({});
 
   const routeRequest = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: (workoutId: string) => healthStore.requestRoute(workoutId),
     onSuccess: (points, workoutId) => setPointsByWorkoutId((previous) => ({ ...previous, [workoutId]: points })),
   });

@@ -3,6 +3,7 @@ import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { LOCAL_MUTATION_OPTIONS } from '../../api/queryClient';
 import { useUnits } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -14,6 +15,7 @@ export function InvitationCard({ challenge, today }: ChallengeProps): ReactEleme
   const { adapters } = useServices();
   const units = useUnits();
   const sharing = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: () =>
       adapters.sharing.shareMessage(
         t('challenges.invitation.message', {

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { LOCAL_MUTATION_OPTIONS } from '../../api/queryClient';
 import { useBanner } from '../../hooks/useBanner';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -14,7 +15,10 @@ export function ExportRow(): ReactElement {
   const { colors } = useTheme();
   const services = useServices();
   const showBanner = useBanner();
-  const { mutate, isPending } = useMutation({ mutationFn: () => shareAccountData(services) });
+  const { mutate, isPending } = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
+    mutationFn: () => shareAccountData(services),
+  });
 
   // A callback of mutate is skipped after unmounting, so an export that a sign-out aborts shows no banner.
   function exportData(): void {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { SharingAdapter } from '../../adapters/sharing/types';
 import { exportResults, type RaceDetail } from '../../api/generated';
+import { LOCAL_MUTATION_OPTIONS } from '../../api/queryClient';
 import type { RaceWithRoster } from '../../hooks/useRoster';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -23,7 +24,10 @@ async function shareResultsCsv(race: RaceDetail, sharing: SharingAdapter): Promi
 export function RosterFooter({ race, entries }: RaceWithRoster): ReactElement {
   const navigation = useNavigation();
   const { sharing } = useServices().adapters;
-  const csvExport = useMutation({ mutationFn: () => shareResultsCsv(race, sharing) });
+  const csvExport = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
+    mutationFn: () => shareResultsCsv(race, sharing),
+  });
   const [isClosing, setIsClosing] = useState(false);
 
   return (

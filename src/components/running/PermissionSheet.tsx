@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { LOCAL_MUTATION_OPTIONS } from '../../api/queryClient';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { ConfirmationSheet } from '../common';
@@ -25,6 +26,7 @@ interface PermissionSheetProps {
 export function PermissionSheet({ refusal, onContinue, onClose }: PermissionSheetProps): ReactElement {
   const { systemSettings } = useServices().adapters;
   const settingsLink = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: () =>
       refusal === 'servicesOff' ? systemSettings.openLocationSettings() : systemSettings.openAppSettings(),
     onSuccess: onClose,

@@ -26,8 +26,9 @@ function describeLastPassage(race: RaceFacts, passageTimesS: PassageTimesS, unit
   return t('run.live.announcements.passage', { checkpoint, time: formatSpokenDuration(timeS) });
 }
 
-function describeFinish({ status, isCounted, isUnderReview }: RaceStanding): string {
+function describeFinish({ status, isCounted, isUnderReview, isManual }: RaceStanding): string {
   if (status === 'dq') return t('summary.outcomes.dq');
+  if (isManual) return t('races.result.manual');
   if (!isCounted) return t('run.live.raceFinished.notCounted');
   return t(isUnderReview ? 'run.live.raceFinished.underReview' : 'run.live.raceFinished.counted');
 }

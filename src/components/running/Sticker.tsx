@@ -2,8 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDistanceValue, formatElapsedTime, formatPaceValue } from '../../domain/format';
-import type { Coordinate } from '../../domain/geo';
-import type { HeadlineFigures } from '../../domain/runSummary';
+import { getHeadlineFigures, type SummaryRun } from '../../domain/runSummary';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
@@ -27,8 +26,7 @@ interface StickerProps {
   /** Receives the view to capture, which has no background. */
   ref: Ref<View>;
   color: StickerColor;
-  figures: HeadlineFigures;
-  segments: Coordinate[][];
+  run: SummaryRun;
 }
 
 function StickerMetric({ value, label }: { value: string; label: string }): ReactElement {
@@ -45,17 +43,19 @@ function StickerMetric({ value, label }: { value: string; label: string }): Reac
 }
 
 /** The sticker on a checkerboard that stands for transparency. */
-export function Sticker({ ref, color, figures, segments }: StickerProps): ReactElement {
+export function Sticker({ ref, color, run }: StickerProps): ReactElement {
   const units = useUnits();
   const { width, height, onLayout } = useLayoutSize();
   const scale = Math.min(width / LAYOUT_SIZE.width, height / LAYOUT_SIZE.height);
   const theme = color === 'black' ? themes.light : WHITE_TEXT_THEME;
   const { colors } = theme;
-  const hasRoute = segments.length > 0;
+  const hasRoute = run.segments.length > 0;
   // Without a route, the distance carries the orange.
   const distanceColor = color === 'orange' && !hasRoute ? 'brand' : 'textPrimary';
+  const figures = getHeadlineFigures(run);
   const distance = formatDistanceValue(figures.distanceM, units);
   const time = formatElapsedTime(figures.timeS);
+  const isManualTime = run.race?.isManual && run.race.raceTimeS !== null;
   const pace = formatPaceValue(figures.paceSPerKm, units);
 
   return (
@@ -72,7 +72,7 @@ export function Sticker({ ref, color, figures, segments }: StickerProps): ReactE
           <ThemeContext value={theme}>
             {hasRoute && (
               <RouteOutline
-                segments={segments}
+                segments={run.segments}
                 viewport={ROUTE_VIEWPORT}
                 strokeWidth={6.5}
                 strokeColor={color === 'orange' ? colors.brand : colors.textPrimary}
@@ -93,7 +93,10 @@ export function Sticker({ ref, color, figures, segments }: StickerProps): ReactE
               </AppText>
             </Row>
             <Row gap={32} style={styles.metrics}>
-              <StickerMetric value={time} label={t('summary.metrics.time')} />
+              <StickerMetric
+                value={time}
+                label={t(isManualTime ? 'summary.card.manualTime' : 'summary.metrics.time')}
+              />
               <StickerMetric value={pace} label={t('summary.sticker.pace', { units })} />
             </Row>
             <Wordmark logoSize={24} />

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { RaceDetail } from '../../api/generated';
+import { LOCAL_MUTATION_OPTIONS } from '../../api/queryClient';
 import {
   ActionButton,
   ActionFooter,
@@ -38,6 +39,7 @@ export function ShareRaceScreen({ route }: StackScreenProps<'ShareRace'>): React
   }
 
   const sharing = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: (race: RaceDetail) =>
       adapters.sharing.shareMessage(
         t('races.share.invitation', {

@@ -5,6 +5,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LOCAL_MUTATION_OPTIONS } from '../../api/queryClient';
 import { ActionButton, Column, InlineNotice, Screen, ScreenScroll, TopBar } from '../../components/common';
 import { BackgroundLocationStatus, StartAnywayCountdown } from '../../components/running/AcquisitionFooter';
 import { AcquisitionStatus } from '../../components/running/AcquisitionStatus';
@@ -35,6 +36,7 @@ function AcquisitionBody({ acquisition, hasBackgroundLocation }: AcquisitionBody
   const state = useRunStore((_, nowMs) => getAcquisitionState(acquisition, nowMs), COUNTDOWN_REFRESH_INTERVAL_MS);
   const countdownS = useRunStore((_, nowMs) => calculateCountdownS(acquisition, nowMs), COUNTDOWN_REFRESH_INTERVAL_MS);
   const start = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: () => recorder.startRun(profile, acquisition.target),
     onSuccess: () => void impactAsync(ImpactFeedbackStyle.Heavy),
   });

@@ -150,6 +150,15 @@ describe('a race', () => {
     expect(screen.getByText('24:12')).toBeVisible();
     expect(screen.getByText('Your result already counts.')).toBeVisible();
   });
+
+  test('says when the race time is one that the organizer entered', async () => {
+    const environment = await renderLiveRun(RACE_TARGET);
+    environment.server.raceProgress = buildRaceProgress({ isManual: true, raceTimeS: 1452, nextCheckpointOrder: null });
+
+    await act(() => moveRunner(environment, 10, 3));
+
+    expect(screen.getByText('The organizer entered this time.')).toBeVisible();
+  });
 });
 
 describe('rendering', () => {

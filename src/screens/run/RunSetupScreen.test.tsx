@@ -160,6 +160,16 @@ describe('the challenge choice', () => {
     expect(environment.server.runs).toMatchObject([{ kind: 'challenge', challengeId: 'challenge-2' }]);
   });
 
+  test('does not round the distance covered up to the target', async () => {
+    const environment = await createRunEnvironment();
+    addChallengeRoutes(environment.api, [buildChallenge({ accumulatedKm: 99.96 })]);
+    await renderApp(environment);
+
+    await selectOption('Challenge');
+
+    expect(await screen.findByText('99.9 of 100 km · ends 31 Oct')).toBeVisible();
+  });
+
   test('does not offer a challenge that has ended', async () => {
     const environment = await createRunEnvironment();
     addChallengeRoutes(environment.api, [buildChallenge({ endDate: '2026-10-09' })]);
@@ -169,6 +179,19 @@ describe('the challenge choice', () => {
 
     expect(await screen.findByText('No active challenge')).toBeVisible();
   });
+});
+
+test('starting a run refetches nothing, because a whole field starts at once', async () => {
+  const environment = await createRunEnvironment({ races: [buildRegisteredRace()] });
+  await renderApp(environment);
+  await screen.findByText('Canal 5K');
+  const previousRequestCount = environment.api.requests.length;
+
+  await pressStartRun();
+  await pressButton('Start');
+  await screen.findByRole('button', { name: 'Pause' });
+
+  expect(environment.api.requests.slice(previousRequestCount).filter(({ method }) => method === 'GET')).toEqual([]);
 });
 
 test('shows the distance of this week', async () => {

@@ -21,10 +21,11 @@ const LATER_RACE = buildRegisteredRace({ id: 'race-2', name: 'Autumn 10K', windo
 const RACE_TARGET = buildRaceTarget(RACE, 27);
 
 /** Records 100 m and finishes on Live run. */
-async function renderAfterRun({ target = { kind: 'free' } as RunTarget, isOnline = true } = {}) {
+async function renderAfterRun({ target = { kind: 'free' } as RunTarget, isOnline = true, isStorageFull = false } = {}) {
   const environment = await createRunEnvironment({ races: [RACE, LATER_RACE] });
   environment.server.raceDetail = buildRunRace();
   environment.adapters.connectivity.setOnline(isOnline);
+  if (isStorageFull) failStorageWrites();
   await startRun(environment, target);
   await runDistance(environment, 100);
   await renderApp(environment);
@@ -152,9 +153,7 @@ describe('a run that is only on the phone', () => {
   });
 
   test('is not called safe while storage is full', async () => {
-    failStorageWrites();
-
-    await renderAfterRun({ isOnline: false });
+    await renderAfterRun({ isOnline: false, isStorageFull: true });
 
     expect(screen.getByText('Can’t save to this phone')).toBeVisible();
   });

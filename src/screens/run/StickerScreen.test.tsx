@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { pressButton, renderApp } from '../../../tests/renderApp';
-import { buildRunDetail, createRunEnvironment, serveRun } from '../../../tests/runScreens';
+import { buildRunDetail, buildRunRace, createRunEnvironment, serveRun } from '../../../tests/runScreens';
 
 const CAPTURE_URI = 'file:///capture-1080x1440.png';
 
@@ -39,6 +39,15 @@ test.each([
   await userEvent.press(screen.getByRole('radio', { name }));
 
   expect(screen.getByText('2.50')).toHaveStyle({ color });
+});
+
+test('marks a time that the organizer entered', async () => {
+  const environment = await createRunEnvironment();
+  serveRun(environment, buildRunDetail({ race: buildRunRace({ isManual: true }) }));
+
+  await renderApp(environment, 'Sticker', { runId: 'run-1' });
+
+  expect(await screen.findByText('Manual time')).toBeOnTheScreen();
 });
 
 test('links to the settings when saving to photos is refused', async () => {

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
+import { LOCAL_MUTATION_OPTIONS } from '../../api/queryClient';
 import {
   ActionButton,
   AppText,
@@ -15,7 +16,7 @@ import {
 } from '../../components/common';
 import { PermissionSheet } from '../../components/running/PermissionSheet';
 import { Sticker, STICKER_COLORS, STICKER_PIXEL_SIZE, type StickerColor } from '../../components/running/Sticker';
-import { getHeadlineFigures, type SummaryRun } from '../../domain/runSummary';
+import type { SummaryRun } from '../../domain/runSummary';
 import { useBanner } from '../../hooks/useBanner';
 import { useServices } from '../../hooks/useServices';
 import { useSummaryRun } from '../../hooks/useSummaryRun';
@@ -35,10 +36,12 @@ function StickerEditor({ run }: { run: SummaryRun }): ReactElement {
   }
 
   const share = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: async () => sharing.shareImage(await captureSticker()),
     onError: () => showBanner({ tone: 'danger', title: t('summary.sticker.shareFailed') }),
   });
   const save = useMutation({
+    ...LOCAL_MUTATION_OPTIONS,
     mutationFn: async () => photoLibrary.saveImage(await captureSticker()),
     onSuccess: (outcome) => {
       if (outcome === 'saved') showBanner({ tone: 'success', title: t('summary.sticker.saved') });
@@ -48,7 +51,7 @@ function StickerEditor({ run }: { run: SummaryRun }): ReactElement {
 
   return (
     <>
-      <Sticker ref={stickerView} color={color} figures={getHeadlineFigures(run)} segments={run.segments} />
+      <Sticker ref={stickerView} color={color} run={run} />
       <SegmentedControl
         label={t('summary.sticker.color')}
         options={STICKER_COLORS.map((value) => ({ value, label: t(`summary.sticker.colors.${value}`) }))}
