@@ -45,7 +45,7 @@ def build_rank_key(result: Result, passage_times_s: Sequence[int | None]) -> Ran
     return RankKey(section_index, -len(passage_times_s), last_time_s or 0)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Athlete:
     registration_id: UUID
     bib: int
@@ -103,7 +103,7 @@ class Ranking:
 
     def filter_by_category(self, category_id: UUID) -> "Ranking":
         if category_id not in self._category_rankings:
-            self._category_rankings[category_id] = Ranking(_list_members(self.athletes, category_id))
+            self._category_rankings[category_id] = Ranking(list_category_members(self.athletes, category_id))
         return self._category_rankings[category_id]
 
     def replace_athletes(self, removed: Collection[Athlete], added: Collection[Athlete]) -> "Ranking":
@@ -116,7 +116,7 @@ class Ranking:
         ranking = Ranking(athletes)
         for category_id, category_ranking in self._category_rankings.items():
             ranking._category_rankings[category_id] = category_ranking.replace_athletes(
-                _list_members(removed, category_id), _list_members(added, category_id)
+                list_category_members(removed, category_id), list_category_members(added, category_id)
             )
         return ranking
 
@@ -125,5 +125,6 @@ def rank_athletes(athletes: Iterable[Athlete]) -> Ranking:
     return Ranking(sorted(athletes, key=DISPLAY_ORDER))
 
 
-def _list_members(athletes: Iterable[Athlete], category_id: UUID) -> list[Athlete]:
-    return [athlete for athlete in athletes if athlete.category_id == category_id]
+def list_category_members(athletes: Iterable[Athlete], category_id: UUID | None) -> list[Athlete]:
+    """None stands for the overall ranking, which has every athlete."""
+    return [athlete for athlete in athletes if category_id is None or athlete.category_id == category_id]

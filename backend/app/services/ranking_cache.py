@@ -24,7 +24,7 @@ from app.services.ranking_listener import RankingListener
 from app.services.ranking_snapshot import RankingSnapshot
 
 MAINTENANCE_INTERVAL_S = 0.1
-PUSH_SPREAD_RATIO = 0.6
+PUSH_SPREAD_RATIO = 0.5
 IDLE_TIMEOUT = timedelta(minutes=1)
 
 logger = logging.getLogger(__name__)

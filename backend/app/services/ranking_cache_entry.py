@@ -17,8 +17,8 @@ from app.services.ranking_snapshot import RankingSnapshot, build_snapshot
 
 # Up to this size a rebuild is cheap enough to follow every change.
 SMALL_RACE_ATHLETE_COUNT = 200
-REBUILD_INTERVAL_PER_ATHLETE = timedelta(microseconds=200)
-MAX_REBUILD_INTERVAL = timedelta(seconds=1)
+REBUILD_INTERVAL_PER_ATHLETE = timedelta(microseconds=500)
+MAX_REBUILD_INTERVAL = timedelta(seconds=1.25)
 
 
 def calculate_rebuild_interval(athlete_count: int) -> timedelta:
@@ -88,7 +88,8 @@ class RankingCacheEntry:
                 athletes = await load_athletes(db, previous.race, now, registration_ids)
                 return previous.replace_athletes(registration_ids, athletes)
         except BaseException:
-            self.mark_changed()
+            self._changed_registration_ids |= registration_ids
+            self._needs_full_load |= previous is None
             raise
 
     async def _load_snapshot(self, db: AsyncSession, now: datetime) -> RankingSnapshot:

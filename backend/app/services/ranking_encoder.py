@@ -2,26 +2,33 @@
 
 import gzip
 import hashlib
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from functools import cached_property, lru_cache, partial
+from typing import NamedTuple
 
-from app.schemas.base import Schema
+from pydantic_core import to_json
+
+from app.db.base import JsonObject
 from app.schemas.ranking import RankingQuery
+from app.services.ranking_pages import Page, build_page, build_pinned_row
 from app.services.ranking_snapshot import RankingSnapshot
-from app.services.ranking_views import (
-    build_athlete_splits,
-    build_page,
-    build_pinned_row,
-    build_public_race,
-    build_summary,
-)
+from app.services.ranking_views import build_athlete_splits, build_public_race, build_summary
 
 MAX_CACHED_VIEW_COUNT = 256
 GZIP_LEVEL = 5
 ETAG_SIZE_BYTES = 12
 
-# The JSON text of each field of a RankingView, by its JSON name.
-ViewFields = dict[str, str]
+
+class View(NamedTuple):
+    """The fields of a RankingView, cached separately so that views with different pinned bibs share a page."""
+
+    summary_json: str
+    page: Page
+    pinned_row_json: str
+
+    def encode_json(self) -> str:
+        page_json = encode_page(self.page, self.page.rows)
+        return join_fields({"summary": self.summary_json, "page": page_json, "pinnedRow": self.pinned_row_json})
 
 
 class EncodedBody:
@@ -40,22 +47,21 @@ class RankingEncoder:
         self.snapshot = snapshot
         # No cache refers back to the encoder, so a replaced snapshot is freed without the garbage collector.
         self._encode_summary = _memoize_json(partial(build_summary, snapshot))
-        self._encode_page = _memoize_json(partial(build_page, snapshot))
+        self._get_page = lru_cache(MAX_CACHED_VIEW_COUNT)(partial(build_page, snapshot))
         self._encode_pinned_row = _memoize_json(partial(build_pinned_row, snapshot))
         self._encode_splits = _memoize_json(partial(build_athlete_splits, snapshot))
         self._encode_race = _memoize_json(partial(build_public_race, snapshot))
         self._get_body = lru_cache(MAX_CACHED_VIEW_COUNT)(EncodedBody)
 
-    def encode_view_fields(self, query: RankingQuery) -> ViewFields:
-        """Fields are encoded separately, so that views with different pinned bibs share a page."""
-        return {
-            "summary": self._encode_summary(),
-            "page": self._encode_page(query.category_id, query.search, query.offset, query.limit),
-            "pinnedRow": self._encode_pinned_row(query.category_id, query.pinned_bib),
-        }
+    def get_view(self, query: RankingQuery) -> View:
+        return View(
+            summary_json=self._encode_summary(),
+            page=self._get_page(query.category_id, query.search, query.offset, query.limit),
+            pinned_row_json=self._encode_pinned_row(query.category_id, query.pinned_bib),
+        )
 
     def encode_view(self, query: RankingQuery) -> EncodedBody:
-        return self._get_body(join_fields(self.encode_view_fields(query)))
+        return self._get_body(self.get_view(query).encode_json())
 
     def encode_splits(self, bib: int) -> EncodedBody:
         return self._get_body(self._encode_splits(bib))
@@ -64,14 +70,18 @@ class RankingEncoder:
         return self._get_body(self._encode_race())
 
 
-def join_fields(fields: ViewFields) -> str:
+def encode_page(page: Page, rows: Sequence[JsonObject | int]) -> str:
+    return to_json({**page.header_fields, "rows": rows}).decode()
+
+
+def join_fields(fields: dict[str, str]) -> str:
+    """Return a JSON object. The values of `fields` are JSON text."""
     return "{" + ",".join(f'"{name}":{json_text}' for name, json_text in fields.items()) + "}"
 
 
-def _memoize_json(build_schema: Callable[..., Schema | None]) -> Callable[..., str]:
+def _memoize_json(build_value: Callable[..., object]) -> Callable[..., str]:
     @lru_cache(MAX_CACHED_VIEW_COUNT)
-    def encode_schema(*arguments: object) -> str:
-        schema = build_schema(*arguments)
-        return "null" if schema is None else schema.model_dump_json()
+    def encode_value(*arguments: object) -> str:
+        return to_json(build_value(*arguments)).decode()
 
-    return encode_schema
+    return encode_value

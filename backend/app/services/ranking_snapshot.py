@@ -15,6 +15,7 @@ from app.services.ranking import (
     Ranking,
     build_rank_key,
     derive_section,
+    list_category_members,
     rank_athletes,
 )
 from app.services.results import Result
@@ -80,7 +81,14 @@ class RankingSnapshot:
         ranking = self.ranking.replace_athletes(removed_athletes, athletes)
         has_same_names = map_names_by_bib(removed_athletes) == map_names_by_bib(athletes)
         search_index = self.search_index if has_same_names else SearchIndex(map_names_by_bib(ranking.athletes))
-        return RankingSnapshot(self.race, self.status, ranking, athletes_by_id, search_index)
+        snapshot = RankingSnapshot(self.race, self.status, ranking, athletes_by_id, search_index)
+        for category_id, checkpoint_ranking in self._checkpoint_rankings.items():
+            snapshot._checkpoint_rankings[category_id] = checkpoint_ranking.replace_athletes(
+                snapshot.get_ranking(category_id),
+                list_category_members(removed_athletes, category_id),
+                list_category_members(athletes, category_id),
+            )
+        return snapshot
 
 
 def build_snapshot(race: Race, status: RaceStatus, athletes: Collection[Athlete]) -> RankingSnapshot:

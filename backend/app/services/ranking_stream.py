@@ -3,12 +3,11 @@
 from collections.abc import AsyncIterator
 from functools import lru_cache
 
-from pydantic_core import from_json, to_json
-
 from app.schemas.ranking import RankingQuery
 from app.services.ranking_access import load_public_ranking
 from app.services.ranking_cache import RankingCache
-from app.services.ranking_encoder import MAX_CACHED_VIEW_COUNT, ViewFields, join_fields
+from app.services.ranking_encoder import MAX_CACHED_VIEW_COUNT, View, encode_page, join_fields
+from app.services.ranking_pages import Page
 
 HEARTBEAT_INTERVAL_S = 10
 
@@ -20,26 +19,30 @@ async def stream_view_messages(cache: RankingCache, slug: str, query: RankingQue
     """
     encoder = await load_public_ranking(cache, slug)
     race_id = encoder.snapshot.race.id
-    fields = encoder.encode_view_fields(query)
-    yield join_fields(fields)
+    view = encoder.get_view(query)
+    yield view.encode_json()
     while True:
         await cache.wait_for_change(encoder, HEARTBEAT_INTERVAL_S)
         encoder = await cache.get_encoder(race_id)
-        sent_fields, fields = fields, encoder.encode_view_fields(query)
-        yield _encode_changes(sent_fields, fields)
+        sent_view, view = view, encoder.get_view(query)
+        yield _encode_changes(sent_view, view)
 
 
-def _encode_changes(sent_fields: ViewFields, fields: ViewFields) -> str:
-    changed_fields = {name: json_text for name, json_text in fields.items() if json_text != sent_fields[name]}
-    if "page" in changed_fields:
-        changed_fields["page"] = _replace_unchanged_rows(sent_fields["page"], fields["page"])
+def _encode_changes(sent_view: View, view: View) -> str:
+    changed_fields = {}
+    if view.summary_json != sent_view.summary_json:
+        changed_fields["summary"] = view.summary_json
+    if page_json := _encode_page_changes(sent_view.page, view.page):
+        changed_fields["page"] = page_json
+    if view.pinned_row_json != sent_view.pinned_row_json:
+        changed_fields["pinnedRow"] = view.pinned_row_json
     return join_fields(changed_fields)
 
 
 @lru_cache(MAX_CACHED_VIEW_COUNT)
-def _replace_unchanged_rows(sent_page_text: str, page_text: str) -> str:
+def _encode_page_changes(sent_page: Page, page: Page) -> str | None:
     """Replace each row that the client already has by its bib. Sockets that follow the same page share the result."""
-    sent_rows = {row["bib"]: row for row in from_json(sent_page_text)["rows"]}
-    page = from_json(page_text)
-    page["rows"] = [row["bib"] if row == sent_rows.get(row["bib"]) else row for row in page["rows"]]
-    return to_json(page).decode()
+    if page.header_fields == sent_page.header_fields and page.rows == sent_page.rows:
+        return None
+    sent_rows = {row["bib"]: row for row in sent_page.rows}
+    return encode_page(page, [row["bib"] if row == sent_rows.get(row["bib"]) else row for row in page.rows])

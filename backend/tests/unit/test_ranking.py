@@ -5,7 +5,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from app.models.race import Race, RaceStatus
+from app.models.race import Category, Race, RaceStatus
 from app.models.registration import RegistrationStatus
 from app.models.user import Sex
 from app.services.athlete_search import SearchIndex
@@ -141,6 +141,41 @@ def test_incremental_rebuild_equals_a_full_rebuild(stored_athletes, changed_athl
     assert ranking.filter_by_category(CATEGORY_IDS[0]).athletes == expected.filter_by_category(CATEGORY_IDS[0]).athletes
 
 
+TIMED_ATHLETES = st.lists(
+    st.builds(
+        build_athlete,
+        st.integers(1, 6),
+        st.lists(st.none() | st.integers(0, 5), max_size=4),
+        st.sampled_from([RegistrationStatus.STARTED, RegistrationStatus.DNF]),
+        category_id=st.sampled_from(CATEGORY_IDS),
+    ),
+    unique_by=lambda athlete: athlete.bib,
+    max_size=5,
+)
+
+
+def list_checkpoint_figures(checkpoint_ranking, ranking):
+    return [
+        (checkpoint_ranking.calculate_gap_s(athlete), checkpoint_ranking.calculate_position_change(athlete))
+        for athlete in ranking.athletes
+    ]
+
+
+@settings(deadline=None, derandomize=True)
+@given(stored_athletes=TIMED_ATHLETES, changed_athletes=TIMED_ATHLETES)
+@pytest.mark.parametrize("category_id", [None, CATEGORY_IDS[0]])
+def test_incremental_checkpoint_figures_equal_those_of_a_full_rebuild(category_id, stored_athletes, changed_athletes):
+    race = Race(categories=[Category(id=CATEGORY_IDS[0], name="Open")])
+    snapshot = build_snapshot(race, RaceStatus.RUNNING, stored_athletes)
+    list_checkpoint_figures(snapshot.get_checkpoint_ranking(category_id), snapshot.get_ranking(category_id))
+
+    snapshot = snapshot.replace_athletes([athlete.registration_id for athlete in changed_athletes], changed_athletes)
+
+    ranking = snapshot.get_ranking(category_id)
+    expected = list_checkpoint_figures(CheckpointRanking(ranking), ranking)
+    assert list_checkpoint_figures(snapshot.get_checkpoint_ranking(category_id), ranking) == expected
+
+
 @pytest.mark.parametrize(
     ("search", "expected_bibs"),
     [("jose", [7]), ("ÁLV jos", [7]), ("o'neil", [27]), ("27", [27]), ("#007", [7]), ("2", []), ("e", [7, 27])],
@@ -157,6 +192,6 @@ def test_search_matches_a_name_typed_on_an_english_keyboard(name, search):
     assert SearchIndex({7: name, 8: "Ada Brandt"}).find_bibs(search) == [7]
 
 
-@pytest.mark.parametrize(("athlete_count", "expected_s"), [(200, 0), (1000, 0.2), (5000, 1), (10_000, 1)])
-def test_rebuild_interval_grows_with_the_race_up_to_one_second(athlete_count, expected_s):
+@pytest.mark.parametrize(("athlete_count", "expected_s"), [(200, 0), (1000, 0.5), (2500, 1.25), (10_000, 1.25)])
+def test_rebuild_interval_grows_with_the_race_up_to_a_limit(athlete_count, expected_s):
     assert calculate_rebuild_interval(athlete_count) == timedelta(seconds=expected_s)

@@ -1,11 +1,13 @@
 import asyncio
 from datetime import date
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import delete
 
 from app.models.registration import Registration
 from app.models.user import Sex
+from app.services import ranking_cache_entry
 from app.services.ranking_cache_entry import RankingCacheEntry
 from app.services.ranking_events import notify_ranking_changed
 from tests.run_client import RunClient
@@ -54,6 +56,35 @@ async def test_concurrent_readers_share_one_rebuild(context, clock, race):
     encoders = await asyncio.gather(*(entry.rebuild_if_changed() for _ in range(30)))
 
     assert len(set(encoders)) == 1
+
+
+async def test_failed_rebuild_is_repeated_for_the_changed_athletes_only(
+    context, clock, race, create_registration, store_passages
+):
+    registration = await create_registration(race, passage_times_s=[0])
+    await create_registration(race)
+    entry = RankingCacheEntry(context.engine, clock.get_time, race.id)
+    _, unchanged_athlete = (await entry.rebuild_if_changed()).snapshot.ranking.athletes
+    await store_passages(registration, [0, 300])
+    entry.mark_changed(registration.id)
+    with patch.object(ranking_cache_entry, "load_athletes", side_effect=TimeoutError), pytest.raises(TimeoutError):
+        await entry.rebuild_if_changed()
+
+    athletes = (await entry.rebuild_if_changed()).snapshot.ranking.athletes
+
+    assert athletes[0].passage_times_s == [0, 300]
+    assert athletes[1] is unchanged_athlete
+
+
+async def test_overtaken_athlete_gets_a_new_position_and_gap(race, create_registration, store_passages, fetch_view):
+    await create_registration(race, passage_times_s=[0, 300])
+    registration = await create_registration(race, passage_times_s=[0])
+    await fetch_view()
+
+    await store_passages(registration, [0, 280])
+
+    row = (await fetch_view(pinnedBib=1))["pinnedRow"]
+    assert (row["position"], row["gapS"]) == (2, 20)
 
 
 async def test_removed_registration_leaves_the_ranking(db, race, create_registration, fetch_view):
