@@ -1,14 +1,16 @@
 """Replaces a race's categories, and keeps each registration in the category that matches it."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Sequence
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import RuleViolationError
 from app.models.race import Category, Race
 from app.models.registration import Registration
+from app.models.user import Sex
 from app.schemas.race_editing import CategoryBand
 from app.services.categories import calculate_age, match_category
 from app.services.ranking_events import notify_ranking_changed
@@ -42,10 +44,23 @@ def build_categories(bands: Sequence[CategoryBand], current_categories: Sequence
 
 
 async def reassign_categories(db: AsyncSession, race: Race) -> None:
-    statement = select(Registration).where(Registration.race_id == race.id).with_for_update(key_share=True)
-    for registration in await db.scalars(statement):
-        category = match_category(race.categories, registration.sex, calculate_age(registration.birth_date, race.date))
-        registration.category_id = category.id if category else None
+    """Athletes are matched and updated in groups: one at a time, a large race would stall this worker's uploads."""
+    rows = await db.execute(
+        select(Registration.id, Registration.sex, Registration.birth_date)
+        .where(Registration.race_id == race.id)
+        .with_for_update(key_share=True)
+    )
+    ids_by_sex_and_age: defaultdict[tuple[Sex, int], list[UUID]] = defaultdict(list)
+    for registration_id, sex, birth_date in rows:
+        ids_by_sex_and_age[sex, calculate_age(birth_date, race.date)].append(registration_id)
+    ids_by_category_id: defaultdict[UUID | None, list[UUID]] = defaultdict(list)
+    for (sex, age), registration_ids in ids_by_sex_and_age.items():
+        category = match_category(race.categories, sex, age)
+        ids_by_category_id[category.id if category else None] += registration_ids
+    for category_id, registration_ids in ids_by_category_id.items():
+        await db.execute(
+            update(Registration).where(Registration.id.in_(registration_ids)).values(category_id=category_id)
+        )
 
 
 def _validate_unique_names(bands: Sequence[CategoryBand]) -> None:

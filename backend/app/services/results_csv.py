@@ -5,6 +5,7 @@ import csv
 import io
 import re
 from datetime import datetime
+from functools import lru_cache
 from itertools import pairwise
 from math import floor
 from uuid import UUID
@@ -26,6 +27,8 @@ METERS_PER_UNIT = {Units.KILOMETERS: METERS_PER_KM, Units.MILES: METERS_PER_MILE
 FORMULA_START_PATTERN = re.compile(r'(?:^|(?<=;))(?=[\s"]*[-=+@\uff0d\uff1d\uff0b\uff20])')
 # Text such as the category "10-14", which Excel would convert to a date or a number.
 NUMERIC_TEXT_PATTERN = re.compile(r"\d[\d\s.,:/-]*")
+# The 840,000 time cells of the largest marathon hold about 20,000 distinct durations.
+MAX_CACHED_DURATION_COUNT = 30_000
 
 STATUS_LABELS = {
     RankingSection.FINISHED: "Finished",
@@ -60,6 +63,7 @@ def _escape_text(text: str) -> str:
     return f"'{text}" if NUMERIC_TEXT_PATTERN.fullmatch(text) else FORMULA_START_PATTERN.sub("'", text)
 
 
+@lru_cache(MAX_CACHED_DURATION_COUNT)
 def _format_duration(duration_s: int | None) -> str | None:
     """Always write hours: Excel reads 24:12 as 24 hours and 12 minutes."""
     if duration_s is None:
