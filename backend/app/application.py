@@ -19,7 +19,8 @@ from app.services.ranking_cache import RankingCache
 from app.services.socket_limits import SocketCounter
 from app.tasks.scheduler import run_scheduler
 
-# Each slot can hold a connection. Together they leave most of the default pool to other requests.
+# Each slot can hold a connection. Together they leave some of the default pool to rankings and other requests.
+LIVE_CONCURRENCY = 4
 BACKLOG_CONCURRENCY = 1
 TRACK_CONCURRENCY = 3
 
@@ -53,6 +54,7 @@ def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_sys
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         ranking_cache=RankingCache(engine, get_time),
         socket_counter=SocketCounter(),
+        live_queue=WorkQueue(LIVE_CONCURRENCY),
         backlog_queue=WorkQueue(BACKLOG_CONCURRENCY),
         track_queue=WorkQueue(TRACK_CONCURRENCY),
     )

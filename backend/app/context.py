@@ -30,6 +30,8 @@ class AppContext:
     session_factory: async_sessionmaker[AsyncSession]
     ranking_cache: RankingCache
     socket_counter: SocketCounter
+    # Run creations and the small batches of phones that are online.
+    live_queue: WorkQueue
     # Large batches from phones that were offline.
     backlog_queue: WorkQueue
     # Requests that compute over a whole track: ending, submitting and importing a run.

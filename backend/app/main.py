@@ -15,7 +15,7 @@ from app.db.engine import exit_if_unreachable
 from app.gateways.mail import SmtpMailGateway
 from app.gateways.platform_identity import PlatformIdentityGateway
 from app.gateways.stripe import StripePaymentGateway
-from app.server import run_server, tune_garbage_collector
+from app.server import run_server, tune_interpreter
 
 OUTBOUND_TIMEOUT_S = 10
 
@@ -39,7 +39,7 @@ def create_production_app() -> FastAPI:
         identity=PlatformIdentityGateway(settings, http_client),
     )
     app = create_app(settings, gateways)
-    tune_garbage_collector()
+    tune_interpreter()
     return app
 
 

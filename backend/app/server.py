@@ -2,6 +2,7 @@
 
 import gc
 import resource
+import sys
 
 import uvicorn
 
@@ -11,7 +12,10 @@ SHUTDOWN_TIMEOUT_S = 5
 # Ranking sockets only push, so a client has nothing large to send.
 MAX_SOCKET_MESSAGE_BYTES = 1024
 OPEN_FILE_LIMIT = 65_536
+# With the default thresholds, collections dominate upload latency.
 GC_THRESHOLDS = (50_000, 20, 100)
+# While a thread computes, the event loop waits this long for the GIL after each system call. The default is 5 ms.
+THREAD_SWITCH_INTERVAL_S = 0.0005
 
 
 def run_server(factory_path: str, host: str, port: int, worker_count: int = 1) -> None:
@@ -43,7 +47,8 @@ def raise_open_file_limit() -> None:
     resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, allowed_limit), hard_limit))
 
 
-def tune_garbage_collector() -> None:
-    """Call once per worker after imports. With the default thresholds, collections dominate upload latency."""
+def tune_interpreter() -> None:
+    """Call once per worker after imports."""
     gc.freeze()
     gc.set_threshold(*GC_THRESHOLDS)
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_S)

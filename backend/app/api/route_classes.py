@@ -3,6 +3,7 @@
 from collections.abc import Callable, Coroutine
 from http import HTTPStatus
 from typing import Any
+from uuid import UUID
 
 from fastapi import HTTPException, Request, Response
 from fastapi.routing import APIRoute
@@ -10,6 +11,7 @@ from fastapi.security import HTTPBearer
 from starlette.requests import ClientDisconnect
 
 from app.api.dependencies import get_context, get_current_session_id
+from app.schemas.run_upload import PointBatch, UploadStatus
 
 # About 150 points. A phone that is online sends 10 at a time in a race, and 60 otherwise.
 MAX_LIVE_BATCH_BYTES = 16 * 1024
@@ -33,24 +35,33 @@ class AuthenticatedRoute(APIRoute):
 
 
 class BatchRoute(APIRoute):
-    """Queues a large batch unparsed, so that phones with a backlog neither delay live uploads nor exhaust memory."""
+    """Queues a batch unparsed and by size, so that phones with a backlog neither delay the others nor exhaust memory.
+
+    It passes the endpoint its arguments directly, because FastAPI's resolution of them costs more than the timing.
+    """
 
     def get_route_handler(self) -> RouteHandler:
         handle_request = super().get_route_handler()
 
-        async def queue_large_batch(request: Request) -> Response:
-            if len(await read_body(request)) <= MAX_LIVE_BATCH_BYTES:
-                return await handle_request(request)
-            await verify_token(request)
+        async def handle_batch(request: Request) -> Response:
             context = await get_context(request)
-            async with context.backlog_queue.hold_slot():
-                return await handle_request(request)
+            session_id = await verify_token(request)
+            body = await read_body(request)
+            queue = context.live_queue if len(body) <= MAX_LIVE_BATCH_BYTES else context.backlog_queue
+            async with queue.hold_slot():
+                try:
+                    run_id, batch = UUID(request.path_params["run_id"]), PointBatch.model_validate_json(body)
+                except ValueError:
+                    # FastAPI reports the invalid field as on every other route.
+                    return await handle_request(request)
+                status: UploadStatus = await self.endpoint(run_id, batch, session_id, context)
+            return Response(status.model_dump_json(), media_type="application/json")
 
-        return queue_large_batch
+        return handle_batch
 
 
-async def verify_token(request: Request) -> None:
-    await get_current_session_id(await read_credentials(request), await get_context(request))
+async def verify_token(request: Request) -> UUID:
+    return await get_current_session_id(await read_credentials(request), await get_context(request))
 
 
 async def read_body(request: Request) -> bytes:

@@ -37,7 +37,8 @@ router.add_api_route("/runs/{run_id}/points", upload_points, methods=["POST"], r
 
 @router.post("/runs")
 async def create_run(body: NewRun, session_id: CurrentSessionId, context: Context) -> UploadStatus:
-    return await start_run(context, session_id, body)
+    async with context.live_queue.hold_slot():
+        return await start_run(context, session_id, body)
 
 
 @router.post("/runs/{run_id}/finish", dependencies=[TRACK_SLOT])

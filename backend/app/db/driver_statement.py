@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import cast
 
 import asyncpg
-from sqlalchemy import URL, ClauseElement, select
+from sqlalchemy import URL, ClauseElement
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.sql.compiler import SQLCompiler
@@ -24,7 +24,7 @@ class DriverStatement:
         self._literals = {name: bind.value for bind, name in compiled.bind_names.items() if not bind.required}
 
     async def fetch_row(self, connection: AsyncConnection, parameters: Mapping[str, object]) -> asyncpg.Record | None:
-        """The statement commits by itself, unless `connection` has already sent BEGIN."""
+        """The statement commits by itself, unless a SQLAlchemy statement has already begun a transaction."""
         values = {**self._literals, **parameters}
         driver = cast("asyncpg.Connection[asyncpg.Record]", (await connection.get_raw_connection()).driver_connection)
         try:
@@ -34,8 +34,3 @@ class DriverStatement:
             is_closed = driver.is_closed()
             await connection.invalidate()
             raise DBAPIError(self._sql, None, error, connection_invalidated=is_closed) from error
-
-
-async def begin_transaction(connection: AsyncConnection) -> None:
-    """Make later driver statements part of the transaction. SQLAlchemy sends BEGIN with its first own statement."""
-    await connection.execute(select(1))

@@ -8,7 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from app.context import AppContext
 from app.core.errors import RuleViolationError
 from app.core.limits import MAX_RUN_POINT_COUNT
-from app.db.driver_statement import begin_transaction
 from app.schemas.run_upload import PointBatch, RunPoint, UploadStatus
 from app.services.batch_storage import StaleRunError, save_batch, save_pauses
 from app.services.course_cache import get_prepared_course
@@ -68,16 +67,15 @@ async def _append_points(connection: AsyncConnection, run: WritableRun, points: 
     state = await _advance_run(connection, run, packed_batch, now)
     has_new_result = is_reopened or run.passage_times_s != previous_passage_times_s
     if has_new_result:
-        # The batch must commit together with the registration and the ranking event.
-        await begin_transaction(connection)
+        # This begins a transaction, so the batch commits together with the ranking event and the registration.
+        await notify_result_changed(connection, run)
     await save_batch(connection, run, state, packed_batch, now)
     run.point_count += len(points)
     run.ended_at = None
 
-    if has_new_result:
+    # is_counted was read without the registration's lock. The next passage corrects it, but none follows a finish.
+    if has_new_result and (not run.is_counted or run.race_time_s is not None):
         run.is_counted = await claim_registration(connection, run, now)
-        if run.is_counted:
-            await notify_result_changed(connection, run)
 
 
 async def _advance_run(connection: AsyncConnection, run: WritableRun, batch: PackedBatch, now: datetime) -> TimingState:

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, select, update
+from sqlalchemy import and_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.core.errors import MissingResourceError, RuleViolationError
@@ -21,6 +21,27 @@ from app.timing.review_flags import check_late_upload
 
 PHONE_WINDOW_TOLERANCE = timedelta(minutes=2)
 MAX_FUTURE_START = timedelta(minutes=10)
+
+# Every phone runs these statements within seconds of a mass start, so they are built once.
+SELECT_ENTRY = (
+    select(Registration.id, Race.course_version, RACE_CLOSES_AT, Race.window_start, Race.window_end)
+    .select_from(Race)
+    .outerjoin(Registration, and_(Registration.race_id == Race.id, Registration.user_id == bindparam("user_id")))
+    .where(Race.id == bindparam("race_id"), Race.published_at.is_not(None))
+    # FOR KEY SHARE makes a deletion or a course edit wait until this entry is committed.
+    .with_for_update(of=Race, read=True, key_share=True)
+)
+LOCK_REGISTRATION = (
+    select(Registration.run_id, Registration.dq_reason, Registration.manual_time_s)
+    .where(Registration.id == bindparam("registration_id"))
+    .with_for_update()
+)
+SELECT_COUNTED_RUN = select(Run.id, Run.started_at, Run.ended_at, Run.race_time_s).where(Run.id == bindparam("run_id"))
+SET_COUNTED_RUN = (
+    update(Registration)
+    .where(Registration.id == bindparam("registration_id"))
+    .values(run_id=bindparam("counted_run_id"), accepted_run_id=None)
+)
 
 
 class NotRegisteredError(RuleViolationError):
@@ -63,14 +84,7 @@ async def validate_entry(
     connection: AsyncConnection, race_id: UUID, user_id: UUID, source: RunSource, started_at: datetime, now: datetime
 ) -> RaceEntry:
     """Raise unless user_id is registered for the race and its window holds started_at."""
-    rows = await connection.execute(
-        select(Registration.id, Race.course_version, RACE_CLOSES_AT, Race.window_start, Race.window_end)
-        .select_from(Race)
-        .outerjoin(Registration, and_(Registration.race_id == Race.id, Registration.user_id == user_id))
-        .where(Race.id == race_id, Race.published_at.is_not(None))
-        # FOR KEY SHARE makes a deletion or a course edit wait until this entry is committed.
-        .with_for_update(of=Race, read=True, key_share=True)
-    )
+    rows = await connection.execute(SELECT_ENTRY, {"race_id": race_id, "user_id": user_id})
     row = rows.one_or_none()
     if row is None:
         raise MissingResourceError("race_not_found", f"No race with id={race_id}")
@@ -103,32 +117,23 @@ def build_outcome(state: TimingState, course: PreparedCourse, closes_at: datetim
 
 async def lock_registration(connection: AsyncConnection, registration_id: UUID) -> LockedRegistration | None:
     """Serialize the runs that compete for a registration. Lock the run first, to keep one lock order."""
-    rows = await connection.execute(
-        select(Registration.run_id, Registration.dq_reason, Registration.manual_time_s)
-        .where(Registration.id == registration_id)
-        .with_for_update()
-    )
+    rows = await connection.execute(LOCK_REGISTRATION, {"registration_id": registration_id})
     registration = rows.one_or_none()
     if registration is None:
         return None
+    has_decision = registration.dq_reason is not None or registration.manual_time_s is not None
+    if registration.run_id is None:
+        return LockedRegistration(has_decision, counted_run=None)
     # A separate statement sees what the previous holder of the lock committed; a join would not.
-    run_rows = await connection.execute(
-        select(Run.id, Run.started_at, Run.ended_at, Run.race_time_s).where(Run.id == registration.run_id)
-    )
-    run = run_rows.one_or_none()
-    return LockedRegistration(
-        has_decision=registration.dq_reason is not None or registration.manual_time_s is not None,
-        counted_run=None if run is None else CountedRun(*run),
-    )
+    run_rows = await connection.execute(SELECT_COUNTED_RUN, {"run_id": registration.run_id})
+    return LockedRegistration(has_decision, CountedRun(*run_rows.one()))
 
 
 async def set_counted_run(
     connection: AsyncConnection, race_id: UUID, registration_id: UUID, run_id: UUID | None
 ) -> None:
     """An acceptance applies to one timing of one run, so it is cleared too."""
-    await connection.execute(
-        update(Registration).where(Registration.id == registration_id).values(run_id=run_id, accepted_run_id=None)
-    )
+    await connection.execute(SET_COUNTED_RUN, {"registration_id": registration_id, "counted_run_id": run_id})
     await notify_ranking_changed(connection, race_id, registration_id)
 
 

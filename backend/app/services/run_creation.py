@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -14,19 +14,25 @@ from app.models.run import Run, RunKind, RunSource, RunState
 from app.models.user import User
 from app.schemas.run_upload import NewRun, UploadStatus
 from app.services.race_entries import claim_registration, validate_entry
-from app.services.run_access import lock_run, lock_run_if_exists
+from app.services.run_access import lock_run
 from app.services.run_results import build_upload_status
 from app.services.sessions import load_session_user_id
+
+# Every phone runs these statements within seconds of a mass start, so they are built once.
+SELECT_RUN_ID = select(Run.id).where(Run.id == bindparam("run_id"))
+SELECT_CONSENT = select(User.consent_at, User.consent_withdrawn_at).where(User.id == bindparam("user_id"))
+INSERT_RUN = insert(Run).on_conflict_do_nothing()
 
 
 async def start_run(context: AppContext, session_id: UUID, new_run: NewRun) -> UploadStatus:
     """A run that exists is not validated again, so a retry succeeds whatever has changed since."""
     now = context.get_time()
     async with context.engine.begin() as connection:
-        run = await lock_run_if_exists(connection, session_id, new_run.id, now)
-        if run is None:
+        is_new_run = await connection.scalar(SELECT_RUN_ID, {"run_id": new_run.id}) is None
+        if is_new_run:
             await _insert_run(connection, await load_session_user_id(connection, session_id, now), new_run, now)
-            run = await lock_run(connection, session_id, new_run.id, now)
+        run = await lock_run(connection, session_id, new_run.id, now)
+        if is_new_run:
             run.is_counted = await claim_registration(connection, run, now)
     return await build_upload_status(context, run, now)
 
@@ -36,7 +42,7 @@ async def validate_consent(connection: AsyncConnection, user_id: UUID, instant: 
 
     `instant` is not compared with consent_at, because a phone's clock can be behind the server's.
     """
-    rows = await connection.execute(select(User.consent_at, User.consent_withdrawn_at).where(User.id == user_id))
+    rows = await connection.execute(SELECT_CONSENT, {"user_id": user_id})
     consent_at, withdrawn_at = rows.one()
     if consent_at is None and (withdrawn_at is None or withdrawn_at <= instant):
         raise ForbiddenError("consent_required", f"The caller had not given consent at {instant.isoformat()}")
@@ -44,20 +50,17 @@ async def validate_consent(connection: AsyncConnection, user_id: UUID, instant: 
 
 async def _insert_run(connection: AsyncConnection, user_id: UUID, new_run: NewRun, now: datetime) -> None:
     await validate_consent(connection, user_id, new_run.started_at)
-    await connection.execute(
-        insert(Run)
-        .values(
-            id=new_run.id,
-            user_id=user_id,
-            source=RunSource.PHONE,
-            state=RunState.RECORDING,
-            started_at=new_run.started_at,
-            utc_offset_minutes=new_run.utc_offset_minutes,
-            last_upload_at=now,
-            **await _resolve_kind(connection, user_id, new_run, now),
-        )
-        .on_conflict_do_nothing()
-    )
+    values = {
+        "id": new_run.id,
+        "user_id": user_id,
+        "source": RunSource.PHONE,
+        "state": RunState.RECORDING,
+        "started_at": new_run.started_at,
+        "utc_offset_minutes": new_run.utc_offset_minutes,
+        "last_upload_at": now,
+        **await _resolve_kind(connection, user_id, new_run, now),
+    }
+    await connection.execute(INSERT_RUN, values)
 
 
 async def _resolve_kind(

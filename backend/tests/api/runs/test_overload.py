@@ -1,12 +1,13 @@
 from contextlib import AsyncExitStack
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import text
 
 from app.core import work_queue
 from app.db.driver_statement import DriverStatement
-from app.services import run_access
-from tests.run_client import build_points, get_error
+from app.services import point_upload, run_access
+from tests.run_client import RunClient, build_points, get_error
 
 
 @pytest.fixture
@@ -38,6 +39,23 @@ async def test_live_batch_does_not_wait_behind_backlogs(context, start_run, fill
     response = await run.upload_points(build_points(36))
 
     assert response.json()["nextPointIndex"] == 10
+
+
+async def test_live_batch_gets_503_with_retry_after_when_its_queue_is_full(context, start_run, fill_queue):
+    run = await start_run()
+    await fill_queue(context.live_queue)
+
+    response = await run.upload_points(build_points(36))
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "10")
+
+
+async def test_new_run_gets_503_when_the_live_queue_is_full(context, client, athlete, fill_queue):
+    await fill_queue(context.live_queue)
+
+    response = await RunClient(client, athlete).create_run()
+
+    assert get_error(response) == (503, "unavailable")
 
 
 async def test_refused_backlog_releases_its_slot(start_run):
@@ -88,3 +106,15 @@ async def test_connection_cut_during_an_upload_gets_503(start_run, monkeypatch):
     response = await run.upload_points(build_points(36))
 
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
+
+
+async def test_finish_is_not_stored_when_the_connection_is_cut_before_its_commit(start_run, race):
+    run = await start_run(race)
+    points = build_points(5000)
+    await run.upload_points(points[:1000])
+    with patch.object(point_upload, "claim_registration", side_effect=ConnectionResetError):
+        await run.upload_points(points[1000:], first_point_index=1000)
+
+    response = await run.upload_points([], first_point_index=1000)
+
+    assert response.json()["nextPointIndex"] == 1000
