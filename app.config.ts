@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const BRAND_COLOR = '#FF7A33';
+const ADAPTIVE_ICON = './assets/adaptive-icon.png';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 // An empty value counts as unset.
@@ -31,7 +32,7 @@ const config: ExpoConfig = {
     package: applicationId,
     // A backup would keep tracks beyond their 90 days.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    adaptiveIcon: { foregroundImage: ADAPTIVE_ICON, monochromeImage: ADAPTIVE_ICON, backgroundColor: BRAND_COLOR },
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
       // expo-task-manager delivers fixes as persisted jobs.
