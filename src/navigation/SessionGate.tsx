@@ -39,7 +39,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
             onRetry={restoreError ? restoreSession : profileQuery.refetch}
           />
         ) : (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.brandStroke} />
+          <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.brandStroke} />
         )}
       </ScreenScroll>
     </Screen>

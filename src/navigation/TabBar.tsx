@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText, Icon, Row, Touchable } from '../components/common';
 import { t } from '../i18n';
@@ -14,23 +14,32 @@ const TABS = [
   { name: 'Progress', icon: 'stats-chart' },
   { name: 'Profile', icon: 'person' },
 ] as const;
+// iOS has no trait for tablist, and Android throws on tabbar.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const selectedRoute = state.routes[state.index];
+
+  function selectTab(name: string): void {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    // useScrollToTop listens for tabPress.
+    if (name === selectedRoute?.name)
+      navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+    else navigation.navigate(name);
+  }
+
   return (
-    <Row role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Row accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
+        const isSelected = name === selectedRoute?.name;
         const color = isSelected ? 'textPrimary' : 'textMuted';
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => {
-              void impactAsync(ImpactFeedbackStyle.Light);
-              navigation.navigate(name);
-            }}
+            onPress={() => selectTab(name)}
             style={styles.tab}
           >
             {isSelected && <View style={styles.indicator} />}

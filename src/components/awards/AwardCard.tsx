@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import type { AwardWinner } from '../../api/generated';
 import { formatElapsedTime, joinDetails } from '../../domain/format';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { t } from '../../i18n';
 import { formatOrdinal, formatSpokenDuration } from '../../i18n/labels';
-import { space, useTheme } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, space, useTheme } from '../../theme';
 import { AppText, Column, Icon, ListCard, Row } from '../common';
 import { PositionPlate } from '../ranking/PositionPlate';
 
@@ -16,6 +17,7 @@ interface AwardCardProps {
 }
 
 function WinnerRow({ winner, isTied }: { winner: AwardWinner; isTied: boolean }): ReactElement {
+  const hasLargeText = useHasLargeText();
   const details = joinDetails(
     t('common.bib', { bib: winner.bib }),
     isTied && t('organizer.awards.tie'),
@@ -25,21 +27,26 @@ function WinnerRow({ winner, isTied }: { winner: AwardWinner; isTied: boolean })
     ', ',
   );
 
+  const time = (
+    <AppText variant="metricMd" maxFontSizeMultiplier={1.2}>
+      {formatElapsedTime(winner.raceTimeS)}
+    </AppText>
+  );
+
   // The name wraps instead of truncating, because it is read aloud.
   return (
     <Row accessible aria-label={label} gap={12} style={styles.row}>
       <PositionPlate position={winner.position} />
       <Column flex={1}>
-        <AppText variant="heading" style={styles.name}>
+        <AppText variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.name}>
           {winner.name}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {details}
         </AppText>
+        {hasLargeText && time}
       </Column>
-      <AppText variant="metricMd" maxFontSizeMultiplier={1.2}>
-        {formatElapsedTime(winner.raceTimeS)}
-      </AppText>
+      {!hasLargeText && time}
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { calculateCompletedFraction, getChallengeStatus } from '../../domain/challenges';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import {
@@ -17,6 +18,7 @@ import { STATUS_STYLES } from './statusStyles';
 
 export function ChallengeCard({ challenge, today }: ChallengeProps): ReactElement {
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const { icon, tone, barColor } = STATUS_STYLES[getChallengeStatus(challenge, today)];
 
   return (
@@ -24,8 +26,8 @@ export function ChallengeCard({ challenge, today }: ChallengeProps): ReactElemen
       <Row gap={12}>
         <IconDisc icon={icon} tone={tone} size={40} />
         <Column flex={1} gap={2}>
-          <Row gap={8} align="flex-start">
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <Row gap={8} align="flex-start" style={hasLargeText && styles.stackedTitle}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={!hasLargeText && styles.name}>
               {challenge.name}
             </AppText>
             <ChallengeTag challenge={challenge} today={today} activeTone="neutral" />
@@ -54,6 +56,7 @@ export function ChallengeCard({ challenge, today }: ChallengeProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  stackedTitle: { flexDirection: 'column-reverse' },
   name: { flex: 1 },
   figures: { flexWrap: 'wrap', columnGap: 6, marginTop: 12, marginBottom: 8 },
   target: { flexGrow: 1 },

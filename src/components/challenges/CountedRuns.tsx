@@ -8,8 +8,8 @@ import { calculatePaceSPerKm } from '../../domain/units';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatRunDate } from '../../i18n/progressLabels';
+import { MAX_FIGURE_FONT_SCALE } from '../../theme';
 import { AppText, IconDisc, InlineNotice, ListRow, SectionHeader } from '../common';
-import { MAX_FIGURE_FONT_SCALE } from '../ranking/rankingMetrics';
 import { ExpandableListCard } from './ExpandableListCard';
 
 const COLLAPSED_RUN_COUNT = 5;

@@ -4,6 +4,7 @@ import type { ChallengeDetail, LeaderboardRow } from '../../api/generated';
 import { calculateCompletedFraction } from '../../domain/challenges';
 import { formatDistanceWithUnit } from '../../domain/format';
 import { METERS_PER_UNIT } from '../../domain/units';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatOrdinal } from '../../i18n/labels';
@@ -11,13 +12,13 @@ import { createThemedStyles, space } from '../../theme';
 import { AppText, Column, Icon, ProgressBar, Row, SectionHeader } from '../common';
 import { OwnMark } from '../ranking/OwnMark';
 import { PositionPlate } from '../ranking/PositionPlate';
-import { MAX_FIGURE_FONT_SCALE } from '../ranking/rankingMetrics';
 import { ExpandableListCard } from './ExpandableListCard';
 
 const COLLAPSED_ROW_COUNT = 5;
 
 function MemberRow({ row, targetKm }: { row: LeaderboardRow; targetKm: number }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const distance = formatDistanceWithUnit(row.accumulatedKm * METERS_PER_UNIT.km, useUnits());
   const fraction = calculateCompletedFraction({ targetKm, accumulatedKm: row.accumulatedKm });
   const isCompleted = fraction === 1;
@@ -46,10 +47,13 @@ function MemberRow({ row, targetKm }: { row: LeaderboardRow; targetKm: number })
           {isCompleted && <Icon name="checkmark-circle" size={16} color="success" />}
         </Row>
         <ProgressBar label={distance} fraction={fraction} height={4} color={isCompleted ? 'success' : 'brandStroke'} />
+        {hasLargeText && <AppText variant="metricSm">{distance}</AppText>}
       </Column>
-      <AppText variant="metricSm" align="right" maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE} style={styles.distance}>
-        {distance}
-      </AppText>
+      {!hasLargeText && (
+        <AppText variant="metricSm" align="right" style={styles.distance}>
+          {distance}
+        </AppText>
+      )}
     </Row>
   );
 }

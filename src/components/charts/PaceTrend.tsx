@@ -33,13 +33,13 @@ export function PaceTrend({ week, previousWeek, isCurrentWeek }: PaceTrendProps)
   const { icon, color } = TREND_STYLES[trend];
   const reference = t(isCurrentWeek ? 'progress.chart.lastWeek' : 'progress.chart.previousWeek');
   return (
-    <Row flex={1} gap={4} justify="flex-end">
+    <Row gap={4} style={styles.shrinkable}>
       <Icon name={icon} size={14} color={color} />
-      <AppText variant="captionStrong" color={color} style={styles.text}>
+      <AppText variant="captionStrong" color={color} style={styles.shrinkable}>
         {t(`progress.chart.${trend}`, { seconds: Math.abs(gainS), reference })}
       </AppText>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

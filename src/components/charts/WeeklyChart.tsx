@@ -5,6 +5,7 @@ import type { WeekTotals } from '../../api/generated';
 import { formatDistanceValue, formatElapsedTime, formatPaceValue } from '../../domain/format';
 import { buildDistancePlot, buildPacePlot } from '../../domain/weeklyChart';
 import { calculateWeekPaceSPerKm } from '../../domain/weeks';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
@@ -29,6 +30,7 @@ function buildWeekScale(width: number, weekCount: number, tickLabels: string[]):
 /** Weekly distance and pace. It shows the current week until another is chosen; a second tap clears the choice. */
 export function WeeklyChart({ weeks }: { weeks: WeekTotals[] }): ReactElement | null {
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const { width, onLayout } = useLayoutSize();
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
 
@@ -56,11 +58,11 @@ export function WeeklyChart({ weeks }: { weeks: WeekTotals[] }): ReactElement | 
           value={formatDistanceValue(week.distanceM, units, 1)}
           unit={units}
         />
-        <ChartFigure variant="metricSm" align="flex-end" {...secondaryFigure} />
+        <ChartFigure variant="metricSm" align={hasLargeText ? 'flex-start' : 'flex-end'} {...secondaryFigure} />
       </Row>
       <View testID="weekly-plots" onLayout={onLayout}>
         <DistanceBars plot={distancePlot} scale={scale} selectedIndex={selectedIndex} />
-        <Row gap={8} style={styles.paceHeader}>
+        <Row gap={8} justify="space-between" style={[styles.paceHeader, hasLargeText && styles.stacked]}>
           <ChartFigure
             variant="metricMd"
             label={t('progress.chart.averagePace')}
@@ -87,4 +89,5 @@ const styles = StyleSheet.create({
   card: { paddingBottom: 12 },
   distanceHeader: { flexWrap: 'wrap', columnGap: 12, marginBottom: 8 },
   paceHeader: { marginTop: 22, marginBottom: 12 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

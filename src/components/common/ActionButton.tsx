@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type ColorToken, MIN_TARGET_SIZE, radius, useTheme } from '../../theme';
+import { type ColorToken, MIN_TARGET_SIZE, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
+
+const MIN_HEIGHT = 56;
 
 type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'text' | 'inverse' | 'danger';
 
@@ -51,7 +53,7 @@ export function ActionButton({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         isCompact && styles.compact,
@@ -73,10 +75,11 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 56,
+    minHeight: MIN_HEIGHT,
     paddingHorizontal: 20,
     paddingVertical: 6,
-    borderRadius: radius.pill,
+    // A pill around a wrapped label would cut into its corners.
+    borderRadius: MIN_HEIGHT / 2,
     justifyContent: 'center',
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 14 },

@@ -17,11 +17,17 @@ const DIGIT_COUNT_AT_MAX_SIZE = 3.4;
 export function BibTag({ bib }: { bib: number }): ReactElement {
   const fontSize = MAX_FONT_SIZE * Math.min(1, DIGIT_COUNT_AT_MAX_SIZE / String(bib).length);
   return (
-    <View accessible aria-label={t('common.bib', { bib })} style={styles.tag}>
+    <View style={styles.tag}>
       {PIN_POSITIONS.map((position, index) => (
         <View key={index} style={[styles.pin, position]} />
       ))}
-      <AppText variant="metricSm" color="onBrand" allowFontScaling={false} style={{ fontSize }}>
+      <AppText
+        aria-label={t('common.bib', { bib })}
+        variant="metricSm"
+        color="onBrand"
+        allowFontScaling={false}
+        style={{ fontSize }}
+      >
         {bib}
       </AppText>
     </View>

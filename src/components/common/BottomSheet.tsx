@@ -1,22 +1,16 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  PanResponder,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { t } from '../../i18n';
-import { createThemedStyles, radius, space } from '../../theme';
-import { AppText } from './AppText';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, radius, space } from '../../theme';
+import { AppText, MaxFontScaleContext } from './AppText';
+import { acceptTap } from './doubleTap';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { ModalLayer } from './ModalLayer';
 
 const ENTRY_OFFSET = 320;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -47,29 +41,47 @@ export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetP
         onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(0, dy)),
         onPanResponderRelease: (_event, { dy }) => {
-          Animated.spring(offset, SPRING_CONFIG).start();
+          if (isMotionReduced) offset.setValue(0);
+          else Animated.spring(offset, SPRING_CONFIG).start();
           if (dy > DISMISS_DRAG_DISTANCE) onClose();
         },
       }),
-    [offset, onClose],
+    [isMotionReduced, offset, onClose],
   );
 
-  // No animationType: iOS refuses to present a modal while another one is still animating out.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + 12 }]}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <ModalLayer onRequestClose={onClose}>
+      <View style={[styles.backdrop, { paddingTop: insets.top + 12 }]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => {
+            if (acceptTap(event)) onClose();
+          }}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, { transform: [{ translateY: offset }] }]}>
           <View {...panHandlers} style={styles.header}>
             <View style={styles.handle} />
             {title ? (
               <Row gap={12}>
                 <Column flex={1} gap={2}>
-                  <AppText role="heading" variant="title" numberOfLines={2}>
+                  <AppText
+                    role="heading"
+                    variant="title"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                  >
                     {title}
                   </AppText>
                   {subtitle ? (
-                    <AppText variant="caption" color="textMuted" numberOfLines={2}>
+                    <AppText
+                      variant="caption"
+                      color="textMuted"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                    >
                       {subtitle}
                     </AppText>
                   ) : null}
@@ -78,16 +90,17 @@ export function BottomSheet({ title, subtitle, onClose, children }: BottomSheetP
               </Row>
             ) : null}
           </View>
-          <ScrollView
+          <FormScrollView
             bounces={false}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
           >
-            {children}
-          </ScrollView>
+            {/* A sheet that opens from a footer must not inherit its limit. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+          </FormScrollView>
         </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }
 

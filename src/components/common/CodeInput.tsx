@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { normalizeCode } from '../../domain/parseInput';
-import { createThemedStyles, radius } from '../../theme';
+import { createThemedStyles, radius, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldFrame';
+import { useFieldTracking } from './FormScrollView';
 import { Column, Row } from './Layout';
 
 interface CodeInputProps extends Omit<TextInputProps, 'style'> {
@@ -18,11 +19,13 @@ interface CodeInputProps extends Omit<TextInputProps, 'style'> {
 /** One box per character, under one invisible input, so that paste and autofill work. */
 export function CodeInput({ label, length, value, onChangeText, error, ...inputProps }: CodeInputProps): ReactElement {
   const styles = useStyles();
+  const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldTracking(isFocused);
   const activeIndex = isFocused ? Math.min(value.length, length - 1) : null;
 
   return (
-    <Column gap={8}>
+    <Column ref={fieldRef} gap={8}>
       <View>
         <Row gap={8} aria-hidden>
           {Array.from({ length }, (_, index) => (
@@ -34,12 +37,14 @@ export function CodeInput({ label, length, value, onChangeText, error, ...inputP
             </View>
           ))}
         </Row>
+        {/* No caretHidden: Android offers Paste only where a caret is visible. */}
         <TextInput
           aria-label={label}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          caretHidden
+          keyboardType="ascii-capable"
+          keyboardAppearance={scheme}
           {...inputProps}
           value={value}
           onChangeText={(text) => onChangeText(normalizeCode(text).slice(0, length))}

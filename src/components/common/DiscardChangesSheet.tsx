@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { t } from '../../i18n';
 import { ConfirmationSheet } from './ConfirmationSheet';
@@ -20,4 +20,21 @@ export function DiscardChangesSheet(props: DiscardChangesSheetProps): ReactEleme
       cancelLabel={t('common.discardChanges.cancel')}
     />
   );
+}
+
+interface DiscardConfirmation {
+  requestClose: () => void;
+  /** Render it inside the sheet that `requestClose` closes. */
+  confirmationSheet: ReactElement | null;
+}
+
+/** Makes a sheet ask before `onClose` while it has unsaved changes. */
+export function useDiscardConfirmation(hasUnsavedChanges: boolean, onClose: () => void): DiscardConfirmation {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return {
+    requestClose: hasUnsavedChanges ? () => setIsConfirming(true) : onClose,
+    confirmationSheet: isConfirming ? (
+      <DiscardChangesSheet onConfirm={onClose} onClose={() => setIsConfirming(false)} />
+    ) : null,
+  };
 }

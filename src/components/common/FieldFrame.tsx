@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useLiveRegion } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radius } from '../../theme';
 import { AppText } from './AppText';
+import { useFieldTracking } from './FormScrollView';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 
@@ -22,6 +24,7 @@ interface FieldFrameProps extends FieldProps {
 
 export function FieldError({ message }: { message: string }): ReactElement {
   const styles = useStyles();
+  useLiveRegion(message);
   return (
     <Row gap={6} align="flex-start" role="alert" aria-live="polite" accessible>
       <Icon name="alert-circle" size={17} color="danger" />
@@ -43,10 +46,11 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const styles = useStyles();
+  const fieldRef = useFieldTracking(isFocused);
   return (
-    <Column gap={6}>
+    <Column ref={fieldRef} gap={6}>
       {!isLabelHidden && (
-        <Row justify="space-between" gap={8}>
+        <Row justify="space-between" gap={8} style={styles.labelRow}>
           <AppText variant="captionStrong" color="textMuted" style={styles.text}>
             {label}
           </AppText>
@@ -76,5 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focused: { borderWidth: 2, padding: 0, borderColor: colors.brandStroke },
   invalid: { borderWidth: 2, padding: 0, borderColor: colors.danger },
+  labelRow: { flexWrap: 'wrap' },
   text: { flexShrink: 1 },
 }));

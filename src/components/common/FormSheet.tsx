@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { t } from '../../i18n';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
-import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { useDiscardConfirmation } from './DiscardChangesSheet';
 import { ErrorNotice } from './InlineNotice';
 import { Column } from './Layout';
 
@@ -25,8 +25,7 @@ interface FormSheetProps {
 
 /** A sheet with fields and a Save button, which asks before it closes with unsaved changes. */
 export function FormSheet(props: FormSheetProps): ReactElement {
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = props.hasUnsavedChanges ? () => setIsConfirmingClose(true) : props.onClose;
+  const { requestClose, confirmationSheet } = useDiscardConfirmation(props.hasUnsavedChanges, props.onClose);
 
   return (
     <BottomSheet title={props.title} subtitle={props.subtitle} onClose={requestClose}>
@@ -41,9 +40,7 @@ export function FormSheet(props: FormSheetProps): ReactElement {
         <ActionButton label={t('common.save')} isBusy={props.isSaving} onPress={props.onSave} />
         {props.secondaryAction}
       </Column>
-      {isConfirmingClose && (
-        <DiscardChangesSheet onConfirm={props.onClose} onClose={() => setIsConfirmingClose(false)} />
-      )}
+      {confirmationSheet}
     </BottomSheet>
   );
 }

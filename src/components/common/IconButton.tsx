@@ -12,6 +12,7 @@ interface IconButtonProps {
   iconSize?: number;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -22,13 +23,15 @@ export function IconButton({
   iconSize = 24,
   isFilled,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, isFilled && styles.filled]}
     >
       <Icon name={icon} size={iconSize} color={isDisabled ? 'borderControl' : color} />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLiveRegion } from '../../hooks/useAnnouncement';
 import { getErrorText } from '../../i18n/errorText';
 import { radius, type Tone, toneTokens, useTheme } from '../../theme';
 import { AppText } from './AppText';
@@ -37,7 +38,9 @@ export function InlineNotice({ tone, icon, title, message, children }: InlineNot
 
 /** Explains a failed action. It renders nothing while `error` is null, so pass a mutation's error as it is. */
 export function ErrorNotice({ title, error }: { title: string; error: unknown }): ReactElement | null {
-  return error ? <InlineNotice tone="danger" icon="alert-circle" title={title} message={getErrorText(error)} /> : null;
+  const message = error ? getErrorText(error) : null;
+  useLiveRegion(message && `${title}. ${message}`);
+  return message ? <InlineNotice tone="danger" icon="alert-circle" title={title} message={message} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: number;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { type ColorToken, space } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,6 +12,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorToken;
+  /** A decoration, which gives its width to large text. */
   leading?: ReactNode;
   /** Defaults to a chevron in a pressable row. */
   trailing?: ReactNode;
@@ -27,11 +29,12 @@ export function ListRow({
   onPress,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       <Column flex={1} gap={2}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={hasLargeText ? undefined : 2}>
           {title}
         </AppText>
         {subtitle ? (
@@ -46,7 +49,7 @@ export function ListRow({
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

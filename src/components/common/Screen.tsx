@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { createThemedStyles, space } from '../../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, space } from '../../theme';
+import { MaxFontScaleContext } from './AppText';
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
 
 interface ScreenProps {
   /** The tab bar already covers the bottom inset under a tab's root screen. */
@@ -11,8 +14,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-interface ScreenScrollProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
+interface ScreenScrollProps extends FormScrollViewProps {
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -36,8 +38,7 @@ export function ScreenScroll({ onRefresh, contentContainerStyle, ...scrollProps 
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...scrollProps}
@@ -45,9 +46,20 @@ export function ScreenScroll({ onRefresh, contentContainerStyle, ...scrollProps 
   );
 }
 
+/** The ScreenScroll of a tab's root screen. Pressing the selected tab scrolls it to the top. */
+export function TabScroll(props: Omit<ScreenScrollProps, 'ref'>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  return <ScreenScroll {...props} ref={scrollViewRef} />;
+}
+
 /** The actions pinned under a ScreenScroll. */
 export function ActionFooter({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().footer}>{children}</View>;
+  return (
+    <View style={useStyles().footer}>
+      <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

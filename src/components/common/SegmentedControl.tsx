@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { createThemedStyles, MIN_TARGET_SIZE, radius } from '../../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, radius } from '../../theme';
 import { AppText } from './AppText';
 import type { ChoiceGroupProps } from './ChoiceChips';
 import { Row } from './Layout';
@@ -23,7 +23,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant="captionStrong" color={isSelected ? 'onBrand' : 'textMuted'} align="center">
+            <AppText
+              variant="captionStrong"
+              color={isSelected ? 'onBrand' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {option.label}
             </AppText>
           </Touchable>

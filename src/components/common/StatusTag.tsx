@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { fontFamilies, radius, type Tone, toneTokens, useTheme } from '../../theme';
+import { fontFamilies, MAX_COMPACT_FONT_SCALE, radius, type Tone, toneTokens, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -21,7 +21,7 @@ export function StatusTag({ label, tone, hasDot }: StatusTagProps): ReactElement
   return (
     <Row gap={4} style={[styles.tag, { backgroundColor: colors[background] }]}>
       {hasDot && <Icon name="ellipse" size={7} color={foreground} />}
-      <AppText variant="label" color={foreground} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <AppText variant="label" color={foreground} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
     </Row>

@@ -21,7 +21,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

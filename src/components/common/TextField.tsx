@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { createThemedStyles, typography, useTheme } from '../../theme';
+import { createThemedStyles, MAX_FONT_SCALE, typography, useTheme } from '../../theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 
@@ -39,6 +39,7 @@ export function TextField({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.brandStroke}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

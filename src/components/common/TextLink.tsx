@@ -23,7 +23,7 @@ export function TextLink({
 }: TextLinkProps): ReactElement {
   const hitSlop = (MIN_TARGET_SIZE - typography[variant].lineHeight) / 2;
   return (
-    <Touchable aria-label={accessibilityLabel} hitSlop={hitSlop} onPress={() => onPress()} style={styles.link}>
+    <Touchable aria-label={accessibilityLabel} hitSlop={hitSlop} onPress={onPress} style={styles.link}>
       {icon && <Icon name={icon} size={16} color="brandText" />}
       <AppText variant={variant} color="brandText">
         {label}

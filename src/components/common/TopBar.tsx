@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n';
-import { MIN_TARGET_SIZE, space } from '../../theme';
-import { AppText } from './AppText';
+import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, space } from '../../theme';
+import { AppText, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 
@@ -32,11 +32,23 @@ export function TopBar({ title, subtitle, leading = 'back', onLeadingPress, trai
         )}
       </View>
       <Column flex={1}>
-        <AppText role="heading" variant="heading" align="center" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color="textMuted" align="center" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}
@@ -53,7 +65,7 @@ export function TabTitleBar({ title, trailing }: Pick<TopBarProps, 'title' | 'tr
       <AppText role="heading" variant="displayLg">
         {title}
       </AppText>
-      {trailing}
+      <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>{trailing}</MaxFontScaleContext>
     </Row>
   );
 }

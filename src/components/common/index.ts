@@ -9,6 +9,7 @@ export * from './ConfirmationSheet';
 export * from './DateTimeField';
 export * from './DiscardChangesSheet';
 export * from './FieldFrame';
+export * from './FormScrollView';
 export * from './FormSheet';
 export * from './FormTextField';
 export * from './Icon';

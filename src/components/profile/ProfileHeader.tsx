@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatInitials } from '../../domain/format';
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
-import { createThemedStyles, radius } from '../../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius } from '../../theme';
 import { AppText, Column, IconButton, Row } from '../common';
 import { EditNameSheet } from './EditNameSheet';
 
@@ -21,7 +21,7 @@ export function ProfileHeader(): ReactElement {
         </AppText>
       </View>
       <Column flex={1} gap={2}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={2}>
           {displayName}
         </AppText>
         {email ? (

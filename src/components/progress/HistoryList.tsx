@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
@@ -25,9 +26,12 @@ export function HistoryList({ history, header, onRefresh }: HistoryListProps): R
   const refreshControl = useRefreshControl(onRefresh);
   const nowMs = useCurrentTimeMs(EXPIRY_CHECK_INTERVAL_MS);
   const today = useToday();
+  const listRef = useRef<FlatList>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlatList
+      ref={listRef}
       testID="history-list"
       data={entries}
       keyExtractor={({ run }) => run.id}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { formatDistanceWithUnit, formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../domain/format';
 import { getHeadlineFigures, getLocalStart } from '../../domain/runSummary';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import type { HistoryEntry } from '../../hooks/useRunHistory';
 import { t } from '../../i18n';
@@ -12,7 +13,6 @@ import { formatRaceResult, formatRunDate } from '../../i18n/progressLabels';
 import { createThemedStyles, radius, space } from '../../theme';
 import { AppText, Column, type IconName, StatusTag, Touchable } from '../common';
 import { RouteThumbnail } from '../map/RouteThumbnail';
-import { MAX_FIGURE_FONT_SCALE } from '../ranking/rankingMetrics';
 
 const UPLOAD_TONES = { waiting: 'warning', refused: 'danger' } as const;
 
@@ -42,6 +42,7 @@ export const HistoryRow = memo(function HistoryRow({
   const navigation = useNavigation();
   const styles = useStyles();
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const { distanceM, timeS, paceSPerKm } = getHeadlineFigures(run);
   const date = formatRunDate(getLocalStart(run), today);
   const result = run.race && formatRaceResult(run.race);
@@ -58,10 +59,12 @@ export const HistoryRow = memo(function HistoryRow({
       <Touchable
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('RunSummary', { runId: run.id })}
-        style={styles.row}
+        style={hasLargeText ? styles.stackedRow : styles.row}
       >
-        <RouteThumbnail segments={isTrackExpired ? [] : run.thumbnail} fallbackIcon={getFallbackIcon(run)} />
-        <Column flex={1} gap={2}>
+        {!hasLargeText && (
+          <RouteThumbnail segments={isTrackExpired ? [] : run.thumbnail} fallbackIcon={getFallbackIcon(run)} />
+        )}
+        <Column flex={hasLargeText ? undefined : 1} gap={2}>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {title}
           </AppText>
@@ -74,10 +77,8 @@ export const HistoryRow = memo(function HistoryRow({
             </View>
           )}
         </Column>
-        <Column align="flex-end">
-          <AppText variant="metricSm" maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}>
-            {distance}
-          </AppText>
+        <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
+          <AppText variant="metricSm">{distance}</AppText>
           <AppText variant="footnote" color="textMuted">
             {pace}
           </AppText>
@@ -92,5 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
   firstFrame: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   lastFrame: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 8, paddingRight: space.cardPadding },
+  stackedRow: { gap: 4, padding: space.cardPadding },
   tag: { alignSelf: 'flex-start', marginTop: 2 },
 }));

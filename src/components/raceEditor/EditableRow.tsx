@@ -29,7 +29,7 @@ export function EditableRow({ label, onEdit, children }: EditableRowProps): Reac
     );
   }
   return (
-    <Touchable aria-label={t('raceEditor.edit', { label })} onPress={() => onEdit()} style={styles.row}>
+    <Touchable aria-label={t('raceEditor.edit', { label })} onPress={onEdit} style={styles.row}>
       {content}
       <Icon name="create-outline" size={18} color="textMuted" />
     </Touchable>

@@ -5,11 +5,11 @@ import { TextInput, useWindowDimensions } from 'react-native';
 import { parseDecimal, parseWholeNumber } from '../../domain/parseInput';
 import { t } from '../../i18n';
 import { createThemedStyles, MIN_TARGET_SIZE, typography, useTheme } from '../../theme';
-import { AppText, Column, FieldError, IconButton, Row } from '../common';
+import { AppText, Column, FieldError, IconButton, Row, useFieldTracking } from '../common';
 
 const CHARACTER_WIDTH = 22;
 const MAX_CHARACTER_COUNT = 6;
-const MAX_FONT_SCALE = 1.2;
+const MAX_VALUE_FONT_SCALE = 1.2;
 
 interface NumberStepperProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -38,8 +38,9 @@ export function NumberStepper<Values extends FieldValues, Output>({
 }: NumberStepperProps<Values, Output>): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_VALUE_FONT_SCALE);
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useFieldTracking(isFocused);
   const {
     field: { ref, value: text, onChange },
     fieldState,
@@ -52,10 +53,11 @@ export function NumberStepper<Values extends FieldValues, Output>({
   }
 
   return (
-    <Column gap={6}>
+    <Column ref={fieldRef} gap={6}>
       <Row gap={8}>
         <IconButton
           isFilled
+          isRepeatable
           icon="remove"
           label={t('raceEditor.decrease', { label: label.toLowerCase() })}
           isDisabled={value <= min}
@@ -75,7 +77,7 @@ export function NumberStepper<Values extends FieldValues, Output>({
             keyboardAppearance={scheme}
             cursorColor={colors.brandStroke}
             maxLength={MAX_CHARACTER_COUNT}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
             style={[
               styles.input,
               { width: text.length * CHARACTER_WIDTH * fontScale },
@@ -89,6 +91,7 @@ export function NumberStepper<Values extends FieldValues, Output>({
         </Row>
         <IconButton
           isFilled
+          isRepeatable
           icon="add"
           label={t('raceEditor.increase', { label: label.toLowerCase() })}
           isDisabled={value >= max}

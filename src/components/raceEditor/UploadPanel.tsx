@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import type { RaceDetail } from '../../api/generated';
+import { useLiveRegion } from '../../hooks/useAnnouncement';
 import type { CourseUpload } from '../../hooks/useCourseUpload';
 import { t } from '../../i18n';
 import { createThemedStyles, useTheme } from '../../theme';
@@ -19,6 +20,7 @@ interface DashedCardProps {
 
 function DashedCard({ symbol, title, message, isError, children }: DashedCardProps): ReactElement {
   const styles = useStyles();
+  useLiveRegion(isError ? `${title}. ${message}` : null);
   return (
     <Card style={[styles.card, isError && styles.errorCard]}>
       {symbol}
@@ -48,7 +50,9 @@ export function UploadPanel({ race, upload, onSetDistance }: UploadPanelProps): 
   const hasCourse = race.courseDistanceM !== null;
 
   if (uploadingFileName !== null) {
-    const spinner = <ActivityIndicator size="large" color={colors.brandStroke} aria-label={t('common.loading')} />;
+    const spinner = (
+      <ActivityIndicator size="large" color={colors.brandStroke} accessibilityLabel={t('common.loading')} />
+    );
     return <DashedCard symbol={spinner} title={t('raceEditor.upload.uploading')} message={uploadingFileName} />;
   }
   if (failure) {

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import type { CategoryPreview } from '../../api/generated';
 import { t } from '../../i18n';
-import { createThemedStyles, radius, space, useTheme } from '../../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius, space, useTheme } from '../../theme';
 import { AppText, Column, Row } from '../common';
 
 export function CategoryPreviewCard({ query }: { query: UseQueryResult<CategoryPreview> }): ReactElement {
@@ -21,13 +21,14 @@ export function CategoryPreviewCard({ query }: { query: UseQueryResult<CategoryP
           {preview ? t('races.register.age', { age: preview.age }) : fallbackCaption}
         </AppText>
       </Column>
-      {query.isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} />}
+      {query.isLoading && <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.brandText} />}
       {preview && (
         <AppText
           variant={preview.category ? 'displayMd' : 'displaySm'}
           color="brandText"
           align="right"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.category}
         >
           {preview.category?.name ?? t('races.register.overallOnly')}

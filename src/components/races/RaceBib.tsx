@@ -7,7 +7,7 @@ import { lightColors, radius, ThemeContext, themes, useTheme } from '../../theme
 import { AppText, Column, Row } from '../common';
 
 // The bib has three columns, which larger text would not fit.
-const MAX_FONT_SCALE = 1.2;
+const MAX_BIB_FONT_SCALE = 1.2;
 const FIELD_LINE_COUNT = 2;
 // Above these limits, the fields move under the numeral.
 const MAX_BIB_BETWEEN_FIELDS = 99;
@@ -38,10 +38,15 @@ function PinnedStrip({ style, children }: { style: StyleProp<ViewStyle>; childre
 function BibField({ label, value, align }: { label: string; value: string; align: 'left' | 'right' }): ReactElement {
   return (
     <Column gap={2}>
-      <AppText variant="label" color="textMuted" align={align} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText variant="label" color="textMuted" align={align} numberOfLines={1} allowFontScaling={false}>
         {label}
       </AppText>
-      <AppText variant="metricSm" align={align} numberOfLines={FIELD_LINE_COUNT} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        variant="metricSm"
+        align={align}
+        numberOfLines={FIELD_LINE_COUNT}
+        maxFontSizeMultiplier={MAX_BIB_FONT_SCALE}
+      >
         {value}
       </AppText>
     </Column>
@@ -52,9 +57,11 @@ function BibBody({ bib, athleteName, categoryName }: Omit<RaceBibProps, 'raceNam
   const athlete = <BibField label={t('races.bib.athlete')} value={athleteName} align="left" />;
   const category = <BibField label={t('races.bib.category')} value={categoryName} align="right" />;
   const numeral = (
-    <AppText variant="numeralXl" align="center" allowFontScaling={false} style={styles.numeral}>
-      {bib}
-    </AppText>
+    <View style={styles.numeral}>
+      <AppText variant="numeralXl" align="center" allowFontScaling={false}>
+        {bib}
+      </AppText>
+    </View>
   );
 
   if (bib <= MAX_BIB_BETWEEN_FIELDS && fitsBesideNumeral(athleteName) && fitsBesideNumeral(categoryName)) {
@@ -94,7 +101,7 @@ export function RaceBib({ raceName, bib, athleteName, categoryName }: RaceBibPro
             color="onBrand"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BIB_FONT_SCALE}
           >
             {raceName}
           </AppText>
@@ -105,7 +112,7 @@ export function RaceBib({ raceName, bib, athleteName, categoryName }: RaceBibPro
           <Line x2="100%" y1={0.5} y2={0.5} stroke={lightColors.borderControl} strokeDasharray="4 4" />
         </Svg>
         <PinnedStrip style={styles.footer}>
-          <AppText variant="label" color="textMuted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="label" color="textMuted" align="center" maxFontSizeMultiplier={MAX_BIB_FONT_SCALE}>
             {t('races.bib.footer')}
           </AppText>
         </PinnedStrip>

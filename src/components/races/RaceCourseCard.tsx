@@ -6,7 +6,7 @@ import { formatDistanceValue, formatDistanceWithUnit, joinDetails } from '../../
 import { buildCheckpointMarkers } from '../../domain/mapMarkers';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
-import { createThemedStyles, radius } from '../../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius } from '../../theme';
 import { AppText, IconDisc, ListCard, ListRow, Row } from '../common';
 import { CourseMap } from '../map/CourseMap';
 import { CheckpointStrip } from '../running/CheckpointStrip';
@@ -29,7 +29,7 @@ export function RaceCourseCard({ race, mapHeight }: { race: RaceDetail; mapHeigh
           style={{ height: mapHeight }}
         >
           <View style={styles.mapCaption}>
-            <AppText variant="label">
+            <AppText variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {joinDetails(distance, course.lapCount > 1 && t('races.detail.lapCount', { count: course.lapCount }))}
             </AppText>
           </View>

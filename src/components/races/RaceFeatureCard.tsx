@@ -6,6 +6,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { formatShortDistance } from '../../domain/format';
 import type { Coordinate } from '../../domain/geo';
 import { getRacePhase } from '../../domain/raceWindow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
@@ -54,10 +55,14 @@ function CourseArtwork({ outline }: { outline: Coordinate[] }): ReactElement {
 export function RaceFeatureCard({ race, nowMs }: RaceItemProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const units = useUnits();
   return (
-    <Touchable onPress={() => navigation.navigate('RaceDetail', { raceId: race.id })} style={styles.card}>
-      <Column flex={1} gap={8} justify="space-between" style={styles.text}>
+    <Touchable
+      onPress={() => navigation.navigate('RaceDetail', { raceId: race.id })}
+      style={hasLargeText ? styles.stackedCard : styles.card}
+    >
+      <Column flex={hasLargeText ? undefined : 1} gap={8} justify="space-between" style={styles.text}>
         <Row gap={8} style={styles.tags}>
           <PhaseTag phase={getRacePhase(race, nowMs)} mode={race.mode} />
           {race.registration && (
@@ -71,7 +76,11 @@ export function RaceFeatureCard({ race, nowMs }: RaceItemProps): ReactElement {
           {formatRaceSchedule(race, nowMs)}
         </AppText>
       </Column>
-      <Column align="center" justify="center" style={[styles.artwork, { backgroundColor: colors.mapLand }]}>
+      <Column
+        align="center"
+        justify="center"
+        style={[hasLargeText ? styles.stackedArtwork : styles.artwork, { backgroundColor: colors.mapLand }]}
+      >
         <CourseArtwork outline={race.thumbnail} />
         {race.thumbnail.length === 0 && race.courseDistanceM !== null && (
           <AppText variant="displayLg" color="brandText" fitLength={7}>
@@ -89,4 +98,6 @@ const styles = StyleSheet.create({
   tags: { flexWrap: 'wrap' },
   name: { lineHeight: 29 },
   artwork: { width: '50%' },
+  stackedCard: { flexDirection: 'column-reverse' },
+  stackedArtwork: { height: 148 },
 });

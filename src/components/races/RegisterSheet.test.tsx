@@ -91,3 +91,12 @@ test('keeps the values when the request fails', async () => {
   expect(await screen.findByText('Couldn’t register')).toBeOnTheScreen();
   expect(screen.getByText('3 February 1997')).toBeOnTheScreen();
 });
+
+test('asks before discarding a chosen birth date', async () => {
+  await openRegisterSheet(buildProfile());
+  await pickDateTime('Birth date', '1996-10-11');
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});

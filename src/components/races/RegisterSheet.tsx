@@ -11,7 +11,16 @@ import { useProfile } from '../../hooks/useProfile';
 import { useCategoryPreview, useRegistration } from '../../hooks/useRegistration';
 import { t } from '../../i18n';
 import { formatRaceDates } from '../../i18n/raceLabels';
-import { ActionButton, AppText, BottomSheet, Column, ErrorNotice, ProgressBar, Row } from '../common';
+import {
+  ActionButton,
+  AppText,
+  BottomSheet,
+  Column,
+  ErrorNotice,
+  ProgressBar,
+  Row,
+  useDiscardConfirmation,
+} from '../common';
 import { AthleteFields, athleteFormSchema, isBirthDateError } from './AthleteFields';
 import { CategoryPreviewCard } from './CategoryPreviewCard';
 import { RaceFullNotice } from './RaceStateNotice';
@@ -38,6 +47,7 @@ export function RegisterSheet({ race, onClose }: { race: RaceDetail; onClose: ()
     resolver: zodResolver(athleteFormSchema),
     defaultValues: { birthDate: profile.birthDate ?? undefined, sex: profile.sex ?? undefined },
   });
+  const { requestClose, confirmationSheet } = useDiscardConfirmation(form.formState.isDirty, onClose);
   const athlete = athleteFormSchema.safeParse(useWatch({ control: form.control })).data;
   const previewQuery = useCategoryPreview(race.id, athlete);
   const { mutate: register, isPending, error, variables: submittedAthlete } = useRegistration(race.id, onClose);
@@ -50,7 +60,7 @@ export function RegisterSheet({ race, onClose }: { race: RaceDetail; onClose: ()
     <BottomSheet
       title={t('races.register.title')}
       subtitle={joinDetails(race.name, formatRaceDates(race))}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <FormProvider {...form}>
         <AthleteFields requestError={submitError ?? previewQuery.error} />
@@ -67,6 +77,7 @@ export function RegisterSheet({ race, onClose }: { race: RaceDetail; onClose: ()
         isBusy={isPending}
         onPress={form.handleSubmit((values) => register(values))}
       />
+      {confirmationSheet}
     </BottomSheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AthleteSplits, RaceCheckpoint } from '../../api/generated';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import { formatAthleteDetails, formatResultMetrics } from '../../i18n/rankingLabels';
 import { space } from '../../theme';
@@ -15,13 +16,14 @@ interface AthleteResultCardProps {
 
 export function AthleteResultCard({ splits, checkpoints }: AthleteResultCardProps): ReactElement {
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const { row } = splits;
 
   return (
     <ListCard>
-      <Row gap={12} style={styles.athlete}>
+      <Row gap={12} style={[styles.athlete, hasLargeText && styles.stacked]}>
         <BibTag bib={row.bib} />
-        <Column flex={1}>
+        <Column flex={hasLargeText ? undefined : 1}>
           <AppText variant="heading" numberOfLines={3}>
             {row.name}
           </AppText>
@@ -38,4 +40,5 @@ export function AthleteResultCard({ splits, checkpoints }: AthleteResultCardProp
 
 const styles = StyleSheet.create({
   athlete: { padding: space.cardPadding },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

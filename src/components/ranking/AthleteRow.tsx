@@ -4,15 +4,16 @@ import { memo, type ReactElement } from 'react';
 import type { RaceDetail, RankingRow } from '../../api/generated';
 import { formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../domain/format';
 import { getLivePositionChange, hasRankedTime } from '../../domain/rankingRow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatLastCheckpoint, formatSpokenRow } from '../../i18n/rankingLabels';
-import { createThemedStyles, radius, space } from '../../theme';
+import { createThemedStyles, MAX_FIGURE_FONT_SCALE, radius, space } from '../../theme';
 import { AppText, BibTag, Column, Icon, Row, Touchable } from '../common';
 import { CheckpointBar } from './CheckpointBar';
 import { OwnMark } from './OwnMark';
 import { PositionPlate } from './PositionPlate';
-import { MAX_FIGURE_FONT_SCALE, ROW_GAP, useRankingMetrics } from './rankingMetrics';
+import { ROW_GAP, useRankingMetrics } from './rankingMetrics';
 import { SectionTag } from './SectionTag';
 
 const PINNED_MARGIN = 8;
@@ -58,7 +59,8 @@ export const AthleteRow = memo(function AthleteRow({ race, row, isPinned }: Athl
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
-  const { rowHeight, hasLargeText } = useRankingMetrics();
+  const { rowHeight } = useRankingMetrics();
+  const hasLargeText = useHasLargeText();
   const isOwn = row.bib === race.registration?.bib;
   const spokenRow = formatSpokenRow(row, race.checkpoints, units);
   const progressText = row.isManual ? t('ranking.manual') : formatLastCheckpoint(row, race.checkpoints, units);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { createThemedStyles, space } from '../../theme';
+import { createThemedStyles, MAX_FIGURE_FONT_SCALE, space } from '../../theme';
 import { AppText, Row } from '../common';
 import { POSITION_WIDTH } from './PositionPlate';
 import { BIB_WIDTH, ROW_GAP } from './rankingMetrics';
@@ -13,7 +13,14 @@ export function ColumnHeader(): ReactElement {
   return (
     <Row gap={ROW_GAP} aria-hidden style={styles.header}>
       {COLUMNS.map((column) => (
-        <AppText key={column} variant="label" color="textMuted" numberOfLines={1} style={styles[column]}>
+        <AppText
+          key={column}
+          variant="label"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+          style={styles[column]}
+        >
           {t(`ranking.columns.${column}`)}
         </AppText>
       ))}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
+import { MAX_FIGURE_FONT_SCALE } from '../../theme';
 import { AppText } from '../common';
-import { MAX_FIGURE_FONT_SCALE } from './rankingMetrics';
 
 /** Follows the name of the signed-in athlete. */
 export function OwnMark(): ReactElement {

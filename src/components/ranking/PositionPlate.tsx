@@ -31,7 +31,12 @@ export function PositionPlate({ position, canWinMedal = true }: PositionPlatePro
           />
         </Svg>
       )}
-      <AppText variant="displaySm" color={medalColor ? 'onBrand' : 'textPrimary'} fitLength={DIGIT_COUNT_AT_FULL_SIZE}>
+      <AppText
+        variant="displaySm"
+        color={medalColor ? 'onBrand' : 'textPrimary'}
+        fitLength={DIGIT_COUNT_AT_FULL_SIZE}
+        allowFontScaling={false}
+      >
         {position ?? '–'}
       </AppText>
     </View>

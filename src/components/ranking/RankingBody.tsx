@@ -5,8 +5,8 @@ import type { RaceDetail, RankingSection, RankingView } from '../../api/generate
 import { findEmptyPageReason } from '../../domain/rankingLayout';
 import type { RankingFilter } from '../../hooks/useRankingPaging';
 import type { RankingViewState } from '../../hooks/useRankingView';
-import { space } from '../../theme';
-import { Separator, StaleDataNotice } from '../common';
+import { MAX_COMPACT_FONT_SCALE, space } from '../../theme';
+import { MaxFontScaleContext, Separator, StaleDataNotice } from '../common';
 import { UnsentRunsNotice } from '../running/UnsentRunsNotice';
 import { AthleteRow } from './AthleteRow';
 import { RankingFooter } from './RankingFooter';
@@ -50,14 +50,17 @@ export function RankingBody({ race, mode, filter, ranking, onShowOverall }: Rank
   return (
     <>
       <View style={styles.notices}>
-        <StaleDataNotice error={error} />
-        <UnsentRunsNotice />
+        <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+          <StaleDataNotice error={error} />
+          <UnsentRunsNotice />
+        </MaxFontScaleContext>
       </View>
       {emptyReason ? (
         <EmptyRanking
           raceId={race.id}
           reason={emptyReason}
           onShowOverall={filter.categoryId ? onShowOverall : undefined}
+          onRefresh={ranking.refetch}
         />
       ) : (
         <RankingList

@@ -21,6 +21,7 @@ interface EmptyRankingProps {
   reason: EmptyReason;
   /** Undefined while no category is selected. */
   onShowOverall: (() => void) | undefined;
+  onRefresh: () => Promise<unknown>;
 }
 
 interface RankingErrorProps {
@@ -29,10 +30,10 @@ interface RankingErrorProps {
   refetch: () => unknown;
 }
 
-export function EmptyRanking({ raceId, reason, onShowOverall }: EmptyRankingProps): ReactElement {
+export function EmptyRanking({ raceId, reason, onShowOverall, onRefresh }: EmptyRankingProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <ScreenScroll>
+    <ScreenScroll onRefresh={onRefresh}>
       <StatePanel
         icon={EMPTY_ICONS[reason]}
         title={t(`ranking.empty.${reason}.title`)}

@@ -9,11 +9,10 @@ import { hasRankedTime } from '../../domain/rankingRow';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatSpokenRow } from '../../i18n/rankingLabels';
-import { createThemedStyles, medalColors, radius, space, useTheme } from '../../theme';
+import { createThemedStyles, MAX_FIGURE_FONT_SCALE, medalColors, radius, space, useTheme } from '../../theme';
 import { AppText, Column, Row, Touchable } from '../common';
 import { OwnMark } from './OwnMark';
 import { PositionPlate } from './PositionPlate';
-import { MAX_FIGURE_FONT_SCALE } from './rankingMetrics';
 
 /** Row indexes from left to right. */
 const STEP_ROW_INDEXES = [1, 0, 2];

@@ -1,18 +1,16 @@
 import { useWindowDimensions } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../../theme';
+
 export const ROW_GAP = 8;
 export const BIB_WIDTH = 40;
-/** Times and marks stop growing here, so that a name keeps some width beside them. */
-export const MAX_FIGURE_FONT_SCALE = 1.3;
 
-const MAX_FONT_SCALE = 2;
 const ROW = { padding: 18, textHeight: 38 };
 const SECTION_HEADER = { padding: 34, textHeight: 14 };
 
 interface RankingMetrics {
   rowHeight: number;
   sectionHeaderHeight: number;
-  hasLargeText: boolean;
 }
 
 /** Heights follow from the font scale, so that a list of 10,000 rows needs no measuring. */
@@ -21,6 +19,5 @@ export function useRankingMetrics(): RankingMetrics {
   return {
     rowHeight: Math.ceil(ROW.padding + ROW.textHeight * fontScale),
     sectionHeaderHeight: Math.ceil(SECTION_HEADER.padding + SECTION_HEADER.textHeight * fontScale),
-    hasLargeText: fontScale > MAX_FIGURE_FONT_SCALE,
   };
 }

@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { disqualifyAthleteMutation } from '../../api/generated/@tanstack/react-query.gen';
 import { t } from '../../i18n';
-import { ConfirmationSheet, DiscardChangesSheet, FormTextField } from '../common';
+import { ConfirmationSheet, FormTextField, useDiscardConfirmation } from '../common';
 import type { EntrySheetProps } from './entrySheetProps';
 import { disqualificationFormSchema, MAX_REASON_LENGTH } from './rosterForms';
 
 export function DisqualifySheet({ raceId, entry: { bib, name }, onSaved, onClose }: EntrySheetProps): ReactElement {
   const form = useForm({ resolver: zodResolver(disqualificationFormSchema), defaultValues: { reason: '' } });
   const disqualification = useMutation({ ...disqualifyAthleteMutation(), onSuccess: onSaved });
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const { requestClose, confirmationSheet } = useDiscardConfirmation(form.formState.isDirty, onClose);
   const submitForm = form.handleSubmit((body) => disqualification.mutate({ path: { race_id: raceId, bib }, body }));
 
   return (
@@ -25,7 +25,7 @@ export function DisqualifySheet({ raceId, entry: { bib, name }, onSaved, onClose
       isBusy={disqualification.isPending}
       error={disqualification.error}
       onConfirm={submitForm}
-      onClose={form.formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
+      onClose={requestClose}
     >
       <FormTextField
         control={form.control}
@@ -35,7 +35,7 @@ export function DisqualifySheet({ raceId, entry: { bib, name }, onSaved, onClose
         maxLength={MAX_REASON_LENGTH}
         returnKeyType="done"
       />
-      {isConfirmingClose && <DiscardChangesSheet onConfirm={onClose} onClose={() => setIsConfirmingClose(false)} />}
+      {confirmationSheet}
     </ConfirmationSheet>
   );
 }

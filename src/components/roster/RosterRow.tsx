@@ -6,12 +6,12 @@ import type { RaceCheckpoint, RosterEntry } from '../../api/generated';
 import { formatElapsedTime, joinDetails } from '../../domain/format';
 import { getRosterStatus, type RosterStatus } from '../../domain/roster';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatCheckpointName } from '../../i18n/labels';
 import { space, type Tone } from '../../theme';
 import { AppText, BibTag, Column, Icon, Row, StatusTag, Touchable } from '../common';
-import { useRankingMetrics } from '../ranking/rankingMetrics';
 
 const UPLOAD_AGE_REFRESH_MS = 15_000;
 // A phone in a race uploads every 10 s, so this age means no signal or no battery.
@@ -64,7 +64,7 @@ function LastUploadCaption({
 
 export const RosterRow = memo(function RosterRow({ entry, checkpoints, onOpenMenu }: RosterRowProps): ReactElement {
   const units = useUnits();
-  const { hasLargeText } = useRankingMetrics();
+  const hasLargeText = useHasLargeText();
   const status = getRosterStatus(entry);
   const statusTag = <StatusTag tone={STATUS_TONES[status]} label={t(`organizer.roster.statuses.${status}`)} />;
   const checkpoint =

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import type { NextCheckpoint } from '../../domain/checkpointEstimate';
 import { getCheckpointState, type PassageTimesS } from '../../domain/checkpoints';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
@@ -12,6 +13,7 @@ import { AppText, Column } from '../common';
 import { CheckpointIcon, type CheckpointIconKind } from '../map/CheckpointIcon';
 
 const MAX_VISIBLE_COUNT = 6;
+const LARGE_TEXT_VISIBLE_COUNT = 4;
 const LABEL_COLORS: Partial<Record<CheckpointIconKind, ColorToken>> = { missed: 'warning', next: 'textPrimary' };
 
 interface CheckpointStripProps {
@@ -41,8 +43,9 @@ export function CheckpointStrip(props: CheckpointStripProps): ReactElement {
   const { width, onLayout } = useLayoutSize();
   const scrollView = useRef<ScrollView>(null);
 
+  const visibleCount = useHasLargeText() ? LARGE_TEXT_VISIBLE_COUNT : MAX_VISIBLE_COUNT;
   // Half a cell at the edge shows that the strip scrolls.
-  const cellWidth = width / (checkpoints.length > MAX_VISIBLE_COUNT ? MAX_VISIBLE_COUNT - 0.5 : checkpoints.length);
+  const cellWidth = width / (checkpoints.length > visibleCount ? visibleCount - 0.5 : checkpoints.length);
   const legCount = checkpoints.length - 1;
   const nextOrder = nextCheckpoint?.order ?? passageTimesS?.length ?? 0;
   const coveredLegCount = Math.min(legCount, Math.max(0, nextOrder - 1 + (nextCheckpoint?.legFraction ?? 0)));

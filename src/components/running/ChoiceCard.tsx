@@ -24,7 +24,7 @@ export function ChoiceCard(props: ChoiceCardProps): ReactElement {
       role="radio"
       aria-checked={isSelected}
       aria-label={`${title}, ${subtitle}`}
-      onPress={() => props.onSelect()}
+      onPress={props.onSelect}
       style={[styles.card, isSelected && styles.selected, Boolean(header) && styles.panel]}
     >
       {header}

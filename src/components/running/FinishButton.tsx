@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { t } from '../../i18n';
-import { createThemedStyles, durationMs, radius, useTheme } from '../../theme';
+import { createThemedStyles, durationMs, MAX_COMPACT_FONT_SCALE, radius, useTheme } from '../../theme';
 import { AppText, Column, ConfirmationSheet, Icon } from '../common';
 
 const RING_WIDTH = 4;
@@ -88,7 +88,7 @@ export function FinishButton({ size, onFinish }: FinishButtonProps): ReactElemen
           <Icon name="stop" size={32} />
         </View>
       </Pressable>
-      <AppText aria-hidden variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText aria-hidden variant="captionStrong" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t(isPressed ? 'run.live.keepHolding' : 'run.live.holdToFinish')}
       </AppText>
       {isConfirming && (

@@ -8,7 +8,7 @@ import { useUnits } from '../../hooks/useProfile';
 import { useRunStore } from '../../hooks/useRunStore';
 import { t } from '../../i18n';
 import { formatSpokenDuration } from '../../i18n/labels';
-import { type ColorToken, createThemedStyles } from '../../theme';
+import { type ColorToken, createThemedStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { AppText, Column, Row } from '../common';
 
 // Well under a second, so that the clock never appears to skip one.
@@ -28,7 +28,7 @@ function LiveMetric({ label, value, unit, spokenValue = `${value} ${unit}`, colo
   const styles = useStyles();
   return (
     <Column accessible aria-label={`${label} ${spokenValue}`} flex={1} align="center">
-      <AppText variant="label" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText variant="label" color="textMuted" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </AppText>
       <AppText
@@ -39,7 +39,7 @@ function LiveMetric({ label, value, unit, spokenValue = `${value} ${unit}`, colo
       >
         {value}
       </AppText>
-      <AppText variant="footnote" color="textMuted" maxFontSizeMultiplier={1.4}>
+      <AppText variant="footnote" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {unit}
       </AppText>
     </Column>

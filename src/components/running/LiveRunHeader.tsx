@@ -6,7 +6,7 @@ import { MAX_ACCURACY_M } from '../../domain/trackFilter';
 import { useRunStore } from '../../hooks/useRunStore';
 import { t } from '../../i18n';
 import { formatTargetName } from '../../i18n/runLabels';
-import { type ColorToken, createThemedStyles, radius } from '../../theme';
+import { type ColorToken, createThemedStyles, MAX_COMPACT_FONT_SCALE, radius } from '../../theme';
 import { AppText, BibTag, Icon, IconButton, Row } from '../common';
 import { WithdrawConsentSheet } from '../profile/WithdrawConsentSheet';
 
@@ -30,7 +30,7 @@ export function LiveRunHeader({ target, isGpsLost }: LiveRunHeaderProps): ReactE
     <Row gap={8}>
       <Row gap={6} style={styles.signal}>
         <Icon name="ellipse" size={9} color={signal.color} />
-        <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {signal.text}
         </AppText>
       </Row>

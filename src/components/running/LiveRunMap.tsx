@@ -4,7 +4,7 @@ import { buildCheckpointMarkers, type MapMarker } from '../../domain/mapMarkers'
 import { useRunStore } from '../../hooks/useRunStore';
 import { t } from '../../i18n';
 import type { ActiveRun, RunStoreState } from '../../stores/runStore';
-import { createThemedStyles, darkColors, radius } from '../../theme';
+import { createThemedStyles, darkColors, MAX_COMPACT_FONT_SCALE, radius } from '../../theme';
 import { AppText, Icon, Row } from '../common';
 import { CourseMap } from '../map/CourseMap';
 
@@ -48,7 +48,7 @@ export function LiveRunMap({ isPaused, isGpsLost }: { isPaused: boolean; isGpsLo
       {isPaused && (
         <Row gap={6} style={styles.pausedTag}>
           <Icon name="pause" size={14} color="onBrand" />
-          <AppText variant="captionStrong" color="onBrand">
+          <AppText variant="captionStrong" color="onBrand" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('run.live.paused')}
           </AppText>
         </Row>

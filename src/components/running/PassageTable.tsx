@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findLeg, getCheckpointState, type PassageTimesS } from '../../domain/checkpoints';
-import { formatElapsedTime } from '../../domain/format';
+import { formatElapsedTime, joinDetails } from '../../domain/format';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { type CheckpointDistance, formatCheckpointName, formatOrdinal, formatSpokenDuration } from '../../i18n/labels';
@@ -30,9 +31,38 @@ function getIconKind({ checkpoints, passageTimesS, order }: PassageRowProps): Ch
   return state === 'passed' && order === checkpoints.length - 1 ? 'finish' : state;
 }
 
+/** Replaces the columns under large text, so each figure carries its own label. */
+function StackedFigures({
+  timeS,
+  splitS,
+  position,
+}: {
+  timeS: number;
+  splitS?: number;
+  position?: number | null;
+}): ReactElement {
+  const details = joinDetails(
+    splitS !== undefined && `${t('common.passages.split')} ${formatElapsedTime(splitS)}`,
+    position != null && formatOrdinal(position),
+  );
+  return (
+    <>
+      <AppText variant="metricSm" style={styles.stackedTime}>
+        {formatElapsedTime(timeS)}
+      </AppText>
+      {details ? (
+        <AppText variant="caption" color="textMuted" style={styles.stackedDetails}>
+          {details}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
 function PassageRow(props: PassageRowProps): ReactElement {
   const { checkpoints, passageTimesS, positions, order, timeWidth } = props;
   const units = useUnits();
+  const hasLargeText = useHasLargeText();
   const name = formatCheckpointName(checkpoints, order, units);
   const timeS = passageTimesS[order];
   const position = positions?.[order];
@@ -57,10 +87,10 @@ function PassageRow(props: PassageRowProps): ReactElement {
             {t('common.passages.from', { checkpoint: formatCheckpointName(checkpoints, leg.fromOrder, units) })}
           </AppText>
         )}
+        {hasLargeText && timeS != null && <StackedFigures timeS={timeS} splitS={leg?.splitS} position={position} />}
       </Row>
-      {isMissed ? (
-        <StatusTag tone="warning" label={absenceText} />
-      ) : (
+      {isMissed && <StatusTag tone="warning" label={absenceText} />}
+      {!isMissed && !hasLargeText && (
         <>
           {positions && (
             <AppText variant="caption" color="textMuted" style={styles.rank}>
@@ -79,27 +109,34 @@ function PassageRow(props: PassageRowProps): ReactElement {
   );
 }
 
+function TableHeader({ hasRank, timeWidth }: { hasRank: boolean; timeWidth: number }): ReactElement {
+  return (
+    <Row gap={8} aria-hidden style={[styles.row, styles.header]}>
+      <AppText variant="label" color="textMuted" numberOfLines={1} style={styles.nameHeader}>
+        {t('common.passages.checkpoint')}
+      </AppText>
+      {hasRank && (
+        <AppText variant="label" color="textMuted" style={styles.rank}>
+          {t('common.passages.rank')}
+        </AppText>
+      )}
+      <AppText variant="label" color="textMuted" style={styles.split}>
+        {t('common.passages.split')}
+      </AppText>
+      <AppText variant="label" color="textMuted" align="right" style={{ minWidth: timeWidth }}>
+        {t('common.passages.time')}
+      </AppText>
+    </Row>
+  );
+}
+
 export function PassageTable(props: PassageTableProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const hasHours = (props.passageTimesS.at(-1) ?? 0) >= 3600;
   const timeWidth = hasHours ? 78 : 56;
   return (
     <ListCard>
-      <Row gap={8} aria-hidden style={[styles.row, styles.header]}>
-        <AppText variant="label" color="textMuted" numberOfLines={1} style={styles.nameHeader}>
-          {t('common.passages.checkpoint')}
-        </AppText>
-        {props.positions && (
-          <AppText variant="label" color="textMuted" style={styles.rank}>
-            {t('common.passages.rank')}
-          </AppText>
-        )}
-        <AppText variant="label" color="textMuted" style={styles.split}>
-          {t('common.passages.split')}
-        </AppText>
-        <AppText variant="label" color="textMuted" align="right" style={{ minWidth: timeWidth }}>
-          {t('common.passages.time')}
-        </AppText>
-      </Row>
+      {!hasLargeText && <TableHeader hasRank={props.positions !== undefined} timeWidth={timeWidth} />}
       {props.checkpoints.map((_, order) => (
         <PassageRow key={order} {...props} order={order} timeWidth={timeWidth} />
       ))}
@@ -112,6 +149,8 @@ const styles = StyleSheet.create({
   header: { minHeight: 32 },
   nameHeader: { flex: 1 },
   name: { flexWrap: 'wrap', columnGap: 6, marginLeft: 4 },
+  stackedTime: { marginLeft: 'auto' },
+  stackedDetails: { width: '100%' },
   rank: { minWidth: 36, textAlign: 'right' },
   split: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { t } from '../../i18n';
-import { createThemedStyles, radius } from '../../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, radius } from '../../theme';
 import { AppText, Column, Icon, Row, Touchable } from '../common';
 import { FinishButton } from './FinishButton';
 
@@ -23,12 +23,12 @@ export function RunControls({ isPaused, onTogglePause, onFinish }: RunControlsPr
       <Column gap={4} align="center" flex={1}>
         <Touchable
           aria-label={pauseLabel}
-          onPress={() => onTogglePause()}
+          onPress={onTogglePause}
           style={[styles.pauseButton, { width: pauseSize, height: pauseSize }]}
         >
           <Icon name={isPaused ? 'play' : 'pause'} size={32} color="onBrand" />
         </Touchable>
-        <AppText aria-hidden variant="captionStrong" maxFontSizeMultiplier={1.4}>
+        <AppText aria-hidden variant="captionStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {pauseLabel}
         </AppText>
       </Column>

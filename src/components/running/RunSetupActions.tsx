@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { t } from '../../i18n';
-import { space } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, space } from '../../theme';
 import { AppText, Column, IconDisc, type IconName, Row, Touchable } from '../common';
 import { StartButton } from './StartButton';
 
@@ -23,9 +23,9 @@ interface RunSetupActionsProps {
 
 function ShortcutButton({ icon, label, onPress }: ShortcutButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.shortcut}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
       <IconDisc icon={icon} size={48} />
-      <AppText variant="footnote" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText variant="footnote" color="textMuted" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>
@@ -46,7 +46,7 @@ export function RunSetupActions(props: RunSetupActionsProps): ReactElement {
         />
         <ShortcutButton icon="keypad-outline" label={t('common.joinByCode')} onPress={props.onJoinByCode} />
       </Row>
-      <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t('run.setup.locationOff')}
       </AppText>
     </Column>

@@ -24,7 +24,7 @@ export function StartButton({ label, isDisabled = false, isBusy = false, onPress
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isDisabled ? styles.disabled : styles.enabled, { width: size, height: size }]}
     >
       {isBusy ? (

@@ -4,7 +4,7 @@ import { formatDistanceWithUnit } from '../../domain/format';
 import { useUnits } from '../../hooks/useProfile';
 import { useWeekDistanceM } from '../../hooks/useProgress';
 import { t } from '../../i18n';
-import { createThemedStyles, MIN_TARGET_SIZE, radius } from '../../theme';
+import { createThemedStyles, MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE, radius } from '../../theme';
 import { AppText, Icon, Touchable } from '../common';
 
 const PILL_HEIGHT = 36;
@@ -16,14 +16,9 @@ export function WeekDistancePill({ onPress }: { onPress: () => void }): ReactEle
   if (distanceM === undefined) return null;
   const label = t('run.setup.weekDistance', { distance: formatDistanceWithUnit(distanceM, units, 1) });
   return (
-    <Touchable
-      aria-label={label}
-      hitSlop={(MIN_TARGET_SIZE - PILL_HEIGHT) / 2}
-      onPress={() => onPress()}
-      style={styles.pill}
-    >
+    <Touchable aria-label={label} hitSlop={(MIN_TARGET_SIZE - PILL_HEIGHT) / 2} onPress={onPress} style={styles.pill}>
       <Icon name="stats-chart" size={14} color="brandStroke" />
-      <AppText variant="captionStrong" maxFontSizeMultiplier={1.4}>
+      <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>

@@ -87,3 +87,12 @@ test('refuses a short new password', async () => {
 
   expect(await screen.findByText('Use 8 to 128 characters.')).toBeVisible();
 });
+
+test('asks before discarding a partly typed code', async () => {
+  await requestCode();
+  await fillField('Code', '123');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});

@@ -12,6 +12,7 @@ import { BusyNotice } from '../../components/auth/BusyNotice';
 import { codeSchema, newPasswordSchema } from '../../components/auth/fieldSchemas';
 import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
 import { ActionButton, CodeInput, ErrorNotice } from '../../components/common';
+import { DiscardChangesGuard } from '../../components/common/DiscardChangesGuard';
 import { useBusyRetry } from '../../hooks/useBusyRetry';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
@@ -26,7 +27,7 @@ const passwordResetSchema = z.object({ code: codeSchema, password: newPasswordSc
 export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): ReactElement {
   const { verificationId, email, isPasswordReset } = route.params;
   const { session } = useServices();
-  const { control, handleSubmit, setFocus, resetField } = useForm({
+  const { control, formState, handleSubmit, setFocus, resetField } = useForm({
     resolver: zodResolver(isPasswordReset ? passwordResetSchema : signInSchema),
     defaultValues: { code: '', password: '' },
   });
@@ -90,6 +91,7 @@ export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): React
         onPress={submitForm}
       />
       <ResendCodeButton verificationId={verificationId} onSent={clearCode} />
+      <DiscardChangesGuard hasUnsavedChanges={formState.isDirty} />
     </AuthPage>
   );
 }

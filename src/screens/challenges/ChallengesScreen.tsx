@@ -5,8 +5,8 @@ import {
   ActionButton,
   QueryContent,
   Screen,
-  ScreenScroll,
   SkeletonHeadlineCard,
+  TabScroll,
   TabTitleBar,
 } from '../../components/common';
 import { useChallenges } from '../../hooks/useChallenges';
@@ -40,11 +40,11 @@ export function ChallengesScreen({ navigation }: TabScreenProps<'Challenges'>): 
           />
         }
       />
-      <ScreenScroll onRefresh={query.refetch}>
+      <TabScroll onRefresh={query.refetch}>
         <QueryContent query={query} errorTitle={t('challenges.loadFailed')} skeleton={SKELETON}>
           {(challenges) => <ChallengeList challenges={challenges} />}
         </QueryContent>
-      </ScreenScroll>
+      </TabScroll>
     </Screen>
   );
 }

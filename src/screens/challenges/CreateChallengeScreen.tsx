@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,13 +14,13 @@ import {
   ActionFooter,
   ChoiceChips,
   Column,
-  DiscardChangesSheet,
   ErrorNotice,
   FormTextField,
   Screen,
   ScreenScroll,
   TopBar,
 } from '../../components/common';
+import { DiscardChangesGuard } from '../../components/common/DiscardChangesGuard';
 import { splitSaveError } from '../../components/common/formFields';
 import { buildPresetDates } from '../../domain/challengeForm';
 import type { ChallengeDates } from '../../domain/challenges';
@@ -46,10 +45,7 @@ export function CreateChallengeScreen({ navigation }: StackScreenProps<'CreateCh
   const creation = useMutation(createChallengeMutation());
   const { fieldError, formError } = splitSaveError(creation.error, ['challenge_too_long']);
 
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !creation.isSuccess, ({ data }) => setBlockedAction(data.action));
-
-  // An effect, because onSuccess would navigate before the render that turns usePreventRemove off.
+  // An effect, because onSuccess would navigate before the render that turns DiscardChangesGuard off.
   useEffect(() => {
     if (creation.data) navigation.replace('ChallengeDetail', { challengeId: creation.data.id });
   }, [creation.data, navigation]);
@@ -107,12 +103,7 @@ export function CreateChallengeScreen({ navigation }: StackScreenProps<'CreateCh
           onPress={handleSubmit((body) => creation.mutate({ body }))}
         />
       </ActionFooter>
-      {blockedAction && (
-        <DiscardChangesSheet
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardChangesGuard hasUnsavedChanges={formState.isDirty && !creation.isSuccess} />
     </Screen>
   );
 }

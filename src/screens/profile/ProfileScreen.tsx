@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Screen, ScreenScroll, TabTitleBar } from '../../components/common';
+import { Screen, TabScroll, TabTitleBar } from '../../components/common';
 import { AccountSection } from '../../components/profile/AccountSection';
 import { PreferencesSection } from '../../components/profile/PreferencesSection';
 import { PrivacySection } from '../../components/profile/PrivacySection';
@@ -12,12 +12,12 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen isTabRoot>
       <TabTitleBar title={t('common.tabs.Profile')} />
-      <ScreenScroll contentContainerStyle={{ gap: space.sectionGap }}>
+      <TabScroll contentContainerStyle={{ gap: space.sectionGap }}>
         <ProfileHeader />
         <PreferencesSection />
         <PrivacySection />
         <AccountSection />
-      </ScreenScroll>
+      </TabScroll>
     </Screen>
   );
 }

@@ -6,8 +6,8 @@ import {
   IconButton,
   QueryContent,
   Screen,
-  ScreenScroll,
   SkeletonSection,
+  TabScroll,
   TabTitleBar,
   TextField,
 } from '../../components/common';
@@ -77,11 +77,11 @@ export function RacesScreen({ navigation }: TabScreenProps<'Races'>): ReactEleme
         />
       </View>
       {searchText ? (
-        <ScreenScroll key="search" keyboardDismissMode="on-drag">
+        <TabScroll key="search" keyboardDismissMode="on-drag">
           <RaceSearchResults text={searchText} nowMs={nowMs} />
-        </ScreenScroll>
+        </TabScroll>
       ) : (
-        <ScreenScroll key="lists" onRefresh={listsQuery.refetch}>
+        <TabScroll key="lists" onRefresh={listsQuery.refetch}>
           <QueryContent query={listsQuery} errorTitle={t('races.list.loadFailed')} skeleton={SKELETON}>
             {(lists) =>
               listsQuery.isEmpty ? (
@@ -94,7 +94,7 @@ export function RacesScreen({ navigation }: TabScreenProps<'Races'>): ReactEleme
               )
             }
           </QueryContent>
-        </ScreenScroll>
+        </TabScroll>
       )}
     </Screen>
   );

@@ -2,14 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  QueryContent,
-  Screen,
-  ScreenScroll,
-  SegmentedControl,
-  SkeletonBlock,
-  TabTitleBar,
-} from '../../components/common';
+import { QueryContent, Screen, SegmentedControl, SkeletonBlock, TabScroll, TabTitleBar } from '../../components/common';
 import { ChallengeChoices } from '../../components/running/ChallengeChoices';
 import { FreeRunChoice } from '../../components/running/FreeRunChoice';
 import { PermissionSheet } from '../../components/running/PermissionSheet';
@@ -55,7 +48,7 @@ export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): Re
         title={t('common.tabs.Run')}
         trailing={<WeekDistancePill onPress={() => navigation.navigate('Progress')} />}
       />
-      <ScreenScroll onRefresh={selection.refetchChoices} contentContainerStyle={styles.content}>
+      <TabScroll onRefresh={selection.refetchChoices} contentContainerStyle={styles.content}>
         <SegmentedControl
           label={t('run.setup.kind')}
           options={RUN_KINDS.map((value) => ({ value, label: t(`run.kinds.${value}`) }))}
@@ -91,7 +84,7 @@ export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): Re
             )}
           </ChoiceContent>
         )}
-      </ScreenScroll>
+      </TabScroll>
       <RunSetupActions
         canStart={plan !== null}
         isStarting={isPreparing}
