@@ -8,8 +8,8 @@ import { getRankingStatus, type RankingStatus } from '../../domain/rankingStatus
 import { useSystemTimeMs } from '../../hooks/useSystemTimeMs';
 import { t } from '../../i18n';
 import { formatDataAge } from '../../i18n/rankingLabels';
-import { space } from '../../theme';
-import { AppText, Row, StatusTag, TextLink } from '../common';
+import { MAX_COMPACT_FONT_SCALE, space } from '../../theme';
+import { AppText, MaxFontScaleContext, Row, StatusTag, TextLink } from '../common';
 import { STATUS_TAGS } from './rankingTones';
 
 interface StatusLineProps {
@@ -20,13 +20,15 @@ interface StatusLineProps {
 
 function StatusLine({ status, text, children }: StatusLineProps): ReactElement {
   return (
-    <Row gap={8} style={styles.line}>
-      <StatusTag {...STATUS_TAGS[status]} label={t(`ranking.statuses.${status}`)} />
-      <AppText variant="captionStrong" style={styles.text}>
-        {text}
-      </AppText>
-      {children}
-    </Row>
+    <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+      <Row gap={8} style={styles.line}>
+        <StatusTag {...STATUS_TAGS[status]} label={t(`ranking.statuses.${status}`)} />
+        <AppText variant="captionStrong" style={styles.text}>
+          {text}
+        </AppText>
+        {children}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 
@@ -82,7 +84,7 @@ export function ResultsStatusLine({ raceId, summary }: { raceId: string; summary
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: space.gutter, paddingVertical: 4 },
-  text: { flex: 1 },
+  line: { flexWrap: 'wrap', paddingHorizontal: space.gutter, paddingVertical: 4 },
+  text: { flexGrow: 1 },
   age: { fontVariant: ['tabular-nums'] },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   IconButton,
+  MaxFontScaleContext,
   QueryContent,
   Screen,
   ScreenScroll,
@@ -16,7 +17,7 @@ import { joinDetails } from '../../domain/format';
 import { type RaceWithRoster, useRoster } from '../../hooks/useRoster';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
-import { space } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, space } from '../../theme';
 
 function formatSubtitle({ race, entries }: RaceWithRoster): string {
   const counts = { registrationCount: entries.length, athleteLimit: race.effectiveAthleteLimit };
@@ -56,7 +57,9 @@ export function RegistrationsScreen({ route }: StackScreenProps<'Registrations'>
       />
       {query.error && (
         <View style={styles.headerItem}>
-          <StaleDataNotice error={query.error} />
+          <MaxFontScaleContext value={MAX_COMPACT_FONT_SCALE}>
+            <StaleDataNotice error={query.error} />
+          </MaxFontScaleContext>
         </View>
       )}
       {isSearching && (

@@ -109,11 +109,11 @@ test('follows the page around the visible rows of 10,000 athletes', async () => 
   const rows = Array.from({ length: 10_000 }, (_, index) => buildRankingRow({ bib: index + 1, position: index + 1 }));
   await renderRanking('LiveRanking', () => buildRankingView(rows));
 
-  // Jest's font scale is 2, so a row is 94 points high and row 3,000 starts at 282,000.
+  // A row is 56 points high, so row 3,000 starts at 168,000.
   fireEvent.scroll(await screen.findByRole('button', { name: /^1st/ }), {
     nativeEvent: {
-      contentOffset: { x: 0, y: 282_000 },
-      contentSize: { width: 390, height: 940_000 },
+      contentOffset: { x: 0, y: 168_000 },
+      contentSize: { width: 390, height: 560_000 },
       layoutMeasurement: { width: 390, height: 560 },
     },
   });
