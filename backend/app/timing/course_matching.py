@@ -22,13 +22,15 @@ MAX_EXCESS_COST_M = 150
 # Disagreement within the GPS error costs nothing.
 FREE_OFFSET_M = 20
 FREE_ADVANCE_ERROR_M = 10
-MAX_STOP_DRIFT_M = 20
+MAX_STOP_DRIFT_M = 16
 
 # At the largest offset that still matches, a step must not cost more than one off the course.
 OFFSET_WEIGHT = 1.5
 OFF_COURSE_COST_M = 45
 GAP_ESTIMATE_WEIGHT = 0.1
-STOP_DISPLACEMENT_WEIGHT = 2
+# A gap with more displacement is more likely a lap, but the stop stays close enough in cost to raise a flag.
+DISPLACED_STOP_COST_M = 45
+STOP_DISPLACEMENT_WEIGHT = 1
 BACKWARD_GAP_COST_M = 150
 
 
@@ -110,8 +112,10 @@ def _calculate_gap_cost_m(advance_m: float, movement: Movement) -> float:
     """During a gap the runner either kept running or stood still, which stops some devices from reporting."""
     estimate_m, displacement_m = movement.estimated_distance_m, movement.displacement_m
     running_cost_m = abs(advance_m - estimate_m) + GAP_ESTIMATE_WEIGHT * estimate_m
-    excess_drift_m = max(0, displacement_m - MAX_STOP_DRIFT_M)
-    stop_cost_m = abs(abs(advance_m) - displacement_m) + STOP_DISPLACEMENT_WEIGHT * excess_drift_m
+    stop_cost_m = abs(abs(advance_m) - displacement_m)
+    if displacement_m <= MAX_STOP_DRIFT_M:
+        return min(running_cost_m, stop_cost_m)
+    stop_cost_m += DISPLACED_STOP_COST_M + STOP_DISPLACEMENT_WEIGHT * displacement_m
     # A runner who reappears further back has more likely run most of a lap than walked backward.
-    is_backward = advance_m < -MAX_STOP_DRIFT_M and excess_drift_m > 0
+    is_backward = advance_m < -MAX_STOP_DRIFT_M
     return min(running_cost_m, stop_cost_m) + (BACKWARD_GAP_COST_M if is_backward else 0)

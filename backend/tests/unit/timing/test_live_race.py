@@ -89,6 +89,10 @@ def test_gap_just_short_of_a_lap_is_not_a_stop():
     assert (timing.race_time_s, timing.review_flags) == (493, [])
 
 
+def test_gap_that_ends_20_m_past_a_whole_lap_counts_the_lap():
+    assert time_run(TRACK_2K, remove_points(run_path(TRACK_2K_POINTS), 300, 404)).race_time_s == 493
+
+
 def test_gap_around_turnaround_is_not_a_stop():
     points = remove_points(run_meridian(0, 2500, 0), 590, 660)
 
