@@ -60,3 +60,16 @@ test.each([
 
   expect(await AsyncStorage.getAllKeys()).toEqual(expectedKeys);
 });
+
+test('does not store the error of a failed refetch, which holds the token', async () => {
+  const queryClient = createQueryClient();
+  const persistence = await startQueryPersistence(queryClient, 'user-1');
+  const options = { ...PERSISTED_QUERY_OPTIONS, queryKey: ['races'], queryFn: async () => [], retry: false };
+  await queryClient.prefetchQuery(options);
+  await queryClient.prefetchQuery({ ...options, queryFn: () => Promise.reject({ token: 'secret-token' }) });
+
+  await queryClient.prefetchQuery({ ...options, queryKey: ['challenges'] });
+  await persistence.stopSaving();
+
+  expect(await AsyncStorage.getItem('queries:user-1')).not.toContain('secret-token');
+});

@@ -1,5 +1,11 @@
 import { buildChallenge } from '../../tests/activityBuilders';
-import { calculateCompletedFraction, calculateDailyDistanceM, getChallengeStatus, sortChallenges } from './challenges';
+import {
+  calculateCompletedFraction,
+  calculateDailyDistanceM,
+  getChallengeStatus,
+  isChallengeOpen,
+  sortChallenges,
+} from './challenges';
 
 test.each([
   ['2026-09-30', 0, 'upcoming'],
@@ -36,4 +42,13 @@ test('lists the active challenge that ends first, then upcoming and past ones', 
   const ids = sortChallenges(challenges, '2026-10-10').map(({ id }) => id);
 
   expect(ids).toEqual(['active-early', 'active-late', 'upcoming', 'completed', 'ended']);
+});
+
+test.each([
+  ['2026-09-30', false],
+  ['2026-10-01', true],
+  ['2026-10-31', true],
+  ['2026-11-01', false],
+])('a run on %s counts toward October’s challenge: %s', (today, expected) => {
+  expect(isChallengeOpen(buildChallenge(), today)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { buildRegistration, TEST_TIME_MS } from '../../tests/builders';
 import { buildRegisteredRace } from '../../tests/runScreens';
-import { listRacesForSubmission, listRacesToRun } from './raceChoices';
+import { hasLiveRaceToRun, listRacesForSubmission, listRacesToRun } from './raceChoices';
 
 // The window is 8:00 to 10:00.
 const RACE = { ...buildRegisteredRace(), thumbnail: [] };
@@ -26,4 +26,12 @@ test.each([
   ['import', '07:59:59', 0],
 ] as const)('a %s run from %s can be submitted to %d race', (source, time, expectedCount) => {
   expect(listRacesForSubmission([RACE], { source, startedAt: `2026-10-10T${time}Z` })).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['live', 'dnf', true],
+  ['live', 'finished', false],
+  ['virtual', 'registered', false],
+] as const)('a %s race with status %s expects the runner at a start line: %s', (mode, status, expected) => {
+  expect(hasLiveRaceToRun([buildRegisteredRace({ mode, registration: buildRegistration({ status }) })])).toBe(expected);
 });

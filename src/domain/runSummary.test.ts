@@ -1,5 +1,5 @@
 import { buildRunDetail, buildRunRace } from '../../tests/runScreens';
-import { findBestSplitPace, getHeadlineFigures, listSummaryActions } from './runSummary';
+import { findBestSplitPace, getHeadlineFigures, isResultLocked, listSummaryActions } from './runSummary';
 
 const AFTER_RUN = { isJustFinished: true, canSubmit: true };
 const FROM_HISTORY = { isJustFinished: false, canSubmit: true };
@@ -34,4 +34,13 @@ test.each([
   ['an expired free run', { isTrackExpired: true }, ['sticker', 'discard']],
 ] as const)('lists the actions of %s in history', (_description, overrides, expected) => {
   expect(listSummaryActions(buildRunDetail(overrides), FROM_HISTORY)).toEqual(expected);
+});
+
+test.each([
+  [{}, false],
+  [{ raceStatus: 'closed' }, true],
+  [{ status: 'dq' }, true],
+  [{ isManual: true }, true],
+] as const)('only the organizer can change a result with %j: %s', (overrides, expected) => {
+  expect(isResultLocked(buildRunRace(overrides))).toBe(expected);
 });
