@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { buildProfile, buildRace } from '../../tests/builders';
 import { createRaceEnvironment } from '../../tests/raceEnvironment';
 import { pressButton } from '../../tests/renderApp';
+import { startRun } from '../../tests/runner';
 import type { Profile } from '../api/generated';
 import { AppNavigator } from './AppNavigator';
 import { AppProviders } from './AppProviders';
@@ -18,7 +19,8 @@ const RACE_SUBTITLE = 'Live race · Code CANA5K';
 async function launchApp(profile: Profile | null, initialUrl: string | null) {
   jest.mocked(Linking.addEventListener).mockClear();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl);
-  const { services } = await createRaceEnvironment([buildRace()], profile);
+  const environment = await createRaceEnvironment([buildRace()], profile);
+  const { services } = environment;
   render(
     <AppProviders services={services}>
       <AppNavigator linking={linking} />
@@ -29,6 +31,7 @@ async function launchApp(profile: Profile | null, initialUrl: string | null) {
   return {
     signIn: () => act(() => services.session.startSession({ token: 'token', user: buildProfile() })),
     signOut: () => act(() => services.session.endSession()),
+    startFreeRun: () => act(() => startRun(environment)),
   };
 }
 
@@ -71,4 +74,15 @@ test('a link does not open again at the next sign-in', async () => {
 
   expect(await screen.findByText('Challenges')).toBeOnTheScreen();
   expect(screen.queryByText(RACE_SUBTITLE)).toBeNull();
+});
+
+test('a link that arrives during a run leads back to the run', async () => {
+  const { startFreeRun } = await launchApp(buildProfile(), null);
+  await startFreeRun();
+  await receiveLink(JOIN_URL);
+  await screen.findByText(RACE_SUBTITLE);
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 });
