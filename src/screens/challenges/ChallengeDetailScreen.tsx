@@ -47,7 +47,7 @@ export function ChallengeDetailScreen({ navigation, route }: StackScreenProps<'C
   const storedSummary = useChallenges().data?.find(({ id }) => id === challengeId);
   const summary = detail ?? storedSummary;
 
-  if (!detail && parseApiFailure(error).code === 'challenge_not_found') {
+  if (parseApiFailure(error).code === 'challenge_not_found') {
     return (
       <Screen>
         <TopBar title={t('challenges.detail.title')} />

@@ -142,3 +142,15 @@ describe('detail', () => {
     expect(await screen.findByText('Take on a challenge')).toBeOnTheScreen();
   });
 });
+
+test('hides a loaded challenge that the user has left on another phone', async () => {
+  const environment = await createTestEnvironment();
+  addChallengeRoutes(environment.api, [buildChallenge()]);
+  await renderApp(environment, 'ChallengeDetail', { challengeId: 'challenge-1' });
+  await screen.findByText('Leaderboard');
+
+  addChallengeRoutes(environment.api, []);
+  await act(() => environment.services.queryClient.refetchQueries());
+
+  expect(await screen.findByText('You’re not in this challenge')).toBeOnTheScreen();
+});
