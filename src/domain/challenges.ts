@@ -3,16 +3,13 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import type { ChallengeSummary } from '../api/generated';
-import { METERS_PER_UNIT } from './units';
+import { DISTANCE_TOLERANCE_M, METERS_PER_UNIT } from './units';
 
 export type ChallengeStatus = 'upcoming' | 'active' | 'completed' | 'ended';
 
 export type ChallengeDates = Pick<ChallengeSummary, 'startDate' | 'endDate'>;
 
 type ChallengeTotals = Pick<ChallengeSummary, 'targetKm' | 'accumulatedKm'>;
-
-// Absorbs floating-point error in a sum that equals the target.
-const TARGET_TOLERANCE_M = 0.001;
 
 export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
@@ -25,7 +22,7 @@ export function isChallengeOpen({ startDate, endDate }: ChallengeDates, today: s
 
 export function calculateRemainingDistanceM({ targetKm, accumulatedKm }: ChallengeTotals): number {
   const remainingM = (targetKm - accumulatedKm) * METERS_PER_UNIT.km;
-  return remainingM > TARGET_TOLERANCE_M ? remainingM : 0;
+  return remainingM > DISTANCE_TOLERANCE_M ? remainingM : 0;
 }
 
 /** Returns a value from 0 to 1. */

@@ -2,8 +2,8 @@ import type { Coordinate } from './geo';
 import { MAX_ACCURACY_M, type TrackPoint } from './trackFilter';
 
 // The precision at which the server stores coordinates, so that both sides measure the same track.
-export const COORDINATE_DECIMAL_COUNT = 7;
-export const ACCURACY_DECIMAL_COUNT = 1;
+const COORDINATE_DECIMAL_COUNT = 7;
+const ACCURACY_DECIMAL_COUNT = 1;
 
 /** One position reading of the phone. */
 export interface Fix extends Coordinate {
@@ -23,17 +23,27 @@ export interface RecordedPoint extends TrackPoint {
   isMocked: boolean;
 }
 
+export function isValidCoordinate({ lat, lon }: Coordinate): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+export function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
+  return { lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)), lon: Number(lon.toFixed(COORDINATE_DECIMAL_COUNT)) };
+}
+
+export function roundAccuracyM(accuracyM: number): number {
+  return Number(accuracyM.toFixed(ACCURACY_DECIMAL_COUNT));
+}
+
 export function isAccurateFix(fix: Fix): fix is AccurateFix {
-  const isValidCoordinate = Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180;
-  return isValidCoordinate && fix.accuracyM !== null && fix.accuracyM <= MAX_ACCURACY_M;
+  return isValidCoordinate(fix) && fix.accuracyM !== null && fix.accuracyM <= MAX_ACCURACY_M;
 }
 
 export function convertToPoint(fix: AccurateFix, startedAtMs: number): RecordedPoint {
   return {
     timeMs: fix.timestampMs - startedAtMs,
-    lat: Number(fix.lat.toFixed(COORDINATE_DECIMAL_COUNT)),
-    lon: Number(fix.lon.toFixed(COORDINATE_DECIMAL_COUNT)),
-    accuracyM: Number(fix.accuracyM.toFixed(ACCURACY_DECIMAL_COUNT)),
+    ...roundCoordinate(fix),
+    accuracyM: roundAccuracyM(fix.accuracyM),
     isMocked: fix.isMocked,
   };
 }

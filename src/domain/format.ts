@@ -1,10 +1,7 @@
 import type { Units } from '../api/generated';
-import { convertPace, METERS_PER_UNIT } from './units';
+import { convertPace, DISTANCE_TOLERANCE_M, METERS_PER_UNIT } from './units';
 
 export const UNKNOWN_PACE_TEXT = '--';
-
-// Absorbs floating-point error, so that a sum of 4999.9999999 m reads 5.00.
-const DISTANCE_TOLERANCE_M = 0.001;
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

@@ -2,6 +2,9 @@ import type { Units } from '../api/generated';
 
 export const METERS_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
 
+/** Absorbs floating-point error, so that a sum of 4999.9999999 m counts as 5 km. */
+export const DISTANCE_TOLERANCE_M = 0.001;
+
 const MIN_PACE_DISTANCE_M = 50;
 
 /** Returns null below MIN_PACE_DISTANCE_M, where GPS error dominates the result. */

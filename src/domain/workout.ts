@@ -1,7 +1,7 @@
 /** Converts a workout of the health store to an upload that the server accepts, and measures it as the server will. */
 
 import type { ImportWorkoutData } from '../api/generated';
-import { ACCURACY_DECIMAL_COUNT, COORDINATE_DECIMAL_COUNT } from './fix';
+import { isValidCoordinate, roundAccuracyM, roundCoordinate } from './fix';
 import type { Coordinate } from './geo';
 import { replayLiveTrack } from './liveTrack';
 import type { Pause } from './movingTime';
@@ -85,15 +85,14 @@ function limitPauses(pauses: WorkoutPause[]): WorkoutPause[] {
 function isUsablePoint({ timestampMs, lat, lon, accuracyM }: WorkoutPoint, workout: Workout): boolean {
   const isDuringWorkout = timestampMs >= workout.startedAtMs && timestampMs <= workout.endedAtMs;
   const isAccurate = accuracyM === null || accuracyM <= MAX_ACCURACY_M;
-  return isDuringWorkout && isAccurate && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return isDuringWorkout && isAccurate && isValidCoordinate({ lat, lon });
 }
 
 function roundPoint({ timestampMs, lat, lon, accuracyM }: WorkoutPoint): WorkoutPoint {
   return {
     timestampMs,
-    lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
-    lon: Number(lon.toFixed(COORDINATE_DECIMAL_COUNT)),
-    accuracyM: accuracyM === null ? null : Number(accuracyM.toFixed(ACCURACY_DECIMAL_COUNT)),
+    ...roundCoordinate({ lat, lon }),
+    accuracyM: accuracyM === null ? null : roundAccuracyM(accuracyM),
   };
 }
 

@@ -4,11 +4,8 @@ import type { ChallengeSummary, Units } from '../api/generated';
 import { calculateCompletedFraction, type ChallengeDates } from '../domain/challenges';
 import { formatDateRange, formatDateTime } from '../domain/dates';
 import { formatDistanceValue, formatShortDistance } from '../domain/format';
-import { METERS_PER_UNIT } from '../domain/units';
+import { DISTANCE_TOLERANCE_M, METERS_PER_UNIT } from '../domain/units';
 import { t } from '.';
-
-// Absorbs floating-point error, so that 57.80000001 reads 57.8.
-const ROUNDING_TOLERANCE_M = 0.001;
 
 export function formatTarget(targetKm: number, units: Units): string {
   return formatShortDistance(targetKm * METERS_PER_UNIT.km, units);
@@ -34,7 +31,7 @@ export function formatCompletedPercent(challenge: ChallengeSummary): string {
 
 /** Rounds up to one decimal, so that running the stated distance is enough. */
 export function formatRequiredDistance(distanceM: number, units: Units): string {
-  return `${Math.ceil(((distanceM - ROUNDING_TOLERANCE_M) * 10) / METERS_PER_UNIT[units]) / 10} ${units}`;
+  return `${Math.ceil(((distanceM - DISTANCE_TOLERANCE_M) * 10) / METERS_PER_UNIT[units]) / 10} ${units}`;
 }
 
 /** Omits the year only if both dates are in the year of `today`. */
