@@ -1,7 +1,8 @@
-import { calculateDistanceM, convertToRadians, type Coordinate } from '../../src/domain/geo';
+import { convertToRadians, type Coordinate } from '../../src/domain/geo';
+import { measurePolyline } from '../../src/domain/polyline';
 import type { RunTarget } from '../../src/domain/runTarget';
 
-const METERS_PER_DEGREE = 111_195;
+const METERS_PER_DEGREE = 111_194.9266;
 const SAMPLE_CENTER = { lat: 52.358, lon: 4.868 };
 const SAMPLE_RADIUS_M = 620;
 const SAMPLE_POINT_COUNT = 240;
@@ -33,31 +34,15 @@ function buildSampleLoop(): Coordinate[] {
 export function buildSimulatedRoute(target: RunTarget): SimulatedRoute {
   const race = target.kind === 'race' && target.race.mode === 'live' ? target.race : null;
   const points = race?.outline ?? buildSampleLoop();
-  // The last leg leads back to the start, for the next lap.
-  const legs = points.map((from, index) => {
-    const to = points[(index + 1) % points.length] ?? from;
-    return { from, to, lengthM: calculateDistanceM(from, to) };
-  });
-  const lapLengthM = legs.reduce((sumM, leg) => sumM + leg.lengthM, 0);
-  const lapCount = Math.max(1, Math.round((race?.checkpoints.at(-1)?.distanceFromStartM ?? Infinity) / lapLengthM));
-
-  function findExactPosition(distanceM: number): Coordinate {
-    let remainingM = distanceM % lapLengthM;
-    for (const { from, to, lengthM } of legs) {
-      if (remainingM < lengthM) {
-        const fraction = remainingM / lengthM;
-        return { lat: from.lat + (to.lat - from.lat) * fraction, lon: from.lon + (to.lon - from.lon) * fraction };
-      }
-      remainingM -= lengthM;
-    }
-    return points[0] ?? SAMPLE_CENTER;
-  }
+  // A lap leads back to the start, for the next one.
+  const lap = measurePolyline([...points, ...points.slice(0, 1)]);
+  const lapCount = Math.max(1, Math.round((race?.checkpoints.at(-1)?.distanceFromStartM ?? Infinity) / lap.lengthM));
 
   return {
-    lengthM: lapCount * lapLengthM - (legs.at(-1)?.lengthM ?? 0),
+    lengthM: (lapCount - 1) * lap.lengthM + measurePolyline(points).lengthM,
     findPosition: (distanceM) =>
       moveCoordinate(
-        findExactPosition(distanceM),
+        lap.findPosition(distanceM % lap.lengthM),
         NOISE_M * Math.sin(distanceM / 11),
         NOISE_M * Math.sin(distanceM / 17),
       ),

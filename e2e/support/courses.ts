@@ -1,7 +1,8 @@
-import { calculateDistanceM, convertToRadians, type Coordinate } from '../../src/domain/geo';
+import { moveCoordinate } from '../../dev/simulator/simulatedRoute';
+import type { Coordinate } from '../../src/domain/geo';
+import { measurePolyline } from '../../src/domain/polyline';
 
 const ORIGIN: Coordinate = { lat: 45.5152, lon: -122.6784 };
-const METERS_PER_DEGREE = 111_195;
 const POINT_COUNT_PER_STREET = 8;
 // Displayed distances are truncated, so a course must not be shorter than requested.
 const DISTANCE_MARGIN_M = 0.05;
@@ -23,21 +24,16 @@ function buildLoop(metersPerUnit: number): Coordinate[] {
       north: north + ((nextCorner[1] - north) * step) / POINT_COUNT_PER_STREET,
     }));
   });
-  return offsets.map(({ east, north }) => ({
-    lat: ORIGIN.lat + (north * metersPerUnit) / METERS_PER_DEGREE,
-    lon: ORIGIN.lon + (east * metersPerUnit) / (METERS_PER_DEGREE * Math.cos(convertToRadians(ORIGIN.lat))),
-  }));
-}
-
-function measurePathM(points: Coordinate[]): number {
-  return points.reduce((totalM, point, index) => totalM + calculateDistanceM(points[index - 1] ?? point, point), 0);
+  return offsets.map(({ east, north }) => moveCoordinate(ORIGIN, north * metersPerUnit, east * metersPerUnit));
 }
 
 /** Returns a closed street loop of `distanceM`. */
 export function buildStreetLoop(distanceM: number): Coordinate[] {
-  const estimatedScale = distanceM / measurePathM(buildLoop(1));
+  const estimatedScale = distanceM / measurePolyline(buildLoop(1)).lengthM;
   // A second pass corrects for the Earth's curvature.
-  return buildLoop((estimatedScale * (distanceM + DISTANCE_MARGIN_M)) / measurePathM(buildLoop(estimatedScale)));
+  return buildLoop(
+    (estimatedScale * (distanceM + DISTANCE_MARGIN_M)) / measurePolyline(buildLoop(estimatedScale)).lengthM,
+  );
 }
 
 export function buildGpx(points: Coordinate[]): string {

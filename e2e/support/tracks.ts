@@ -1,8 +1,9 @@
+import { moveCoordinate } from '../../dev/simulator/simulatedRoute';
 import type { RaceCourse } from '../../src/api/generated';
-import { calculateDistanceM, convertToRadians, type Coordinate } from '../../src/domain/geo';
+import { calculateDistanceM, type Coordinate } from '../../src/domain/geo';
+import { measurePolyline } from '../../src/domain/polyline';
 
 const POINT_INTERVAL_S = 3;
-const METERS_PER_DEGREE = 111_194.9266;
 const LOOP_ORIGIN = { lat: 45.5152, lon: -122.6784 };
 const RADIUS_SEARCH_STEP_M = 0.1;
 
@@ -20,21 +21,19 @@ export function buildLoopTrack(distanceM: number, speedMps: number): TrackSample
     const sample = { ...position, timeS: index * POINT_INTERVAL_S, distanceM: index * stepM };
     const angle = (2 * Math.PI * index) / stepCount;
     const heading = angle + 0.9 * Math.sin(3 * angle + distanceM) + 0.5 * Math.sin(7 * angle);
-    position = {
-      lat: position.lat + (stepM * Math.cos(heading)) / METERS_PER_DEGREE,
-      lon: position.lon + (stepM * Math.sin(heading)) / METERS_PER_DEGREE / Math.cos(convertToRadians(position.lat)),
-    };
+    position = moveCoordinate(position, stepM * Math.cos(heading), stepM * Math.sin(heading));
     return sample;
   });
 }
 
 /** Returns a track along every lap of `course` that enters the finish radius at exactly `finishTimeS`. */
 export function buildCourseTrack(course: RaceCourse, finishRadiusM: number, finishTimeS: number): TrackSample[] {
-  const legs = listLegs(Array.from({ length: course.lapCount }, () => course.outline).flat());
-  const lengthM = legs.reduce((sum, leg) => sum + leg.lengthM, 0);
-  const finish = findPosition(legs, lengthM);
+  const { lengthM, findPosition } = measurePolyline(
+    Array.from({ length: course.lapCount }, () => course.outline).flat(),
+  );
+  const finish = findPosition(lengthM);
   let outsideDistanceM = lengthM;
-  while (outsideDistanceM > 0 && calculateDistanceM(findPosition(legs, outsideDistanceM), finish) <= finishRadiusM) {
+  while (outsideDistanceM > 0 && calculateDistanceM(findPosition(outsideDistanceM), finish) <= finishRadiusM) {
     outsideDistanceM -= RADIUS_SEARCH_STEP_M;
   }
   const speedMps = (outsideDistanceM + 2 * RADIUS_SEARCH_STEP_M) / finishTimeS;
@@ -43,32 +42,5 @@ export function buildCourseTrack(course: RaceCourse, finishRadiusM: number, fini
   const timesS = new Set([finishTimeS, ...Array.from({ length: pointCount }, (_, index) => index * POINT_INTERVAL_S)]);
   return [...timesS]
     .sort((first, second) => first - second)
-    .map((timeS) => ({ ...findPosition(legs, timeS * speedMps), timeS, distanceM: timeS * speedMps }));
-}
-
-interface Leg {
-  from: Coordinate;
-  to: Coordinate;
-  lengthM: number;
-}
-
-function listLegs(path: Coordinate[]): Leg[] {
-  return path.slice(1).map((to, index) => {
-    const from = path[index] ?? to;
-    return { from, to, lengthM: calculateDistanceM(from, to) };
-  });
-}
-
-function findPosition(legs: Leg[], distanceM: number): Coordinate {
-  let remainingM = distanceM;
-  for (const { from, to, lengthM } of legs) {
-    if (remainingM < lengthM) {
-      const fraction = remainingM / lengthM;
-      return { lat: from.lat + (to.lat - from.lat) * fraction, lon: from.lon + (to.lon - from.lon) * fraction };
-    }
-    remainingM -= lengthM;
-  }
-  const lastLeg = legs.at(-1);
-  if (!lastLeg) throw new Error('course.outline has fewer than 2 points');
-  return lastLeg.to;
+    .map((timeS) => ({ ...findPosition(timeS * speedMps), timeS, distanceM: timeS * speedMps }));
 }

@@ -2,9 +2,10 @@
 
 import type { RaceCheckpoint, RaceDetail, Units } from '../api/generated';
 import { formatDistanceValue } from './format';
-import { calculateDistanceM, type Coordinate } from './geo';
+import type { Coordinate } from './geo';
 import { SMALL_UNITS } from './nearDistance';
 import { parseDecimal } from './parseInput';
+import { measurePolyline } from './polyline';
 import { METERS_PER_UNIT } from './units';
 
 export const FREE_ATHLETE_LIMIT = 50;
@@ -45,20 +46,9 @@ export function parseRadiusM(text: string, units: Units): number | null {
 }
 
 /** Returns the point of `outline` after `lapProgress` laps, such as 2.5. */
-export function locateOnOutline(outline: Coordinate[], lapProgress: number): Coordinate | undefined {
-  const segments = outline.map((end, index) => {
-    const start = outline[index - 1] ?? end;
-    return { start, end, lengthM: calculateDistanceM(start, end) };
-  });
-  let remainingM = (lapProgress % 1) * segments.reduce((totalM, { lengthM }) => totalM + lengthM, 0);
-  for (const { start, end, lengthM } of segments) {
-    if (remainingM < lengthM) {
-      const fraction = remainingM / lengthM;
-      return { lat: start.lat + (end.lat - start.lat) * fraction, lon: start.lon + (end.lon - start.lon) * fraction };
-    }
-    remainingM -= lengthM;
-  }
-  return outline.at(-1);
+export function locateOnOutline(outline: Coordinate[], lapProgress: number): Coordinate {
+  const lap = measurePolyline(outline);
+  return lap.findPosition((lapProgress % 1) * lap.lengthM);
 }
 
 /** Returns the middle of the longest leg, as the initial distance of a new checkpoint. */
