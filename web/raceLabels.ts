@@ -11,8 +11,8 @@ export function formatCourseDistance({ courseDistanceM }: PublicRace, units: Uni
 export function formatCourseDetails(race: PublicRace, units: Units): string {
   return joinDetails(
     formatCourseDistance(race, units),
-    race.lapCount > 1 && t('publicPage.course.laps', { count: race.lapCount }),
-    t('publicPage.course.checkpoints', { count: race.checkpoints.length }),
+    race.lapCount > 1 && t('common.lapCount', { count: race.lapCount }),
+    t('common.checkpointCount', { count: race.checkpoints.length }),
   );
 }
 

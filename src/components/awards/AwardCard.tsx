@@ -21,7 +21,7 @@ function WinnerRow({ winner, isTied }: { winner: AwardWinner; isTied: boolean })
   const details = joinDetails(
     t('common.bib', { bib: winner.bib }),
     isTied && t('organizer.awards.tie'),
-    winner.isManual && t('organizer.roster.manual'),
+    winner.isManual && t('ranking.manual'),
   );
   const label = [formatOrdinal(winner.position), winner.name, details, formatSpokenDuration(winner.raceTimeS)].join(
     ', ',

@@ -50,7 +50,7 @@ export function CheckpointSection({ race, courseDistanceM, isEditable }: Checkpo
   return (
     <>
       <SectionHeader
-        title={t('raceEditor.checkpoints.count', { count: checkpoints.length })}
+        title={t('common.checkpointCount', { count: checkpoints.length })}
         action={
           isEditable && (
             <TextLink

@@ -65,7 +65,7 @@ export function CourseCard({ race, courseDistanceM, isEditable, ...actions }: Co
       {course.isLoop && (
         <ListRow
           leading={<IconDisc icon="repeat" />}
-          title={t('raceEditor.laps.count', { count: course.lapCount })}
+          title={t('common.lapCount', { count: course.lapCount })}
           subtitle={t('raceEditor.laps.loop', { distance: lapDistance })}
           trailing={
             isEditable && (

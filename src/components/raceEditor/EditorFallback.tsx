@@ -27,7 +27,7 @@ export function EditorFallback({ raceQuery }: { raceQuery: UseQueryResult<RaceDe
     <Screen>
       <TopBar leading="close" title={t('raceEditor.editTitle')} />
       <ScreenScroll>
-        <QueryContent query={raceQuery} skeleton={skeleton} errorTitle={t('raceEditor.loadFailed')}>
+        <QueryContent query={raceQuery} skeleton={skeleton} errorTitle={t('races.detail.loadFailed')}>
           {() => (
             <StatePanel
               icon="lock-closed-outline"

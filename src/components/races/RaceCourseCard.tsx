@@ -30,7 +30,7 @@ export function RaceCourseCard({ race, mapHeight }: { race: RaceDetail; mapHeigh
         >
           <View style={styles.mapCaption}>
             <AppText variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {joinDetails(distance, course.lapCount > 1 && t('races.detail.lapCount', { count: course.lapCount }))}
+              {joinDetails(distance, course.lapCount > 1 && t('common.lapCount', { count: course.lapCount }))}
             </AppText>
           </View>
         </CourseMap>

@@ -71,7 +71,7 @@ export function RaceInvitation({ race, publicUrl }: { race: RaceDetail; publicUr
       </Column>
       <ListCard>
         <CopyRow
-          label={t('races.share.code')}
+          label={t('races.join.codeLabel')}
           value={race.joinCode}
           valueVariant="metricMd"
           buttonLabel={t('races.share.copyCode')}

@@ -22,6 +22,6 @@ export function CapacityTag({ race }: { race: RaceSummary }): ReactElement {
 
 export function FinishTag({ registration }: { registration: OwnRegistration }): ReactElement {
   if (registration.isUnderReview) return <StatusTag tone="warning" label={t('races.tag.underReview')} />;
-  if (registration.isManual) return <StatusTag tone="neutral" label={t('races.tag.manual')} />;
+  if (registration.isManual) return <StatusTag tone="neutral" label={t('ranking.manual')} />;
   return <StatusTag tone="success" label={t('races.tag.finished')} />;
 }

@@ -40,7 +40,7 @@ export function EmptyRanking({ raceId, reason, onShowOverall, onRefresh }: Empty
         message={t(`ranking.empty.${reason}.message`)}
       >
         {reason === 'noAthletes' && (
-          <ActionButton label={t('ranking.share')} onPress={() => navigation.navigate('ShareRace', { raceId })} />
+          <ActionButton label={t('races.share.title')} onPress={() => navigation.navigate('ShareRace', { raceId })} />
         )}
         {reason === 'noFinishers' && (
           <ActionButton

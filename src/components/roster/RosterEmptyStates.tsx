@@ -12,10 +12,7 @@ export function NoAthletesPanel({ raceId, onAddGuest }: { raceId: string; onAddG
       title={t('organizer.roster.emptyTitle')}
       message={t('organizer.roster.emptyMessage')}
     >
-      <ActionButton
-        label={t('organizer.roster.shareRace')}
-        onPress={() => navigation.navigate('ShareRace', { raceId })}
-      />
+      <ActionButton label={t('races.share.title')} onPress={() => navigation.navigate('ShareRace', { raceId })} />
       <ActionButton variant="text" label={t('organizer.guest.add')} onPress={onAddGuest} />
     </StatePanel>
   );

@@ -41,7 +41,7 @@ function formatUploadAge(minutes: number): string {
 function describeResult(entry: RosterEntry, checkpoint: string | null): string | null {
   if (entry.dqReason) return entry.dqReason;
   if (entry.raceTimeS != null) {
-    return joinDetails(formatElapsedTime(entry.raceTimeS), entry.manualTimeReason && t('organizer.roster.manual'));
+    return joinDetails(formatElapsedTime(entry.raceTimeS), entry.manualTimeReason && t('ranking.manual'));
   }
   if (checkpoint) return t('organizer.roster.lastAt', { checkpoint });
   return entry.isGuest ? t('organizer.roster.noPhone') : null;

@@ -30,7 +30,7 @@ function describeRace(race: RaceDetail, nowMs: number): string {
   if (race.mode === 'virtual') return joinDetails(t('run.setup.race.anywhere'), t('run.setup.race.until', { time }));
   return joinDetails(
     t('run.setup.race.startBy', { time }),
-    t('run.setup.race.checkpointCount', { count: race.checkpoints.length }),
+    t('common.checkpointCount', { count: race.checkpoints.length }),
   );
 }
 

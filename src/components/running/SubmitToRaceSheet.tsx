@@ -69,7 +69,7 @@ export function SubmitToRaceSheet({ run, onClose }: SubmitToRaceSheetProps): Rea
     <BottomSheet title={t('summary.submit.title')} subtitle={t('summary.submit.subtitle')} onClose={onClose}>
       <QueryContent
         query={useMyRaces()}
-        errorTitle={t('run.setup.race.loadFailed')}
+        errorTitle={t('races.list.loadFailed')}
         skeleton={<SkeletonBlock height={70} />}
       >
         {({ registered }) => (

@@ -13,12 +13,10 @@ export const publicPage = {
   course: {
     title: 'Course',
     virtualTitle: 'Virtual race',
-    checkpoints: '{{count}} checkpoints',
-    laps: '{{count}} laps',
     map: 'Course outline: {{details}}',
   },
   checkpointCounts: { title: 'Last checkpoint passed' },
-  register: { action: 'Register in the app', joinCode: 'Join code' },
+  register: { action: 'Register in the app' },
   connectionLost: { title: 'Connection lost', message: 'This is the last update we have. We keep trying.' },
   loadFailedMessage: 'Check your connection. We keep trying while this page is open.',
   unknownRace: { title: 'Race not found', message: 'Check the link, or ask the organizer to send it again.' },

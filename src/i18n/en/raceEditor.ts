@@ -1,7 +1,6 @@
 export const raceEditor = {
   createTitle: 'Create race',
   editTitle: 'Edit race',
-  loadFailed: 'Couldn’t load the race',
   notOrganizer: 'This isn’t your race',
   add: 'Add',
   edit: 'Edit {{label}}',
@@ -91,8 +90,6 @@ export const raceEditor = {
     field: 'Number of laps',
     unit_one: 'lap',
     unit_other: 'laps',
-    count_one: '{{count}} lap',
-    count_other: '{{count}} laps',
     loop: 'Loop of {{distance}}',
     total: 'Race distance',
     changeLabel: 'Change laps',
@@ -110,7 +107,6 @@ export const raceEditor = {
     presets: { fiveK: '5K', tenK: '10K', halfMarathon: 'Half', marathon: 'Marathon' },
   },
   checkpoints: {
-    count: '{{count}} checkpoints',
     add: 'Add checkpoint',
     newTitle: 'New checkpoint',
     movable: 'Move it along the {{distance}} course.',

@@ -1,6 +1,5 @@
 export const ranking = {
   titles: { live: 'Live ranking', results: 'Results', splits: 'Athlete splits' },
-  share: 'Share race',
   awards: 'Awards',
   overall: 'Overall',
   category: 'Category',
@@ -29,7 +28,7 @@ export const ranking = {
   tags: {
     finished: 'Finished',
     onCourse: 'Running',
-    underReview: 'In review',
+    underReview: 'Under review',
     dnf: 'DNF',
     dq: 'DQ',
     notStarted: 'Not started',

@@ -95,7 +95,7 @@ export const summary = {
     title: 'Sticker',
     label: 'Sticker: {{distance}} {{units}} in {{time}}, at {{pace}} per {{units}}',
     pace: 'Pace /{{units}}',
-    color: 'Sticker colour',
+    color: 'Sticker color',
     colors: { orange: 'Orange', white: 'White', black: 'Black' },
     hint: 'A transparent PNG, ready for your photo.',
     share: 'Share',

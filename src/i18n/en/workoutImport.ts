@@ -9,7 +9,6 @@ export const workoutImport = {
     historyTitle: 'History only',
     historySubtitle: 'Counts toward your totals',
     noRaces: 'Register for a race and it appears here once its window opens.',
-    loadFailed: 'Couldn’t load your races',
   },
   list: {
     title: 'From your watch',

@@ -38,7 +38,7 @@ function RaceRanking({ race, mode }: { race: RaceDetail; mode: RankingMode }): R
         trailing={
           <IconButton
             icon="share-outline"
-            label={t('ranking.share')}
+            label={t('races.share.title')}
             onPress={() => navigation.navigate('ShareRace', { raceId: race.id })}
           />
         }

@@ -24,14 +24,7 @@ export function ImportWorkoutScreen({ route }: StackScreenProps<'ImportWorkout'>
     }
     if (raceQuery.isLoadingError) {
       const { error, isFetching, refetch } = raceQuery;
-      return (
-        <ErrorPanel
-          title={t('workoutImport.target.loadFailed')}
-          error={error}
-          isRetrying={isFetching}
-          onRetry={refetch}
-        />
-      );
+      return <ErrorPanel title={t('races.list.loadFailed')} error={error} isRetrying={isFetching} onRetry={refetch} />;
     }
     return <ImportSkeleton />;
   }

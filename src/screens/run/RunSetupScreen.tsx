@@ -58,7 +58,7 @@ export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): Re
         <UnsentRunsNotice />
         {kind === 'free' && <FreeRunChoice />}
         {kind === 'race' && (
-          <ChoiceContent query={selection.racesQuery} errorTitle={t('run.setup.race.loadFailed')}>
+          <ChoiceContent query={selection.racesQuery} errorTitle={t('races.list.loadFailed')}>
             {({ details }) =>
               selectedRace ? (
                 <RaceChoices
@@ -74,7 +74,7 @@ export function RunSetupScreen({ navigation, route }: TabScreenProps<'Run'>): Re
           </ChoiceContent>
         )}
         {kind === 'challenge' && (
-          <ChoiceContent query={selection.challengesQuery} errorTitle={t('run.setup.challenge.loadFailed')}>
+          <ChoiceContent query={selection.challengesQuery} errorTitle={t('challenges.loadFailed')}>
             {() => (
               <ChallengeChoices
                 challenges={selection.challenges}

@@ -6,7 +6,7 @@ export function RegistrationCard({ joinCode }: { joinCode: string }): ReactEleme
   return (
     <div className="card registration">
       <dl>
-        <dt className="label">{t('publicPage.register.joinCode')}</dt>
+        <dt className="label">{t('races.join.codeLabel')}</dt>
         <dd className="numeral">{joinCode}</dd>
       </dl>
       <a className="button primary" href={`chipless://join/${joinCode}`}>
