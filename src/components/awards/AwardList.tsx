@@ -5,6 +5,7 @@ import type { Awards } from '../../api/generated';
 import { joinDetails } from '../../domain/format';
 import { t } from '../../i18n';
 import { AppText, InlineNotice, Row, StatePanel, StatusTag } from '../common';
+import { STATUS_TAGS } from '../ranking/rankingTones';
 import { AwardCard } from './AwardCard';
 import { OnePrizeSwitch } from './OnePrizeSwitch';
 
@@ -25,6 +26,7 @@ export function AwardList({ raceId, awards, isOrganizer }: AwardListProps): Reac
     );
   }
 
+  const status = awards.isFinal ? 'final' : 'provisional';
   const undecidedText = joinDetails(
     awards.onCourseCount > 0 && t('organizer.awards.onCourse', { total: awards.onCourseCount }),
     awards.underReviewCount > 0 && t('organizer.awards.underReview', { total: awards.underReviewCount }),
@@ -33,10 +35,7 @@ export function AwardList({ raceId, awards, isOrganizer }: AwardListProps): Reac
     <>
       <Row justify="space-between" style={styles.headline}>
         <AppText variant="displayLg">{t('organizer.awards.headline')}</AppText>
-        <StatusTag
-          tone={awards.isFinal ? 'success' : 'warning'}
-          label={t(awards.isFinal ? 'organizer.awards.final' : 'organizer.awards.provisional')}
-        />
+        <StatusTag {...STATUS_TAGS[status]} label={t(`ranking.statuses.${status}`)} />
       </Row>
       {undecidedText !== '' && (
         <InlineNotice

@@ -7,8 +7,9 @@ import { getRacePhase } from '../../domain/raceWindow';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatRaceDates } from '../../i18n/raceLabels';
-import { AppText, BibTag, Column, ListRow, StatusTag } from '../common';
+import { AppText, BibTag, Column, ListRow } from '../common';
 import { RouteThumbnail } from '../map/RouteThumbnail';
+import { SectionTag } from '../ranking/SectionTag';
 import { CapacityTag, FinishTag, PhaseTag } from './RaceTags';
 
 export interface RaceItemProps {
@@ -18,8 +19,7 @@ export interface RaceItemProps {
 
 function RegistrationAccessory({ registration }: { registration: OwnRegistration }): ReactElement {
   const { status, raceTimeS, bib, isManual, isUnderReview } = registration;
-  if (status === 'dq') return <StatusTag tone="danger" label={t('races.tag.dq')} />;
-  if (status === 'dnf') return <StatusTag tone="neutral" label={t('races.tag.dnf')} />;
+  if (status === 'dq' || status === 'dnf') return <SectionTag section={status} />;
   if (raceTimeS === null) return <BibTag bib={bib} />;
   return (
     <Column align="flex-end" gap={2}>

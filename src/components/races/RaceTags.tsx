@@ -5,6 +5,7 @@ import { countOpenSlots } from '../../domain/raceEntry';
 import type { RacePhase } from '../../domain/raceWindow';
 import { t } from '../../i18n';
 import { StatusTag } from '../common';
+import { SectionTag } from '../ranking/SectionTag';
 
 const PHASE_TONES = { draft: 'warning', beforeWindow: 'brand', afterWindow: 'neutral', closed: 'neutral' } as const;
 
@@ -21,7 +22,7 @@ export function CapacityTag({ race }: { race: RaceSummary }): ReactElement {
 }
 
 export function FinishTag({ registration }: { registration: OwnRegistration }): ReactElement {
-  if (registration.isUnderReview) return <StatusTag tone="warning" label={t('races.tag.underReview')} />;
+  if (registration.isUnderReview) return <SectionTag section="underReview" />;
   if (registration.isManual) return <StatusTag tone="neutral" label={t('ranking.manual')} />;
-  return <StatusTag tone="success" label={t('races.tag.finished')} />;
+  return <SectionTag section="finished" />;
 }

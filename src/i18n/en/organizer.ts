@@ -168,8 +168,6 @@ const awards = {
   title: 'Awards',
   loadFailed: 'Couldn’t load the awards',
   headline: 'Prize-giving',
-  final: 'Final',
-  provisional: 'Provisional',
   mayChange: 'These awards can still change',
   onCourse: '{{total, number}} on the course',
   underReview: '{{total, number}} under review',

@@ -11,10 +11,6 @@ export const races = {
     closed: 'Final',
     full: 'Full',
     openSlots: '{{count, number}} left',
-    finished: 'Finished',
-    underReview: 'Under review',
-    dnf: 'DNF',
-    dq: 'DQ',
   },
   list: {
     searchLabel: 'Search by name or race code',
