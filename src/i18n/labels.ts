@@ -1,6 +1,6 @@
 /** Wording that several features share. */
 
-import type { Units } from '../api/generated';
+import type { RunRace, Units } from '../api/generated';
 import { formatDistanceValue } from '../domain/format';
 import { t } from '.';
 
@@ -22,6 +22,12 @@ export function formatCheckpointName(checkpoints: CheckpointDistance[], order: n
 
 export function formatOrdinal(position: number): string {
   return t('common.position', { count: position, ordinal: true });
+}
+
+/** Formats "11th of 40". Returns null for a result without a position. */
+export function formatStanding({ position, athleteCount }: Pick<RunRace, 'position' | 'athleteCount'>): string | null {
+  if (position === null || athleteCount === null) return null;
+  return t('summary.card.position', { position: formatOrdinal(position), count: athleteCount });
 }
 
 /** Formats "14 minutes 39 seconds", for speech and screen readers. */

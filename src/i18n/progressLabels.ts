@@ -6,7 +6,7 @@ import { formatDistanceWithUnit, formatPaceWithUnit, joinDetails } from '../doma
 import { getRaceOutcome } from '../domain/runSummary';
 import { calculateWeekPaceSPerKm } from '../domain/weeks';
 import { t } from '.';
-import { formatOrdinal } from './labels';
+import { formatStanding } from './labels';
 
 /** Formats "Today", "Yesterday", "Thu 8 Oct", or "8 Oct 2025" in another year. */
 export function formatRunDate(localDate: Date, today: string): string {
@@ -20,11 +20,7 @@ type RaceResult = Pick<RunRace, 'status' | 'isUnderReview' | 'isManual' | 'posit
 
 /** Formats "11th of 40", or the outcome of a result that has no position, and marks a manual time. */
 export function formatRaceResult(result: RaceResult): string {
-  const { position, athleteCount: count } = result;
-  const standing =
-    position === null || count === null
-      ? t(`summary.outcomes.${getRaceOutcome(result)}`)
-      : t('summary.card.position', { position: formatOrdinal(position), count });
+  const standing = formatStanding(result) ?? t(`summary.outcomes.${getRaceOutcome(result)}`);
   return joinDetails(standing, result.isManual && t('ranking.manual'));
 }
 

@@ -1,5 +1,5 @@
 /** Ranking wording that the app and the public page share. */
-import type { AthleteSplits, RankingRow, Units } from '../api/generated';
+import type { AthleteSplits, RaceCategory, RankingRow, Units } from '../api/generated';
 import type { SplitsNotice } from '../domain/athleteSplits';
 import { formatElapsedTime, formatPaceValue, joinDetails } from '../domain/format';
 import { getLivePositionChange } from '../domain/rankingRow';
@@ -12,6 +12,14 @@ export interface MetricText {
   label: string;
   value: string;
   unit?: string;
+}
+
+/** Lists the choices of the category filter. An undefined value is the overall ranking. */
+export function listCategoryOptions(categories: RaceCategory[]): { value: string | undefined; label: string }[] {
+  return [
+    { value: undefined, label: t('ranking.overall') },
+    ...categories.map(({ id, name }) => ({ value: id, label: name })),
+  ];
 }
 
 export function formatGap(gapS: number): string {

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { AthleteSplits, RaceDetail } from '../../api/generated';
 import { calculateLegPaces, findSplitsNotice, selectPassages } from '../../domain/athleteSplits';
-import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
-import { formatDistanceMark } from '../../i18n/labels';
 import { formatGapCaption, getSplitsNoticeText } from '../../i18n/rankingLabels';
 import { InlineNotice, SectionHeader, StatePanel } from '../common';
 import { PassageTable } from '../running/PassageTable';
@@ -12,7 +10,6 @@ import { SplitList } from '../running/SplitList';
 
 /** The passages and splits of one athlete, or the reason that there are none. */
 export function AthletePassages({ race, splits }: { race: RaceDetail; splits: AthleteSplits }): ReactElement {
-  const units = useUnits();
   const notice = findSplitsNotice(splits, race.status);
   if (notice === 'dq') return <StatePanel icon="ban-outline" tone="danger" {...getSplitsNoticeText(notice)} />;
   if (notice === 'notStarted' || notice === 'didNotStart') {
@@ -20,10 +17,7 @@ export function AthletePassages({ race, splits }: { race: RaceDetail; splits: At
   }
 
   const passages = selectPassages(splits, race.checkpoints);
-  const splitItems = calculateLegPaces(passages).map(({ endDistanceM, paceSPerKm }) => ({
-    label: formatDistanceMark(endDistanceM, units),
-    paceSPerKm,
-  }));
+  const legs = calculateLegPaces(passages);
   return (
     <>
       {notice === 'manual' && <InlineNotice tone="neutral" icon="create-outline" {...getSplitsNoticeText(notice)} />}
@@ -32,7 +26,7 @@ export function AthletePassages({ race, splits }: { race: RaceDetail; splits: At
       )}
       <SectionHeader title={t('common.passages.title')} caption={formatGapCaption(splits.row)} />
       <PassageTable {...passages} />
-      {splitItems.length > 1 && <SplitList splits={splitItems} />}
+      {legs.length > 1 && <SplitList legs={legs} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { RaceCategory } from '../../api/generated';
 import { MAX_SEARCH_LENGTH } from '../../domain/search';
 import { t } from '../../i18n';
+import { listCategoryOptions } from '../../i18n/rankingLabels';
 import { createThemedStyles, space } from '../../theme';
 import { ChoiceChips, Column, IconButton, Row, TextField } from '../common';
 
@@ -19,10 +20,7 @@ export function RankingFilters(props: RankingFiltersProps): ReactElement {
   const { categories, categoryId, searchText, onCategoryChange, onSearchTextChange } = props;
   const styles = useStyles();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const options = [
-    { value: undefined, label: t('ranking.overall') },
-    ...categories.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const options = listCategoryOptions(categories);
 
   function toggleSearch(): void {
     setIsSearchOpen(!isSearchOpen);

@@ -6,7 +6,7 @@ import { formatDistanceValue, formatElapsedTime, joinDetails } from '../../domai
 import { getRaceOutcome, type RaceOutcome } from '../../domain/runSummary';
 import { useProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
-import { formatOrdinal } from '../../i18n/labels';
+import { formatStanding } from '../../i18n/labels';
 import { type ColorToken, radius, useTheme } from '../../theme';
 import { AppText, Column, Row } from '../common';
 import { Checkerboard } from './Checkerboard';
@@ -48,15 +48,10 @@ function describeTime({ raceTimeS, isManual }: HeadlineRace): string {
 }
 
 function describeRaceRun(race: HeadlineRace, movingTimeS: number): CardText {
-  const { position, athleteCount: count } = race;
   return {
     label: joinDetails(t(`summary.outcomes.${getRaceOutcome(race)}`), race.name),
     numeral: formatElapsedTime(race.raceTimeS ?? movingTimeS),
-    caption: joinDetails(
-      describeTime(race),
-      position !== null && count !== null && t('summary.card.position', { position: formatOrdinal(position), count }),
-      t('common.bib', { bib: race.bib }),
-    ),
+    caption: joinDetails(describeTime(race), formatStanding(race), t('common.bib', { bib: race.bib })),
   };
 }
 

@@ -9,7 +9,7 @@ import {
 } from '../../domain/runSummary';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
-import { formatCheckpointName, formatDistanceMark } from '../../i18n/labels';
+import { formatCheckpointName } from '../../i18n/labels';
 import { AppText, SectionHeader } from '../common';
 import { FinishCard } from './FinishCard';
 import { PassageTable } from './PassageTable';
@@ -43,17 +43,14 @@ function PassageSection({ race }: { race: SummaryRace }): ReactElement {
 
 export function RunSummaryContent({ run }: { run: SummaryRun }): ReactElement {
   const units = useUnits();
-  const splits = calculateSplitPaces(run, units).map(({ endDistanceM, paceSPerKm }) => ({
-    label: formatDistanceMark(endDistanceM, units),
-    paceSPerKm,
-  }));
+
   return (
     <>
       <FinishCard run={run} />
       {run.race && <ResultNotice race={run.race} />}
       <SummaryMetrics run={run} bestPaceSPerKm={findBestSplitPace(run, units)} />
       <RunRouteCard run={run} />
-      <SplitList splits={splits} />
+      <SplitList legs={calculateSplitPaces(run, units)} />
       {run.race && getRaceOutcome(run.race) !== 'pending' && <PassageSection race={run.race} />}
     </>
   );

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { LegPace } from '../../domain/athleteSplits';
 import { formatPaceValue, formatPaceWithUnit } from '../../domain/format';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
+import { formatDistanceMark } from '../../i18n/labels';
 import { createThemedStyles, radius } from '../../theme';
 import { AppText, Card, Column, Row, SectionHeader } from '../common';
 
@@ -11,17 +13,16 @@ const SLOWEST_BAR_PERCENT = 60;
 // Paces within this range get similar bars, so that an even run looks even.
 const MIN_PACE_RANGE_S = 20;
 
-export interface SplitItem {
-  label: string;
-  paceSPerKm: number;
-}
-
 /** The Splits section: one bar per split, where longer is faster. It renders nothing without splits. */
-export function SplitList({ splits }: { splits: SplitItem[] }): ReactElement | null {
+export function SplitList({ legs }: { legs: LegPace[] }): ReactElement | null {
   const styles = useStyles();
   const units = useUnits();
-  if (splits.length === 0) return null;
+  if (legs.length === 0) return null;
 
+  const splits = legs.map(({ endDistanceM, paceSPerKm }) => ({
+    label: formatDistanceMark(endDistanceM, units),
+    paceSPerKm,
+  }));
   const paces = splits.map((split) => split.paceSPerKm);
   const fastestPace = Math.min(...paces);
   const paceRange = Math.max(MIN_PACE_RANGE_S, Math.max(...paces) - fastestPace);

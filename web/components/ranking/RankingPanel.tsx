@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { PublicRace } from '../../../src/api/generated';
 import { findEmptyPageReason } from '../../../src/domain/rankingLayout';
 import { t } from '../../../src/i18n';
+import { listCategoryOptions } from '../../../src/i18n/rankingLabels';
 import { useMediaQuery } from '../../hooks/useMediaQuery';
 import type { PublicRanking } from '../../hooks/usePublicRanking';
 import type { ViewOptions } from '../../hooks/useViewOptions';
@@ -46,17 +47,14 @@ function RankingContent({ race, ranking, options }: RankingPanelProps): ReactEle
 /** The category filter over the table, or over the reason that there is no table. */
 export function RankingPanel(props: RankingPanelProps): ReactElement {
   const { race, ranking, options } = props;
-  const categoryChoices = [
-    { value: undefined, label: t('ranking.overall') },
-    ...race.categories.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+
   return (
     <div className="ranking-panel">
       {race.categories.length > 0 && (
         <RadioGroup
           variant="chips"
           label={t('ranking.category')}
-          choices={categoryChoices}
+          choices={listCategoryOptions(race.categories)}
           value={options.filter.categoryId}
           onChange={options.setCategoryId}
         />
