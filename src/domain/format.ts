@@ -1,7 +1,10 @@
 import type { Units } from '../api/generated';
 import { convertPace, DISTANCE_TOLERANCE_M, METERS_PER_UNIT } from './units';
 
-export const UNKNOWN_PACE_TEXT = '--';
+export const UNKNOWN_VALUE_TEXT = '--';
+export const EMPTY_CELL_TEXT = '–';
+
+type OptionalText = string | false | null | undefined;
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -18,7 +21,7 @@ export function formatElapsedTime(durationS: number): string {
 
 /** Formats a pace as m:ss per unit, without the unit. */
 export function formatPaceValue(paceSPerKm: number | null | undefined, units: Units): string {
-  return paceSPerKm == null ? UNKNOWN_PACE_TEXT : formatElapsedTime(Math.round(convertPace(paceSPerKm, units)));
+  return paceSPerKm == null ? UNKNOWN_VALUE_TEXT : formatElapsedTime(Math.round(convertPace(paceSPerKm, units)));
 }
 
 export function formatPaceWithUnit(paceSPerKm: number | null | undefined, units: Units): string {
@@ -51,6 +54,11 @@ export function formatInitials(name: string): string {
 }
 
 /** Joins the non-empty parts of a metadata line with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+export function joinDetails(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty parts of a label for screen readers. */
+export function joinSpokenParts(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
 }

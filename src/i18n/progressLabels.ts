@@ -2,7 +2,7 @@ import { differenceInCalendarDays, endOfISOWeek, isSameYear, parseISO } from 'da
 
 import type { RunRace, Units, WeekTotals } from '../api/generated';
 import { formatDateRange, formatDateTime } from '../domain/dates';
-import { formatDistanceWithUnit, formatPaceWithUnit, joinDetails } from '../domain/format';
+import { formatDistanceWithUnit, formatPaceWithUnit, joinDetails, joinSpokenParts } from '../domain/format';
 import { getRaceOutcome } from '../domain/runSummary';
 import { calculateWeekPaceSPerKm } from '../domain/weeks';
 import { t } from '.';
@@ -31,14 +31,12 @@ export function formatWeekDates({ startDate }: WeekTotals): string {
 
 export function describeWeek(week: WeekTotals, units: Units): string {
   const paceSPerKm = calculateWeekPaceSPerKm(week);
-  return [
+  return joinSpokenParts(
     formatWeekDates(week),
     t('progress.chart.runCount', { count: week.runCount }),
     week.runCount > 0 && formatDistanceWithUnit(week.distanceM, units, 1),
     paceSPerKm !== null && formatPaceWithUnit(paceSPerKm, units),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 }
 
 export function summarizeWeeks(weeks: WeekTotals[], units: Units): string {

@@ -1,12 +1,10 @@
 /** Ranking wording that the app and the public page share. */
 import type { AthleteSplits, RaceCategory, RankingRow, Units } from '../api/generated';
 import type { SplitsNotice } from '../domain/athleteSplits';
-import { formatElapsedTime, formatPaceValue, joinDetails } from '../domain/format';
+import { formatElapsedTime, formatPaceValue, joinDetails, joinSpokenParts, UNKNOWN_VALUE_TEXT } from '../domain/format';
 import { getLivePositionChange } from '../domain/rankingRow';
 import { t } from '.';
 import { type CheckpointDistance, formatCheckpointName, formatOrdinal, formatSpokenDuration } from './labels';
-
-const UNKNOWN_VALUE = '--';
 
 export interface MetricText {
   label: string;
@@ -72,12 +70,12 @@ export function formatResultMetrics(
   return [
     {
       label: isPartialTime ? t('ranking.splits.timeAt', { checkpoint }) : t('ranking.splits.time'),
-      value: row.timeS === null ? UNKNOWN_VALUE : formatElapsedTime(row.timeS),
+      value: row.timeS === null ? UNKNOWN_VALUE_TEXT : formatElapsedTime(row.timeS),
     },
     { label: t('ranking.splits.averagePace'), value: formatPaceValue(row.paceSPerKm, units), unit: `/${units}` },
     {
       label: t('ranking.overall'),
-      value: String(row.position ?? UNKNOWN_VALUE),
+      value: String(row.position ?? UNKNOWN_VALUE_TEXT),
       unit: row.position === null ? undefined : t('ranking.splits.ofCount', { count: rankedCount }),
     },
   ];
@@ -86,7 +84,7 @@ export function formatResultMetrics(
 /** Formats "11th, bib 27, Nora Vasik, Km 3, 14 minutes 39 seconds", for screen readers. */
 export function formatSpokenRow(row: RankingRow, checkpoints: CheckpointDistance[], units: Units): string {
   const positionChange = getLivePositionChange(row);
-  return [
+  return joinSpokenParts(
     row.position === null ? t(`ranking.sections.${row.section}`) : formatOrdinal(row.position),
     t('ranking.spoken.bib', { bib: row.bib }),
     row.name,
@@ -95,7 +93,5 @@ export function formatSpokenRow(row: RankingRow, checkpoints: CheckpointDistance
     row.isManual && t('ranking.spoken.manual'),
     positionChange > 0 && t('ranking.spoken.gained', { count: positionChange }),
     positionChange < 0 && t('ranking.spoken.lost', { count: -positionChange }),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  );
 }

@@ -1,6 +1,6 @@
 import type { Units } from '../api/generated';
 import { formatDateTime } from '../domain/dates';
-import { formatDistanceWithUnit, formatShortDistance, joinDetails } from '../domain/format';
+import { formatDistanceWithUnit, formatShortDistance, joinDetails, joinSpokenParts } from '../domain/format';
 import { formatNearDistance } from '../domain/nearDistance';
 import { getLocalStart } from '../domain/runSummary';
 import type { MeasuredWorkout } from '../domain/workout';
@@ -18,7 +18,7 @@ export function formatWorkoutTitle({ upload, activity }: MeasuredWorkout): strin
 
 export function formatSpokenWorkout(workout: MeasuredWorkout, units: Units): string {
   const distance = workout.distanceM !== null && formatDistanceWithUnit(workout.distanceM, units);
-  return [formatWorkoutTitle(workout), distance, formatSpokenDuration(workout.movingTimeS)].filter(Boolean).join(', ');
+  return joinSpokenParts(formatWorkoutTitle(workout), distance, formatSpokenDuration(workout.movingTimeS));
 }
 
 export function formatIneligibility(ineligibility: Ineligibility, units: Units): string {

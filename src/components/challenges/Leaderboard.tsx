@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ChallengeDetail, LeaderboardRow } from '../../api/generated';
 import { calculateCompletedFraction } from '../../domain/challenges';
-import { formatDistanceWithUnit } from '../../domain/format';
+import { formatDistanceWithUnit, joinSpokenParts } from '../../domain/format';
 import { METERS_PER_UNIT } from '../../domain/units';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
@@ -22,21 +22,16 @@ function MemberRow({ row, targetKm }: { row: LeaderboardRow; targetKm: number })
   const distance = formatDistanceWithUnit(row.accumulatedKm * METERS_PER_UNIT.km, useUnits());
   const fraction = calculateCompletedFraction({ targetKm, accumulatedKm: row.accumulatedKm });
   const isCompleted = fraction === 1;
-  const labelParts = [
+  const spokenLabel = joinSpokenParts(
     row.position !== null && formatOrdinal(row.position),
     row.name,
     row.isOwn && t('ranking.you'),
     distance,
     isCompleted && t('challenges.progress.reached'),
-  ];
+  );
 
   return (
-    <Row
-      accessible
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      gap={12}
-      style={[styles.row, row.isOwn && styles.ownRow]}
-    >
+    <Row accessible aria-label={spokenLabel} gap={12} style={[styles.row, row.isOwn && styles.ownRow]}>
       <PositionPlate position={row.position} />
       <Column flex={1} gap={6}>
         <Row gap={6}>

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatDistanceWithUnit, formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../domain/format';
+import {
+  formatDistanceWithUnit,
+  formatElapsedTime,
+  formatPaceWithUnit,
+  joinDetails,
+  joinSpokenParts,
+} from '../../domain/format';
 import { getHeadlineFigures, getLocalStart } from '../../domain/runSummary';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
@@ -52,12 +58,20 @@ export const HistoryRow = memo(function HistoryRow({
     tone: UPLOAD_TONES[uploadStatus],
     label: t(`progress.history.uploadStatuses.${uploadStatus}`),
   };
-  const labelParts = [title, uploadTag?.label, date, result, distance, formatSpokenDuration(timeS), pace];
+  const spokenLabel = joinSpokenParts(
+    title,
+    uploadTag?.label,
+    date,
+    result,
+    distance,
+    formatSpokenDuration(timeS),
+    pace,
+  );
 
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
       <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-label={spokenLabel}
         onPress={() => navigation.navigate('RunSummary', { runId: run.id })}
         style={hasLargeText ? styles.stackedRow : styles.row}
       >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
+import { EMPTY_CELL_TEXT } from '../../domain/format';
 import { medalColors } from '../../theme';
 import { AppText } from '../common';
 
@@ -37,7 +38,7 @@ export function PositionPlate({ position, canWinMedal = true }: PositionPlatePro
         fitLength={DIGIT_COUNT_AT_FULL_SIZE}
         allowFontScaling={false}
       >
-        {position ?? '–'}
+        {position ?? EMPTY_CELL_TEXT}
       </AppText>
     </View>
   );

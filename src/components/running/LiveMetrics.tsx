@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatElapsedTime, formatPaceValue, UNKNOWN_PACE_TEXT } from '../../domain/format';
+import { formatElapsedTime, formatPaceValue, UNKNOWN_VALUE_TEXT } from '../../domain/format';
 import { calculateMovingTimeS } from '../../domain/runTimeline';
 import { calculatePaceSPerKm } from '../../domain/units';
 import { useUnits } from '../../hooks/useProfile';
@@ -35,7 +35,7 @@ function LiveMetric({ label, value, unit, spokenValue = `${value} ${unit}`, colo
         variant="metricLg"
         color={color}
         fitLength={VALUE_FIT_LENGTH}
-        style={value === UNKNOWN_PACE_TEXT && styles.unknownValue}
+        style={value === UNKNOWN_VALUE_TEXT && styles.unknownValue}
       >
         {value}
       </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { findLeg, getCheckpointState, type PassageTimesS } from '../../domain/checkpoints';
-import { formatElapsedTime, joinDetails } from '../../domain/format';
+import { EMPTY_CELL_TEXT, formatElapsedTime, joinDetails, joinSpokenParts } from '../../domain/format';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useUnits } from '../../hooks/useProfile';
 import { t } from '../../i18n';
@@ -10,8 +10,6 @@ import { type CheckpointDistance, formatCheckpointName, formatOrdinal, formatSpo
 import { space } from '../../theme';
 import { AppText, ListCard, Row, StatusTag } from '../common';
 import { CheckpointIcon, type CheckpointIconKind } from '../map/CheckpointIcon';
-
-const EMPTY_CELL = '–';
 
 interface PassageTableProps {
   checkpoints: CheckpointDistance[];
@@ -69,14 +67,14 @@ function PassageRow(props: PassageRowProps): ReactElement {
   const leg = findLeg(order, passageTimesS);
   const isMissed = timeS === null;
   const absenceText = t(isMissed ? 'common.checkpoint.missed' : 'common.checkpoint.later');
-  const labelParts = [
+  const spokenLabel = joinSpokenParts(
     name,
     timeS == null ? absenceText : formatSpokenDuration(timeS),
-    position && formatOrdinal(position),
-  ];
+    position != null && formatOrdinal(position),
+  );
 
   return (
-    <Row gap={8} accessible aria-label={labelParts.filter(Boolean).join(', ')} style={styles.row}>
+    <Row gap={8} accessible aria-label={spokenLabel} style={styles.row}>
       <CheckpointIcon kind={getIconKind(props)} />
       <Row flex={1} align="baseline" style={styles.name}>
         <AppText variant="bodyStrong" color={timeS === undefined ? 'textMuted' : 'textPrimary'}>
@@ -94,14 +92,14 @@ function PassageRow(props: PassageRowProps): ReactElement {
         <>
           {positions && (
             <AppText variant="caption" color="textMuted" style={styles.rank}>
-              {position ?? EMPTY_CELL}
+              {position ?? EMPTY_CELL_TEXT}
             </AppText>
           )}
           <AppText variant="caption" color="textMuted" style={styles.split}>
-            {leg ? formatElapsedTime(leg.splitS) : EMPTY_CELL}
+            {leg ? formatElapsedTime(leg.splitS) : EMPTY_CELL_TEXT}
           </AppText>
           <AppText variant="metricSm" align="right" style={{ minWidth: timeWidth }}>
-            {timeS === undefined ? EMPTY_CELL : formatElapsedTime(timeS)}
+            {timeS === undefined ? EMPTY_CELL_TEXT : formatElapsedTime(timeS)}
           </AppText>
         </>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { UNKNOWN_VALUE_TEXT } from '../../domain/format';
 import { useIsUploadBlocked } from '../../hooks/useIsUploadBlocked';
 import { useRunStore } from '../../hooks/useRunStore';
 import { t } from '../../i18n';
@@ -9,7 +10,6 @@ import { AppText, Column, Icon, Row } from '../common';
 
 export const RANK_TILE_WIDTH = 104;
 
-const NO_RANK_TEXT = '--';
 // The digits of the position and the athlete count that fit on one line, as in "11 of 42".
 const MAX_INLINE_DIGIT_COUNT = 4;
 
@@ -70,7 +70,7 @@ export function RankTile({ isCompact }: { isCompact: boolean }): ReactElement {
     return (
       <Tile label={t('run.live.noRankLabel')} background="surfaceInset" isCompact={isCompact}>
         <AppText variant="metricLg" color="textMuted" style={styles.noRank}>
-          {NO_RANK_TEXT}
+          {UNKNOWN_VALUE_TEXT}
         </AppText>
       </Tile>
     );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { RankingSummary } from '../../../src/api/generated';
+import { EMPTY_CELL_TEXT } from '../../../src/domain/format';
 import { i18n, t } from '../../../src/i18n';
 import { MetricList } from '../common/MetricList';
-import { EMPTY_CELL } from '../ranking/badges';
 
 function formatCount(count: number | undefined): string {
-  return count?.toLocaleString(i18n.language) ?? EMPTY_CELL;
+  return count?.toLocaleString(i18n.language) ?? EMPTY_CELL_TEXT;
 }
 
 export function RaceCounts({ summary }: { summary: RankingSummary | undefined }): ReactElement {

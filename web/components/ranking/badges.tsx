@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { EMPTY_CELL_TEXT } from '../../../src/domain/format';
 import { t } from '../../../src/i18n';
 import { medalColors } from '../../../src/theme/colors';
-
-export const EMPTY_CELL = '–';
 
 export function PositionPlate({
   position,
@@ -16,7 +15,7 @@ export function PositionPlate({
   return (
     <span className="position display" data-medal={medalColor !== undefined}>
       {medalColor && <span className="medal" style={{ backgroundColor: medalColor }} />}
-      {position ?? EMPTY_CELL}
+      {position ?? EMPTY_CELL_TEXT}
     </span>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { RaceCheckpoint, RankingRow, Units } from '../../../src/api/generated';
-import { formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../../src/domain/format';
+import { EMPTY_CELL_TEXT, formatElapsedTime, formatPaceWithUnit, joinDetails } from '../../../src/domain/format';
 import { getLivePositionChange, hasRankedTime } from '../../../src/domain/rankingRow';
 import { t } from '../../../src/i18n';
 import { formatGap, formatLastCheckpoint } from '../../../src/i18n/rankingLabels';
 import { SectionTag } from '../common/Tag';
-import { BibTag, EMPTY_CELL, PositionChange, PositionPlate } from './badges';
+import { BibTag, PositionChange, PositionPlate } from './badges';
 import { CheckpointBar } from './CheckpointBar';
 
 export interface CellData {
@@ -70,7 +70,7 @@ const ATHLETE_COLUMN: Column = {
 const CATEGORY_COLUMN: Column = {
   name: 'category',
   title: t('ranking.category'),
-  renderCell: ({ row }) => <div className="caption truncated">{row.categoryName ?? EMPTY_CELL}</div>,
+  renderCell: ({ row }) => <div className="caption truncated">{row.categoryName ?? EMPTY_CELL_TEXT}</div>,
 };
 
 export const START_LIST_COLUMNS = [BIB_COLUMN, ATHLETE_COLUMN, CATEGORY_COLUMN];
@@ -92,9 +92,9 @@ export const FULL_COLUMNS: Column[] = [
   {
     name: 'gap',
     title: t('publicPage.columns.gap'),
-    renderCell: ({ row }) => (row.gapS ? formatGap(row.gapS) : EMPTY_CELL),
+    renderCell: ({ row }) => (row.gapS ? formatGap(row.gapS) : EMPTY_CELL_TEXT),
   },
-  { name: 'pace', title: t('publicPage.columns.pace'), renderCell: (data) => formatPace(data) ?? EMPTY_CELL },
+  { name: 'pace', title: t('publicPage.columns.pace'), renderCell: (data) => formatPace(data) ?? EMPTY_CELL_TEXT },
 ];
 
 /** For phones: the athlete and time cells have a second line. */

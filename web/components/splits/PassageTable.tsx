@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import type { Units } from '../../../src/api/generated';
 import { calculateLegPaces, type Passages } from '../../../src/domain/athleteSplits';
 import { findLeg, getCheckpointState } from '../../../src/domain/checkpoints';
-import { formatElapsedTime, formatPaceValue } from '../../../src/domain/format';
+import { EMPTY_CELL_TEXT, formatElapsedTime, formatPaceValue } from '../../../src/domain/format';
 import { t } from '../../../src/i18n';
 import { formatCheckpointName } from '../../../src/i18n/labels';
 import { Tag } from '../common/Tag';
-import { EMPTY_CELL } from '../ranking/badges';
 
 export function PassageTable({ passages, units }: { passages: Passages; units: Units }): ReactElement {
   const { checkpoints, passageTimesS, positions } = passages;
@@ -32,10 +31,10 @@ export function PassageTable({ passages, units }: { passages: Passages; units: U
     const paceSPerKm = pacesByDistance.get(distanceM);
     return (
       <>
-        <td className="caption">{positions[order] ?? EMPTY_CELL}</td>
-        <td className="caption">{leg ? formatElapsedTime(leg.splitS) : EMPTY_CELL}</td>
-        <td className="caption">{paceSPerKm ? formatPaceValue(paceSPerKm, units) : EMPTY_CELL}</td>
-        <td className="numeral">{timeS === undefined ? EMPTY_CELL : formatElapsedTime(timeS)}</td>
+        <td className="caption">{positions[order] ?? EMPTY_CELL_TEXT}</td>
+        <td className="caption">{leg ? formatElapsedTime(leg.splitS) : EMPTY_CELL_TEXT}</td>
+        <td className="caption">{paceSPerKm ? formatPaceValue(paceSPerKm, units) : EMPTY_CELL_TEXT}</td>
+        <td className="numeral">{timeS === undefined ? EMPTY_CELL_TEXT : formatElapsedTime(timeS)}</td>
       </>
     );
   }
