@@ -1,48 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
-import {
-  importWorkout,
-  type ImportWorkoutData,
-  listRuns,
-  type RunDetail,
-  type RunListItem,
-  type RunPage,
-} from '../api/generated';
+import { importWorkout, type ImportWorkoutData, type RunDetail } from '../api/generated';
 import { getRunQueryKey } from '../api/generated/@tanstack/react-query.gen';
-import { getImportPeriodStartMs } from '../domain/workoutEligibility';
 import { t } from '../i18n';
 import { getErrorText } from '../i18n/errorText';
 import { useBanner } from './useBanner';
-import { useServices } from './useServices';
 
 // A marathon is about 1 MB of JSON, which takes 80 s at 100 kbit/s.
 const IMPORT_TIMEOUT_MS = 180_000;
 
 export type WorkoutImportMutation = UseMutationResult<RunDetail, Error, ImportWorkoutData['body']>;
-
-async function fetchRunsSince(sinceMs: number, signal: AbortSignal): Promise<RunListItem[]> {
-  const runs: RunListItem[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: RunPage = (await listRuns({ query: { cursor }, signal })).data;
-    const recentRuns = page.items.filter(({ startedAt }) => Date.parse(startedAt) >= sinceMs);
-    runs.push(...recentRuns);
-    cursor = recentRuns.length === page.items.length ? page.nextCursor : null;
-  } while (cursor);
-  return runs;
-}
-
-/** Returns the runs of the import period. Without an answer it returns none: the server stores a workout only once. */
-export function useRecentRuns(): RunListItem[] {
-  const { clock } = useServices().adapters;
-  const { data } = useQuery({
-    queryKey: ['recentRuns'],
-    queryFn: ({ signal }) => fetchRunsSince(getImportPeriodStartMs(clock.getTimeMs()), signal),
-    gcTime: 0,
-  });
-  return data ?? [];
-}
 
 /** Uploads a workout and opens its summary. If the user has left the screen by then, a banner gives the outcome. */
 export function useWorkoutImport(): WorkoutImportMutation {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,10 +9,9 @@ import { buildCheckpointMarkers } from '../../domain/mapMarkers';
 import { isInStartWindow } from '../../domain/raceWindow';
 import { t } from '../../i18n';
 import { space } from '../../theme';
-import { ActionButton, AppText, BibTag, Column, StatusTag } from '../common';
+import { AppText, BibTag, Column, StatusTag } from '../common';
 import { CourseMap } from '../map/CourseMap';
 import { ChoiceCard } from './ChoiceCard';
-import { EmptyChoice } from './EmptyChoice';
 import { TrackArtwork } from './TrackArtwork';
 
 interface RaceChoicesProps {
@@ -78,41 +76,6 @@ export function RaceChoices({ races, selectedRace, nowMs, onSelect }: RaceChoice
         </AppText>
       )}
     </Column>
-  );
-}
-
-/** `nextRace` is the registered race that opens next, if there is one. */
-export function NoRaceToRun({ nextRace }: { nextRace: RaceDetail | undefined }): ReactElement {
-  const navigation = useNavigation();
-  if (!nextRace) {
-    return (
-      <EmptyChoice
-        icon="flag-outline"
-        title={t('run.setup.race.emptyTitle')}
-        message={t('run.setup.race.emptyMessage')}
-      >
-        <ActionButton
-          isCompact
-          label={t('run.setup.race.find')}
-          onPress={() => navigation.navigate('Home', { screen: 'Races' })}
-        />
-      </EmptyChoice>
-    );
-  }
-  const windowStart = new Date(nextRace.windowStart);
-  const message = t('run.setup.race.laterMessage', {
-    name: nextRace.name,
-    date: formatDateTime(windowStart, 'weekdayDayMonth'),
-    time: formatDateTime(windowStart, 'time'),
-  });
-  return (
-    <EmptyChoice icon="calendar-outline" title={t('run.setup.race.laterTitle')} message={message}>
-      <ActionButton
-        isCompact
-        label={t('run.setup.race.view')}
-        onPress={() => navigation.navigate('RaceDetail', { raceId: nextRace.id })}
-      />
-    </EmptyChoice>
   );
 }
 

@@ -9,8 +9,9 @@ import {
   listImportRaces,
 } from '../../domain/workoutEligibility';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRecentRuns } from '../../hooks/useRecentRuns';
 import { useServices } from '../../hooks/useServices';
-import { useRecentRuns, useWorkoutImport } from '../../hooks/useWorkoutImport';
+import { useWorkoutImport } from '../../hooks/useWorkoutImport';
 import { useMeasuredWorkouts } from '../../hooks/useWorkouts';
 import { t } from '../../i18n';
 import { space } from '../../theme';
