@@ -8,7 +8,7 @@ import { Column, QueryContent, Screen, ScreenScroll, SkeletonBlock, StatePanel, 
 
 const FIELD_HEIGHTS = [52, 52, 52, 140];
 
-const skeleton = (
+const SKELETON = (
   <Column gap={16}>
     <SkeletonBlock height={30} borderRadius={radius.tag} />
     <SkeletonBlock height={30} width="70%" borderRadius={radius.tag} />
@@ -27,7 +27,7 @@ export function EditorFallback({ raceQuery }: { raceQuery: UseQueryResult<RaceDe
     <Screen>
       <TopBar leading="close" title={t('raceEditor.editTitle')} />
       <ScreenScroll>
-        <QueryContent query={raceQuery} skeleton={skeleton} errorTitle={t('races.detail.loadFailed')}>
+        <QueryContent query={raceQuery} skeleton={SKELETON} errorTitle={t('races.detail.loadFailed')}>
           {() => (
             <StatePanel
               icon="lock-closed-outline"

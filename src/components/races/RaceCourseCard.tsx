@@ -49,7 +49,7 @@ export function RaceCourseCard({ race, mapHeight }: { race: RaceDetail; mapHeigh
         <ListRow
           title={t('races.detail.virtualTitle')}
           subtitle={t('races.detail.virtualMessage')}
-          leading={<IconDisc icon="earth-outline" tone="brand" />}
+          leading={<IconDisc icon="globe-outline" tone="brand" />}
         />
       )}
     </ListCard>

@@ -12,7 +12,7 @@ import { OrganizerActions } from './OrganizerActions';
 import { OwnResult } from './OwnResult';
 import { RaceBib } from './RaceBib';
 import { RaceCourseCard } from './RaceCourseCard';
-import { RaceFacts } from './RaceFacts';
+import { RaceFactsCard } from './RaceFactsCard';
 import { RaceStateNotice } from './RaceStateNotice';
 
 interface RaceDetailContentProps {
@@ -39,7 +39,7 @@ export function RaceDetailContent({ race, nowMs, onRun }: RaceDetailContentProps
             {formatRaceDates(race)}
           </AppText>
         </Column>
-        <RaceFacts race={race} />
+        <RaceFactsCard race={race} />
         {organizerActions}
         <CategoryList race={race} />
       </>
@@ -57,7 +57,7 @@ export function RaceDetailContent({ race, nowMs, onRun }: RaceDetailContentProps
       />
       <RaceStateNotice race={race} phase={phase} />
       <OwnResult race={race} registration={registration} />
-      <RaceFacts race={race} />
+      <RaceFactsCard race={race} />
       {organizerActions}
       <RaceCourseCard race={race} mapHeight={200} />
       <CategoryList race={race} />

@@ -49,7 +49,7 @@ export function RaceRow({ race, nowMs }: RaceItemProps): ReactElement {
         race.courseDistanceM !== null && formatShortDistance(race.courseDistanceM, units),
       )}
       leading={
-        <RouteThumbnail segments={[race.thumbnail]} fallbackIcon={isVirtual ? 'earth-outline' : 'flag-outline'} />
+        <RouteThumbnail segments={[race.thumbnail]} fallbackIcon={isVirtual ? 'globe-outline' : 'flag-outline'} />
       }
       trailing={<RaceAccessory race={race} nowMs={nowMs} />}
       onPress={() => navigation.navigate(race.status === 'draft' ? 'RaceEditor' : 'RaceDetail', { raceId: race.id })}

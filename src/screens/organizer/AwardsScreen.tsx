@@ -10,7 +10,7 @@ import type { StackScreenProps } from '../../navigation/stack';
 
 const POLL_INTERVAL_MS = 15_000;
 
-const skeleton = (
+const SKELETON = (
   <>
     <SkeletonBlock height={44} width="60%" />
     <SkeletonSection rowCount={3} />
@@ -27,7 +27,7 @@ export function AwardsScreen({ route }: StackScreenProps<'Awards'>): ReactElemen
     <Screen>
       <TopBar title={t('organizer.awards.title')} subtitle={race?.name} />
       <ScreenScroll onRefresh={query.refetch}>
-        <QueryContent query={query} skeleton={skeleton} errorTitle={t('organizer.awards.loadFailed')}>
+        <QueryContent query={query} skeleton={SKELETON} errorTitle={t('organizer.awards.loadFailed')}>
           {(awards) => <AwardList raceId={raceId} awards={awards} isOrganizer={race?.isOrganizer ?? false} />}
         </QueryContent>
       </ScreenScroll>

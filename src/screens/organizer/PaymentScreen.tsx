@@ -15,7 +15,7 @@ import { usePayment } from '../../hooks/usePayment';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
 
-const skeleton = (
+const SKELETON = (
   <>
     <SkeletonBlock height={68} width="85%" />
     <SkeletonHeadlineCard height={264} />
@@ -42,7 +42,7 @@ export function PaymentScreen({ route, navigation }: StackScreenProps<'Payment'>
     <Screen>
       <TopBar title={t('organizer.payment.title')} />
       <ScreenScroll onRefresh={query.refetch}>
-        <QueryContent query={query} skeleton={skeleton} errorTitle={t('organizer.payment.loadFailed')}>
+        <QueryContent query={query} skeleton={SKELETON} errorTitle={t('organizer.payment.loadFailed')}>
           {(data) => <PaymentOverview {...data} />}
         </QueryContent>
       </ScreenScroll>

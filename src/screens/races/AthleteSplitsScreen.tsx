@@ -16,7 +16,7 @@ import { useRace } from '../../hooks/useRace';
 import { t } from '../../i18n';
 import type { StackScreenProps } from '../../navigation/stack';
 
-const skeleton = (
+const SKELETON = (
   <>
     <SkeletonHeadlineCard height={146} />
     <SkeletonSection rowCount={4} />
@@ -40,7 +40,7 @@ export function AthleteSplitsScreen({ route }: StackScreenProps<'AthleteSplits'>
     <Screen>
       <TopBar title={t('ranking.titles.splits')} subtitle={raceQuery.data?.name} />
       <ScreenScroll onRefresh={combinedQuery.refetch}>
-        <QueryContent query={combinedQuery} skeleton={skeleton} errorTitle={t('ranking.splits.loadFailed')}>
+        <QueryContent query={combinedQuery} skeleton={SKELETON} errorTitle={t('ranking.splits.loadFailed')}>
           {({ race, splits }) => (
             <>
               <AthleteResultCard splits={splits} checkpoints={race.checkpoints} />

@@ -27,7 +27,7 @@ function buildWindowMetrics(race: RaceDetail): Metric[] {
 }
 
 /** The date, start window and athlete count. */
-export function RaceFacts({ race }: { race: RaceDetail }): ReactElement {
+export function RaceFactsCard({ race }: { race: RaceDetail }): ReactElement {
   const city = getForeignTimeZoneName(race);
   const athleteMetric = {
     value: t('races.detail.athleteCount', { count: race.registrationCount, limit: race.effectiveAthleteLimit }),
