@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addRaceEditorRoutes } from '../dev/inMemoryApi/raceEditorRoutes';
 import { addRaceRoutes } from '../dev/inMemoryApi/raceRoutes';
@@ -31,8 +31,4 @@ export async function openRaceEditor(
     return api.requests.findLast(({ method }) => method !== 'GET');
   }
   return { ...environment, race, getLastWrite };
-}
-
-export async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -31,6 +31,10 @@ export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+export async function selectOption(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
 /** userEvent is not used, because it fails when the change itself closes the screen. */
 export async function fillField(label: string, text: string) {
   const field = await screen.findByLabelText(label);

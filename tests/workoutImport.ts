@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { addProgressRoutes } from '../dev/inMemoryApi/activityRoutes';
 import { ApiRefusal } from '../dev/inMemoryApi/inMemoryApi';
 import {
@@ -82,8 +80,4 @@ export async function createImportEnvironment({
     return (await getRun({ path: { run_id: body.workoutId } })).data;
   });
   return { ...environment, uploads };
-}
-
-export async function pressRadio(name: RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }

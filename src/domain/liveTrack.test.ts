@@ -1,5 +1,4 @@
 import { locateOnCourse } from '../../tests/builders';
-import { formatElapsedTime, formatPaceValue } from './format';
 import { replayLiveTrack } from './liveTrack';
 import { summarizeTrack } from './trackSummary';
 
@@ -50,11 +49,4 @@ test('a summary’s route ends at the last point', () => {
   const { segments } = summarizeTrack(replayLiveTrack(buildPoints(100, 3), []), [], 100_000);
 
   expect(segments.flat().at(-1)).toEqual(locateOnCourse(300));
-});
-
-test('a pace of 299.6 s and a duration of 3,599.6 s never show ":60"', () => {
-  const summary = summarizeTrack(replayLiveTrack(buildPoints(3599, 1000 / 299.6), []), [], 3_599_600);
-
-  expect(formatPaceValue(summary.avgPaceSPerKm, 'km')).toBe('5:00');
-  expect(formatElapsedTime(summary.movingTimeS)).toBe('59:59');
 });

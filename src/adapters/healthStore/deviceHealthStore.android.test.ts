@@ -11,13 +11,12 @@ import {
   requestPermission,
 } from 'react-native-health-connect';
 
-import { pressButton, renderApp } from '../../../tests/renderApp';
+import { pressButton, renderApp, selectOption } from '../../../tests/renderApp';
 import {
   buildWorkoutPause,
   buildWorkoutPoints,
   createImportEnvironment,
   getWorkoutTimeMs,
-  pressRadio,
   WORKOUT_START_MS,
 } from '../../../tests/workoutImport';
 import { createHealthStoreAdapter } from './deviceHealthStore';
@@ -236,7 +235,7 @@ test('importing and submitting a Health Connect workout after route consent give
   mockRequestRoute.mockResolvedValue(buildLocations(2600, 0));
   await renderImport();
 
-  await pressRadio(/Tap to allow access to this route/);
+  await selectOption(/Tap to allow access to this route/);
   await screen.findByRole('radio', { name: /Outdoor run/, checked: true });
   await pressButton('Submit to race');
 

@@ -6,13 +6,12 @@ import {
 } from '@kingstinct/react-native-healthkit';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '../../../tests/renderApp';
+import { pressButton, renderApp, selectOption } from '../../../tests/renderApp';
 import {
   buildWorkoutPause,
   buildWorkoutPoints,
   createImportEnvironment,
   getWorkoutTimeMs,
-  pressRadio,
   WORKOUT_START_MS,
 } from '../../../tests/workoutImport';
 import { createHealthStoreAdapter } from './deviceHealthStore';
@@ -155,7 +154,7 @@ test('importing and submitting a HealthKit workout with a two-part route gives a
   Object.assign(environment.adapters.healthStore, adapter);
   await renderApp(environment, 'ImportWorkout');
 
-  await pressRadio(/Fri 9 Oct · Outdoor run/);
+  await selectOption(/Fri 9 Oct · Outdoor run/);
   await pressButton('Submit to race');
 
   expect(await screen.findByText('Finished · Anywhere 10K')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
-import { openRaceEditor, selectOption } from '../../../tests/raceEditor';
-import { fillField, pressButton } from '../../../tests/renderApp';
+import { openRaceEditor } from '../../../tests/raceEditor';
+import { fillField, pressButton, selectOption } from '../../../tests/renderApp';
 import type { SetCategoriesData, SetRegistrationSettingsData } from '../../api/generated';
 
 test('a band without a typed name is named by its sex and ages', async () => {

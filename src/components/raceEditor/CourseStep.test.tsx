@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
-import { NO_COURSE, openRaceEditor, selectOption } from '../../../tests/raceEditor';
-import { fillField, pressButton } from '../../../tests/renderApp';
+import { NO_COURSE, openRaceEditor } from '../../../tests/raceEditor';
+import { fillField, pressButton, selectOption } from '../../../tests/renderApp';
 import type { UploadCourseData } from '../../api/generated';
 
 const GPX_FILE = new File(['<gpx/>'], 'canal.gpx');

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
-import { openRaceEditor, selectOption } from '../../../tests/raceEditor';
-import { fillField, pickDateTime, pressButton } from '../../../tests/renderApp';
+import { openRaceEditor } from '../../../tests/raceEditor';
+import { fillField, pickDateTime, pressButton, selectOption } from '../../../tests/renderApp';
 import type { CreateRaceData } from '../../api/generated';
 
 jest.mock('expo-localization', () => ({

@@ -6,9 +6,9 @@ import type { HealthCondition } from '../../../dev/fakes/fakeHealthStore';
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { buildRunListItem } from '../../../tests/activityBuilders';
 import { buildProfile, buildRegistration } from '../../../tests/builders';
-import { pressButton, renderApp } from '../../../tests/renderApp';
+import { pressButton, renderApp, selectOption } from '../../../tests/renderApp';
 import { buildRunDetail } from '../../../tests/runScreens';
-import { buildVirtualRace, buildWorkout, createImportEnvironment, pressRadio } from '../../../tests/workoutImport';
+import { buildVirtualRace, buildWorkout, createImportEnvironment } from '../../../tests/workoutImport';
 import type { ImportWorkoutData, RunDetail } from '../../api/generated';
 import { client } from '../../api/generated/client.gen';
 
@@ -27,7 +27,7 @@ async function renderImport(
 }
 
 async function submitLongRun() {
-  await pressRadio(LONG_RUN);
+  await selectOption(LONG_RUN);
   await pressButton('Submit to race');
 }
 
@@ -73,10 +73,10 @@ describe('list', () => {
     await renderImport({
       races: [buildVirtualRace(), buildVirtualRace({ id: 'race-2', name: 'Autumn 15K', courseDistanceM: 15_000 })],
     });
-    await pressRadio(LONG_RUN);
+    await selectOption(LONG_RUN);
 
     await pressButton(/^Submit to:/);
-    await pressRadio(/^Autumn 15K/);
+    await selectOption(/^Autumn 15K/);
 
     expect(screen.getByRole('button', { name: 'Submit to race' })).toBeDisabled();
   });
@@ -84,7 +84,7 @@ describe('list', () => {
   test('measures and selects a workout once its route is released', async () => {
     await renderImport();
 
-    await pressRadio(WITHHELD_ROUTE);
+    await selectOption(WITHHELD_ROUTE);
 
     expect(await screen.findByRole('radio', { name: /10\.30 km/ })).toBeChecked();
   });
@@ -93,7 +93,7 @@ describe('list', () => {
     const { adapters } = await renderImport();
     jest.spyOn(adapters.healthStore, 'requestRoute').mockResolvedValue(null);
 
-    await pressRadio(WITHHELD_ROUTE);
+    await selectOption(WITHHELD_ROUTE);
 
     expect(await screen.findByText('Route not shared')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Submit to race' })).toBeDisabled();
@@ -105,8 +105,8 @@ describe('submission', () => {
     const { uploads } = await renderImport();
 
     await pressButton(/^Submit to:/);
-    await pressRadio(/^History only/);
-    await pressRadio(/5\.50 km/);
+    await selectOption(/^History only/);
+    await selectOption(/5\.50 km/);
     await pressButton('Save to history');
 
     expect(await screen.findByText('Run summary')).toBeOnTheScreen();
@@ -127,7 +127,7 @@ describe('submission', () => {
   test('replaces a finish after a confirmation', async () => {
     const { uploads } = await renderImport({ races: [finishedRace] });
     await pressButton(/^Submit to:/);
-    await pressRadio(/^Anywhere 10K/);
+    await selectOption(/^Anywhere 10K/);
     await submitLongRun();
 
     await pressButton('Replace result');
@@ -183,7 +183,7 @@ describe('submission', () => {
 
   test('keeps the selection for a retry after a network failure', async () => {
     const { adapters } = await renderImport();
-    await pressRadio(LONG_RUN);
+    await selectOption(LONG_RUN);
     await act(async () => adapters.connectivity.setOnline(false));
     await pressButton('Submit to race');
     await screen.findByText('Workout not imported');

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addChallengeRoutes, addProgressRoutes } from '../../../dev/inMemoryApi/activityRoutes';
 import { buildChallenge, buildWeeks } from '../../../tests/activityBuilders';
 import { buildProfile, buildRegistration } from '../../../tests/builders';
-import { pressButton, renderApp } from '../../../tests/renderApp';
+import { pressButton, renderApp, selectOption } from '../../../tests/renderApp';
 import { finishRun, flushPromises, moveRunner, startRun } from '../../../tests/runner';
 import { buildRegisteredRace, createRunEnvironment } from '../../../tests/runScreens';
 
@@ -14,10 +14,6 @@ const VIRTUAL_RACE = buildRegisteredRace({
   course: null,
   windowEnd: '2026-10-11T20:00:00Z',
 });
-
-async function selectOption(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
 
 /** Also covers the permission requests and the first GPS reading, which settle after a user event has ended. */
 async function pressStartRun() {
