@@ -138,6 +138,14 @@ async def test_reset_invalidates_other_codes(auth):
     assert get_error(await auth.confirm_code(sign_in_confirmation)) == (422, "code_expired")
 
 
+async def test_reset_keeps_the_codes_of_other_addresses(auth):
+    other_confirmation = await auth.start_sign_up(email="ben@example.com")
+
+    (await auth.reset_password(await auth.receive_code("password_reset"))).raise_for_status()
+
+    assert (await auth.confirm_code(other_confirmation)).status_code == 200
+
+
 async def test_queue_timeouts_do_not_use_up_a_correct_reset_code(auth, block_hashing):
     confirmation = await auth.receive_code("password_reset")
     with block_hashing():

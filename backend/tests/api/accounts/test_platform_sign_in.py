@@ -35,6 +35,14 @@ async def test_subjects_without_an_address_get_separate_accounts(auth):
     assert (result["isNewAccount"], result["user"]["displayName"]) == (True, "Runner")
 
 
+async def test_equal_subjects_of_two_providers_get_separate_accounts(auth):
+    await auth.sign_in_with_apple(subject="subject-1", email=None)
+
+    response = await auth.sign_in_with_google(subject="subject-1", email=None)
+
+    assert response.json()["isNewAccount"] is True
+
+
 async def test_concurrent_first_sign_ins_create_one_account(auth):
     responses = await asyncio.gather(*(auth.sign_in_with_apple(email=None) for _ in range(3)))
 

@@ -71,10 +71,11 @@ async def test_run_from_before_an_offline_withdrawal_is_accepted(user, withdraw_
     assert (await start_run(user, "08:09")).is_success
 
 
-async def test_run_after_an_offline_withdrawal_is_refused(user, withdraw_consent, start_run):
+@pytest.mark.parametrize("start_time", ["08:10", "08:11"])
+async def test_run_at_or_after_an_offline_withdrawal_is_refused(user, withdraw_consent, start_run, start_time):
     await withdraw_consent(user, "08:10")
 
-    assert get_error(await start_run(user, "08:11")) == (403, "consent_required")
+    assert get_error(await start_run(user, start_time)) == (403, "consent_required")
 
 
 async def test_withdrawal_dated_in_the_future_applies_now(user, withdraw_consent, start_run):

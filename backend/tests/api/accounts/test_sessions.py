@@ -30,6 +30,14 @@ async def test_password_reset_revokes_every_earlier_session(auth, user, get_prof
     assert await get_profile_status(new_headers) == 200
 
 
+async def test_password_reset_keeps_the_sessions_of_other_users(auth, user, create_user, get_profile_status):
+    other_user = await create_user()
+
+    (await auth.reset_password(await auth.receive_code("password_reset"))).raise_for_status()
+
+    assert await get_profile_status(other_user.auth_headers) == 200
+
+
 async def test_session_expires_after_180_days_without_use(user, clock, get_profile_status):
     clock.advance_time(days=180)
 

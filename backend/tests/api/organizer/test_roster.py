@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -48,6 +49,14 @@ async def test_flagged_finish_carries_its_figures(create_finisher, get_roster):
 
     assert entry["isUnderReview"]
     assert entry["review"]["flags"] == [{"kind": "short_distance", "distanceM": 320, "afterCheckpointIndex": 2}]
+
+
+async def test_acceptance_of_another_run_leaves_a_finish_under_review(create_finisher, get_roster):
+    await create_finisher(1500, is_flagged=True, accepted_run_id=uuid4())
+
+    (entry,) = await get_roster()
+
+    assert entry["isUnderReview"]
 
 
 async def test_guest_gets_the_next_bib_and_a_category(race, create_registration, add_guest):

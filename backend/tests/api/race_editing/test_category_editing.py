@@ -21,6 +21,15 @@ async def test_athlete_outside_a_narrowed_band_has_no_category(editor, create_re
     assert race["registration"]["categoryId"] is None
 
 
+async def test_athletes_of_another_race_keep_their_category(editor, create_editor, create_registration):
+    other_editor = await create_editor()
+    registration = await create_registration(other_editor.race, other_editor.user)
+
+    await editor.set_categories([build_band("Open")])
+
+    assert (await other_editor.get_race())["registration"]["categoryId"] == str(registration.category_id)
+
+
 async def test_category_with_an_unchanged_name_keeps_its_id(editor):
     race = (await editor.set_categories([build_band("Open"), build_band("F 18–29", "F", 18, 29)])).json()
 

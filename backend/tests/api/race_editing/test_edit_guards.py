@@ -66,6 +66,12 @@ async def test_course_is_fixed_once_an_athlete_has_started(editor, create_regist
     assert (await send_edit(editor)).json()["code"] == "course_locked"
 
 
+async def test_start_in_another_race_does_not_fix_the_course(editor, create_race, create_registration):
+    await create_registration(await create_race(), passage_times_s=[])
+
+    assert (await editor.set_distance(3000)).status_code == 200
+
+
 async def test_course_is_fixed_once_an_athlete_has_a_manual_time(editor, create_registration):
     await create_registration(editor.race, manual_time_s=1452)
 

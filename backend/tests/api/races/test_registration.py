@@ -58,6 +58,14 @@ async def test_bibs_start_at_1_in_each_race(create_race, register_athlete):
     assert [response.json()["bib"] for response in responses] == [1, 2, 1]
 
 
+async def test_athletes_of_another_race_take_no_slot(create_race, create_registration, register_athlete):
+    await create_registration(await create_race())
+
+    response = await register_athlete(await create_race(athlete_limit=1))
+
+    assert response.status_code == 200
+
+
 async def test_100_simultaneous_registrations_for_50_slots_give_bibs_1_to_50(
     create_race, create_user, register_athlete
 ):

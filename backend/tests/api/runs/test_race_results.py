@@ -95,6 +95,16 @@ async def test_finish_does_not_clear_a_manual_time(record_run, race, get_result,
     assert await get_result(race) == ("finished", 1500)
 
 
+@pytest.mark.parametrize("decision", [{"dq_reason": "Cycled"}, {"manual_time_s": 1500}])
+async def test_new_start_does_not_replace_the_run_behind_a_decision(start_run, race, update_registration, decision):
+    first_run = await start_run(race)
+    await update_registration(**decision)
+
+    await start_run(race, LATER_START)
+
+    assert (await first_run.get_detail())["race"]["isCounted"] is True
+
+
 async def test_mocked_finish_is_under_review(start_run, race):
     run = await start_run(race)
 

@@ -119,7 +119,9 @@ async def test_run_for_a_joined_challenge_names_the_challenge(client, athlete, c
     assert (detail["kind"], detail["challengeName"]) == ("challenge", "Leaf Fall 100")
 
 
-async def test_run_for_a_left_challenge_is_a_free_run(client, athlete, challenge):
+async def test_run_for_a_left_challenge_is_a_free_run(client, athlete, challenge, create_user, insert_row):
+    other_member = await create_user()
+    await insert_row(ChallengeEntry(challenge_id=challenge.id, user_id=other_member.id))
     run = RunClient(client, athlete)
 
     await run.create_run(kind="challenge", challengeId=str(challenge.id))

@@ -17,6 +17,15 @@ async def test_discard_deletes_the_track(record_run, db):
     assert await load_points(db, run.id) == []
 
 
+async def test_discard_keeps_the_tracks_of_other_runs(record_run, db):
+    other_run = await record_run(400)
+    run = await record_run(400)
+
+    await run.discard_run()
+
+    assert len(await load_points(db, other_run.id)) == 101
+
+
 async def test_discard_keeps_a_dq(record_run, race, get_result, update_registration):
     run = await record_run(5000, race)
     await update_registration(dq_reason="Cycled")

@@ -34,6 +34,15 @@ async def test_expired_track_is_unreadable_before_the_job_runs(record_run, list_
     assert (detail["isTrackExpired"], detail["segments"], item["thumbnail"]) == (True, [], [])
 
 
+@pytest.mark.parametrize(("elapsed_s", "expected_is_expired"), [(99, False), (100, True)])
+async def test_track_expires_90_days_after_the_run_ended(record_run, clock, elapsed_s, expected_is_expired):
+    run = await record_run(400)
+
+    clock.now = WINDOW_START + timedelta(days=90, seconds=elapsed_s)
+
+    assert (await run.get_detail())["isTrackExpired"] is expected_is_expired
+
+
 async def test_result_and_splits_remain_after_91_days(record_run, race, run_job):
     run = await record_run(5200, race)
 
@@ -95,3 +104,24 @@ async def test_later_points_complete_an_abandoned_run(start_run, race, run_job, 
 
     assert (await run.get_detail())["movingTimeS"] == 1250
     assert await get_result(race) == ("finished", 1243)
+
+
+async def test_abandoned_race_run_becomes_a_dnf_in_the_cached_ranking(client, start_run, race, context, clock):
+    await start_run(race)
+    path = f"/public/{race.public_slug}/athletes/1"
+    await client.get(path)
+
+    # Advancing the clock would evict the ranking.
+    async with context.session_factory.begin() as db:
+        await end_abandoned_runs(db, clock.now + timedelta(hours=12))
+
+    assert (await client.get(path)).json()["row"]["section"] == "dnf"
+
+
+async def test_run_longer_than_12_hours_stays_open_while_points_arrive(start_run, run_job):
+    run = await start_run(started_at=WINDOW_START - timedelta(hours=20))
+    await run.upload_track(400)
+
+    await run_job(hours=1)
+
+    assert (await run.get_detail())["endedAt"] is None

@@ -61,6 +61,18 @@ async def test_discarded_workout_can_be_imported_again(client, athlete, import_w
     assert await get_result(race) == ("finished", 1243)
 
 
+async def test_workout_imported_again_after_a_discard_needs_a_new_review(
+    client, athlete, import_workout, race, update_registration
+):
+    run_id = (await import_workout(build_points(5000, mocked=True), race)).json()["id"]
+    await update_registration(accepted_run_id=run_id)
+    await client.delete(f"/runs/{run_id}", headers=athlete.auth_headers)
+
+    response = await import_workout(build_points(5000, speed_mps=10), race)
+
+    assert response.json()["race"]["isUnderReview"] is True
+
+
 async def test_window_has_no_tolerance_for_an_import(import_workout, race):
     started_at = WINDOW_START - timedelta(seconds=1)
 

@@ -4,7 +4,7 @@ import pytest
 
 from app.timing.course import repeat_laps
 from app.timing.moving_time import Pause
-from app.timing.review_flags import ReviewFlag, check_late_upload
+from app.timing.review_flags import ReviewFlag, check_late_upload, check_shortfall
 from dev.synthetic_tracks import (
     build_circular_loop,
     build_out_and_back_course,
@@ -42,8 +42,11 @@ def test_running_over_half_a_lap_while_paused_keeps_lap_count():
     assert (timing.race_time_s, timing.review_flags[0].kind) == (433, "moved_while_paused")
 
 
-def test_moving_under_60_m_while_paused_is_not_flagged():
-    assert time_run(COURSE, run_meridian(0, 3000), [Pause(300_000, 312_000)]).review_flags == []
+@pytest.mark.parametrize(("pause_end_ms", "expected_kinds"), [(315_000, []), (316_000, ["moved_while_paused"])])
+def test_runner_may_move_60_m_while_paused(pause_end_ms, expected_kinds):
+    timing = time_run(COURSE, run_meridian(0, 3000), [Pause(300_000, pause_end_ms)])
+
+    assert [flag.kind for flag in timing.review_flags] == expected_kinds
 
 
 def test_displacement_adds_up_over_pauses():
@@ -81,6 +84,13 @@ def test_leg_may_be_short_by_150_m(turn_m, expected_kinds):
     timing = time_run(prepare_course(build_out_and_back_course(5000)), run_meridian(0, turn_m, 0))
 
     assert [flag.kind for flag in timing.review_flags] == expected_kinds
+
+
+@pytest.mark.parametrize(("shortfall_m", "expected_is_flagged"), [(449, False), (451, True)])
+def test_long_leg_may_be_short_by_15_percent(shortfall_m, expected_is_flagged):
+    flag = check_shortfall(shortfall_m, course_leg_m=3000, checkpoint_index=0)
+
+    assert (flag is not None) is expected_is_flagged
 
 
 def test_cut_corner_is_flagged_with_missing_distance():
