@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Double, ForeignKey, UniqueConstraint
+from sqlalchemy import Double, ForeignKey, UniqueConstraint, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -140,3 +140,5 @@ class Race(Base):
 
 
 IS_PUBLISHED = Race.published_at.is_not(None)
+# Race.closes_at in SQL.
+RACE_CLOSES_AT = func.coalesce(Race.closed_at, Race.window_end + AUTOMATIC_CLOSE_DELAY).label("closes_at")

@@ -6,12 +6,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.models.race import IS_PUBLISHED, Race
+from app.models.race import IS_PUBLISHED, RACE_CLOSES_AT, Race
 from app.models.registration import Registration
 from app.schemas.race import MyRaces, RaceDetail, RacePage
 from app.services.race_access import select_races
 from app.services.race_details import build_race_details, load_race_summaries
-from app.services.run_access import RACE_CLOSES_AT
 
 # The app stores MyRaces in one AsyncStorage value, which must stay under 1 MB.
 # A summary is at most about 2 kB, and the detail of a 250 km course about 60 kB.

@@ -8,13 +8,14 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from app.core.errors import MissingResourceError, RuleViolationError
+from app.core.errors import RuleViolationError
 from app.db.base import JsonObject
-from app.models.race import Race
+from app.models.race import IS_PUBLISHED, RACE_CLOSES_AT, Race
 from app.models.registration import Registration
 from app.models.run import Run, RunSource
+from app.services.race_access import MissingRaceError
 from app.services.ranking_events import notify_ranking_changed
-from app.services.run_access import RACE_CLOSES_AT, RunRow
+from app.services.run_access import RunRow
 from app.timing.engine import TimingState, summarize_race
 from app.timing.prepared_course import PreparedCourse
 from app.timing.review_flags import check_late_upload
@@ -27,7 +28,7 @@ SELECT_ENTRY = (
     select(Registration.id, Race.course_version, RACE_CLOSES_AT, Race.window_start, Race.window_end)
     .select_from(Race)
     .outerjoin(Registration, and_(Registration.race_id == Race.id, Registration.user_id == bindparam("user_id")))
-    .where(Race.id == bindparam("race_id"), Race.published_at.is_not(None))
+    .where(Race.id == bindparam("race_id"), IS_PUBLISHED)
     # FOR KEY SHARE makes a deletion or a course edit wait until this entry is committed.
     .with_for_update(of=Race, read=True, key_share=True)
 )
@@ -87,7 +88,7 @@ async def validate_entry(
     rows = await connection.execute(SELECT_ENTRY, {"race_id": race_id, "user_id": user_id})
     row = rows.one_or_none()
     if row is None:
-        raise MissingResourceError("race_not_found", f"No race with id={race_id}")
+        raise MissingRaceError(race_id)
     if row.id is None:
         raise NotRegisteredError(race_id)
     tolerance = PHONE_WINDOW_TOLERANCE if source is RunSource.PHONE else timedelta()
@@ -129,9 +130,7 @@ async def lock_registration(connection: AsyncConnection, registration_id: UUID) 
     return LockedRegistration(has_decision, CountedRun(*run_rows.one()))
 
 
-async def set_counted_run(
-    connection: AsyncConnection, race_id: UUID, registration_id: UUID, run_id: UUID | None
-) -> None:
+async def set_counted_run(connection: AsyncConnection, race_id: UUID, registration_id: UUID, run_id: UUID) -> None:
     """An acceptance applies to one timing of one run, so it is cleared too."""
     await connection.execute(SET_COUNTED_RUN, {"registration_id": registration_id, "counted_run_id": run_id})
     await notify_ranking_changed(connection, race_id, registration_id)
@@ -144,7 +143,6 @@ async def withdraw_result(connection: AsyncConnection, run: RunRow) -> None:
 
 
 async def notify_result_changed(connection: AsyncConnection, run: RunRow) -> None:
-    """run.is_counted is not checked: it can be stale when the run's lock was contended."""
     if run.race_id is not None and run.registration_id is not None:
         await notify_ranking_changed(connection, run.race_id, run.registration_id)
 

@@ -5,13 +5,13 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, func, literal_column, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, case, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.core.errors import MissingResourceError
 from app.db.base import JsonObject
 from app.db.driver_statement import DriverStatement
-from app.models.race import AUTOMATIC_CLOSE_DELAY, Race
+from app.models.race import RACE_CLOSES_AT, Race
 from app.models.registration import Registration
 from app.models.run import Run, RunSource, RunState
 from app.models.user import AuthSession
@@ -19,7 +19,7 @@ from app.services.sessions import load_session_user_id
 from app.services.track_storage import is_track_expired
 from app.timing.moving_time import Pause
 
-RACE_CLOSES_AT = func.coalesce(Race.closed_at, Race.window_end + AUTOMATIC_CLOSE_DELAY).label("closes_at")
+IS_COUNTED = Registration.run_id.is_not_distinct_from(Run.id)
 # The id of the transaction that last wrote the row, so every update changes it.
 RUN_ROW_VERSION: ColumnElement[int] = literal_column("runs.xmin")
 
@@ -52,6 +52,7 @@ class RunRow:
     is_counted: bool
     accepted_run_id: UUID | None
     dq_reason: str | None
+    # None unless is_counted, so that a false start does not read as a second finish.
     manual_time_s: int | None
 
     def has_track(self, now: datetime) -> bool:
@@ -98,10 +99,10 @@ def select_runs() -> Select[*tuple[Any, ...]]:
             Run.review_flags,
             RACE_CLOSES_AT,
             Registration.id.label("registration_id"),
-            Registration.run_id.is_not_distinct_from(Run.id).label("is_counted"),
+            IS_COUNTED.label("is_counted"),
             Registration.accepted_run_id,
             Registration.dq_reason,
-            Registration.manual_time_s,
+            case((IS_COUNTED, Registration.manual_time_s)).label("manual_time_s"),
         )
         .select_from(Run)
         .outerjoin(Race, Race.id == Run.race_id)
@@ -109,7 +110,13 @@ def select_runs() -> Select[*tuple[Any, ...]]:
     )
 
 
-# The session check is part of this statement, which saves every upload one round trip.
+# The session check is part of each statement, which saves every upload one round trip.
+IS_OWN_RUN = and_(
+    Run.id == bindparam("run_id"),
+    Run.user_id == AuthSession.user_id,
+    AuthSession.id == bindparam("session_id"),
+    AuthSession.expires_at > bindparam("now"),
+)
 SELECT_OWN_RUN = (
     select_runs()
     .add_columns(
@@ -122,14 +129,9 @@ SELECT_OWN_RUN = (
         Run.timed_course_version,
         Race.course_version,
     )
-    .join(AuthSession, AuthSession.user_id == Run.user_id)
-    .where(
-        Run.id == bindparam("run_id"),
-        AuthSession.id == bindparam("session_id"),
-        AuthSession.expires_at > bindparam("now"),
-    )
+    .where(IS_OWN_RUN)
 )
-LOCK_RUN = SELECT_OWN_RUN.with_for_update(of=Run, key_share=True)
+LOCK_RUN = select(Run.id).where(IS_OWN_RUN).with_for_update(of=Run, key_share=True)
 READ_RUN = DriverStatement(SELECT_OWN_RUN)
 
 
@@ -146,12 +148,11 @@ async def lock_run_if_exists(
     connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime
 ) -> WritableRun | None:
     """Lock the run until the transaction ends. Raises UnauthenticatedError if the session is not valid."""
-    rows = await connection.execute(LOCK_RUN, {"run_id": run_id, "session_id": session_id, "now": now})
-    row = rows.one_or_none()
-    if row is None:
+    if await connection.scalar(LOCK_RUN, {"run_id": run_id, "session_id": session_id, "now": now}) is None:
         await load_session_user_id(connection, session_id, now)
         return None
-    return WritableRun(**row._asdict())
+    # A separate statement sees the registration as the previous holder of the lock left it.
+    return await read_run(connection, session_id, run_id, now)
 
 
 async def lock_run(connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime) -> WritableRun:

@@ -105,6 +105,15 @@ async def test_new_start_does_not_replace_the_run_behind_a_decision(start_run, r
     assert (await first_run.get_detail())["race"]["isCounted"] is True
 
 
+async def test_manual_time_is_not_the_result_of_an_uncounted_run(record_run, race, update_registration, list_runs):
+    await record_run(100, race)
+    await record_run(2400, race, LATER_START)
+
+    await update_registration(manual_time_s=1500)
+
+    assert [item["race"]["raceTimeS"] for item in (await list_runs())["items"]] == [1500, None]
+
+
 async def test_mocked_finish_is_under_review(start_run, race):
     run = await start_run(race)
 

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -29,6 +30,14 @@ async def test_repeated_submit_needs_no_confirmation(record_run, race):
     response = await run.submit_run(race)
 
     assert response.status_code == 200
+
+
+async def test_concurrent_copies_of_a_submit_need_no_confirmation(record_run, race):
+    run = await record_run(5000)
+
+    responses = await asyncio.gather(*(run.submit_run(race) for _ in range(3)))
+
+    assert [response.status_code for response in responses] == [200, 200, 200]
 
 
 async def test_replacing_a_dnf_needs_no_confirmation(record_run, race, get_result):
