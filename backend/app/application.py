@@ -4,6 +4,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from limits.storage import MemoryStorage
+from limits.strategies import FixedWindowRateLimiter
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from app.api.cache_control import NoStoreMiddleware
@@ -15,6 +17,7 @@ from app.core.limits import DEFAULT_MAX_BODY_BYTES
 from app.core.settings import Settings
 from app.core.work_queue import WorkQueue
 from app.db.engine import create_engine
+from app.services.passwords import PasswordHasher
 from app.services.ranking_cache import RankingCache
 from app.services.socket_limits import SocketCounter
 from app.tasks.scheduler import run_scheduler
@@ -28,7 +31,7 @@ TRACK_CONCURRENCY = 3
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    async with run_scheduler(context):
+    async with run_scheduler(context), context.ranking_cache.run_background_tasks():
         yield
     await context.engine.dispose()
 
@@ -54,6 +57,8 @@ def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_sys
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         ranking_cache=RankingCache(engine, get_time),
         socket_counter=SocketCounter(),
+        rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
+        password_hasher=PasswordHasher(),
         live_queue=WorkQueue(LIVE_CONCURRENCY),
         backlog_queue=WorkQueue(BACKLOG_CONCURRENCY),
         track_queue=WorkQueue(TRACK_CONCURRENCY),

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from limits.strategies import FixedWindowRateLimiter
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from app.core.clock import Clock
@@ -10,6 +11,7 @@ from app.core.work_queue import WorkQueue
 from app.gateways.identity import IdentityGateway
 from app.gateways.mail import MailGateway
 from app.gateways.payment import PaymentGateway
+from app.services.passwords import PasswordHasher
 from app.services.ranking_cache import RankingCache
 from app.services.socket_limits import SocketCounter
 
@@ -30,6 +32,8 @@ class AppContext:
     session_factory: async_sessionmaker[AsyncSession]
     ranking_cache: RankingCache
     socket_counter: SocketCounter
+    rate_limiter: FixedWindowRateLimiter
+    password_hasher: PasswordHasher
     # Run creations and the small batches of phones that are online.
     live_queue: WorkQueue
     # Large batches from phones that were offline.

@@ -19,6 +19,7 @@ from app.core.settings import Settings
 from app.gateways.stripe import StripePaymentGateway
 from app.gateways.stripe_payloads import CheckoutSession, PaymentIntent
 from app.gateways.stripe_signature import compute_signature
+from dev.asgi_client import create_asgi_client
 
 Outcome = Literal["pay", "decline", "expire"]
 
@@ -122,8 +123,7 @@ def create_checkout_router(gateway: FakePaymentGateway) -> APIRouter:
             return RedirectResponse(request.url.path, HTTPStatus.SEE_OTHER)
         checkout.apply_outcome(outcome)
         body = encode_event(EVENT_TYPES[outcome], checkout.session)
-        transport = httpx.ASGITransport(request.app)
-        async with httpx.AsyncClient(transport=transport, base_url=gateway.settings.public_url) as client:
+        async with create_asgi_client(request.app) as client:
             response = await client.post("/payments/webhook", content=body, headers=gateway.sign_event(body, now))
         response.raise_for_status()
         return RedirectResponse(checkout.return_url, HTTPStatus.SEE_OTHER)

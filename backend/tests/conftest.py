@@ -53,8 +53,7 @@ async def app(settings, gateways, clock):
     async with app.state.context.engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             await connection.execute(table.delete())
-    async with app.router.lifespan_context(app) as lifespan_state:
-        app.state.lifespan_state = lifespan_state
+    async with app.router.lifespan_context(app):
         yield app
 
 
@@ -65,7 +64,7 @@ def context(app):
 
 @pytest.fixture
 async def client(app):
-    async with create_asgi_client(app, app.state.lifespan_state) as client:
+    async with create_asgi_client(app) as client:
         yield client
 
 

@@ -1,12 +1,9 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import APIRouter, Depends, FastAPI, Request
+from fastapi import APIRouter, Depends
 
 from app.api.dependencies import Context, CurrentSessionId, Database, Now
-from app.api.rate_limits import create_limiter, limit_auth_requests
+from app.api.rate_limits import limit_auth_requests
 from app.schemas.auth import (
     AppleSignIn,
     CodeConfirmation,
@@ -23,31 +20,15 @@ from app.schemas.auth import (
 from app.schemas.user import SignInResult
 from app.services import email_sign_in, platform_sign_in
 from app.services.email_codes import restart_verification
-from app.services.passwords import PasswordHasher
 from app.services.sessions import revoke_session
 
-
-@asynccontextmanager
-async def manage_auth_state(app: FastAPI) -> AsyncIterator[None]:
-    app.state.limiter = create_limiter()
-    app.state.password_hasher = PasswordHasher()
-    yield
-
-
-async def get_password_hasher(request: Request) -> PasswordHasher:
-    hasher: PasswordHasher = request.app.state.password_hasher
-    return hasher
-
-
-Hasher = Annotated[PasswordHasher, Depends(get_password_hasher)]
-
-router = APIRouter(prefix="/auth", tags=["auth"], lifespan=manage_auth_state)
+router = APIRouter(prefix="/auth", tags=["auth"])
 limited_router = APIRouter(dependencies=[Depends(limit_auth_requests)])
 
 
 @limited_router.post("/login")
-async def sign_in_with_password(body: PasswordSignIn, context: Context, hasher: Hasher) -> SignInResult:
-    return await email_sign_in.authenticate_password(context, hasher, body)
+async def sign_in_with_password(body: PasswordSignIn, context: Context) -> SignInResult:
+    return await email_sign_in.authenticate_password(context, body)
 
 
 @router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
@@ -56,9 +37,9 @@ async def sign_out(session_id: CurrentSessionId, db: Database) -> None:
 
 
 @limited_router.post("/sign-up")
-async def start_sign_up(body: SignUp, context: Context, hasher: Hasher) -> PendingVerification:
+async def start_sign_up(body: SignUp, context: Context) -> PendingVerification:
     """Mail a code. The account is created when the code is confirmed."""
-    return await email_sign_in.send_sign_up_code(context, hasher, body)
+    return await email_sign_in.send_sign_up_code(context, body)
 
 
 @limited_router.post("/codes")
@@ -78,8 +59,8 @@ async def confirm_code(body: CodeConfirmation, context: Context) -> SignInResult
 
 
 @limited_router.post("/password-reset")
-async def reset_password(body: PasswordReset, context: Context, hasher: Hasher) -> SignInResult:
-    return await email_sign_in.replace_password(context, hasher, body)
+async def reset_password(body: PasswordReset, context: Context) -> SignInResult:
+    return await email_sign_in.replace_password(context, body)
 
 
 @router.get("/providers")

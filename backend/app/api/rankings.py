@@ -2,16 +2,15 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import suppress
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, FastAPI, Query, Request, Response, WebSocket, WebSocketDisconnect, status
+from fastapi import APIRouter, Query, Request, Response, WebSocket, WebSocketDisconnect, status
 from sqlalchemy.exc import SQLAlchemyError
 
 from app.api.dependencies import Context, CurrentSessionId, IpAddress
 from app.api.encoded_responses import build_cacheable_response
-from app.context import AppContext
 from app.core.errors import MissingResourceError
 from app.db.engine import CONNECTION_ERRORS
 from app.schemas.ranking import AthleteSplits, PublicRace, RankingQuery, RankingView
@@ -22,15 +21,7 @@ NOT_FOUND_CLOSE_CODE = 4404
 
 ViewQuery = Annotated[RankingQuery, Query()]
 
-
-@asynccontextmanager
-async def run_ranking_cache(app: FastAPI) -> AsyncIterator[None]:
-    context: AppContext = app.state.context
-    async with context.ranking_cache.run_background_tasks():
-        yield
-
-
-router = APIRouter(tags=["rankings"], lifespan=run_ranking_cache)
+router = APIRouter(tags=["rankings"])
 
 
 @router.get("/races/{race_id}/ranking", response_model=RankingView)

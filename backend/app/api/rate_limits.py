@@ -8,12 +8,11 @@ from dataclasses import dataclass
 from math import ceil
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
 from limits import RateLimitItem, RateLimitItemPerMinute
-from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
 
-from app.api.dependencies import CurrentUserId, IpAddress
+from app.api.dependencies import Context, CurrentUserId, IpAddress
 from app.core.errors import RateLimitError
 
 WINDOW_MINUTES = 10
@@ -47,29 +46,16 @@ class Quota:
         self.record_hit()
 
 
-def create_limiter() -> FixedWindowRateLimiter:
-    return FixedWindowRateLimiter(MemoryStorage())
+async def limit_gpx_uploads(user_id: CurrentUserId, context: Context) -> None:
+    Quota(context.rate_limiter, GPX_UPLOADS_PER_USER, str(user_id)).admit_request()
 
 
-async def get_limiter(request: Request) -> FixedWindowRateLimiter:
-    """The lifespan of the auth router creates the limiter."""
-    limiter: FixedWindowRateLimiter = request.app.state.limiter
-    return limiter
+async def limit_auth_requests(ip_address: IpAddress, context: Context) -> None:
+    Quota(context.rate_limiter, AUTH_REQUESTS_PER_IP_ADDRESS, ip_address).admit_request()
 
 
-Limiter = Annotated[FixedWindowRateLimiter, Depends(get_limiter)]
-
-
-async def limit_gpx_uploads(user_id: CurrentUserId, limiter: Limiter) -> None:
-    Quota(limiter, GPX_UPLOADS_PER_USER, str(user_id)).admit_request()
-
-
-async def limit_auth_requests(ip_address: IpAddress, limiter: Limiter) -> None:
-    Quota(limiter, AUTH_REQUESTS_PER_IP_ADDRESS, ip_address).admit_request()
-
-
-async def get_join_code_quota(user_id: CurrentUserId, limiter: Limiter) -> Quota:
-    return Quota(limiter, FAILED_JOIN_CODES_PER_USER, str(user_id))
+async def get_join_code_quota(user_id: CurrentUserId, context: Context) -> Quota:
+    return Quota(context.rate_limiter, FAILED_JOIN_CODES_PER_USER, str(user_id))
 
 
 # Call raise_if_exhausted before looking a code up, and record_hit when it matches nothing.

@@ -6,17 +6,17 @@ from fastapi import Depends
 from limits import RateLimitItemPerMinute
 
 from app.api.dependencies import Context, CurrentSessionId
-from app.api.rate_limits import WINDOW_MINUTES, Limiter, Quota
+from app.api.rate_limits import WINDOW_MINUTES, Quota
 from app.services.sessions import load_session_user_id
 
 SUBMISSIONS_PER_USER = RateLimitItemPerMinute(30, WINDOW_MINUTES, namespace="submission")
 
 
-async def limit_submissions(session_id: CurrentSessionId, context: Context, limiter: Limiter) -> None:
+async def limit_submissions(session_id: CurrentSessionId, context: Context) -> None:
     # CurrentUserId would hold a connection for the whole request.
     async with context.engine.connect() as connection:
         user_id = await load_session_user_id(connection, session_id, context.get_time())
-    Quota(limiter, SUBMISSIONS_PER_USER, str(user_id)).admit_request()
+    Quota(context.rate_limiter, SUBMISSIONS_PER_USER, str(user_id)).admit_request()
 
 
 async def hold_track_slot(_session_id: CurrentSessionId, context: Context) -> AsyncIterator[None]:

@@ -1,4 +1,4 @@
-"""Creates accounts, and changes a user's profile and consent."""
+"""Creates accounts, and changes a user's profile."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -69,16 +69,3 @@ async def apply_profile_update(db: AsyncSession, user: User, profile_update: Pro
 async def notify_user_rankings(db: AsyncSession, user_id: UUID) -> None:
     for race_id in await db.scalars(select(Registration.race_id).where(Registration.user_id == user_id)):
         await notify_ranking_changed(db, race_id)
-
-
-def record_consent(user: User, now: datetime) -> None:
-    if user.consent_at is None:
-        user.consent_at = now
-        user.consent_withdrawn_at = None
-
-
-def record_withdrawal(user: User, withdrawn_at: datetime, now: datetime) -> None:
-    """withdrawn_at is the phone's time of the tap, which precedes `now` if the phone was offline."""
-    if user.consent_at is not None:
-        user.consent_at = None
-        user.consent_withdrawn_at = min(withdrawn_at, now)

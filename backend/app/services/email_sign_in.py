@@ -20,7 +20,6 @@ from app.services.email_codes import (
     start_verification,
     validate_code,
 )
-from app.services.passwords import PasswordHasher
 from app.services.sessions import create_session, revoke_user_sessions
 
 SIGN_IN_PURPOSES = (VerificationPurpose.SIGN_UP, VerificationPurpose.SIGN_IN, VerificationPurpose.GOOGLE_LINK)
@@ -33,12 +32,12 @@ class InvalidCredentialsError(RuleViolationError):
         super().__init__("invalid_credentials", "No account matches the e-mail address and password")
 
 
-async def authenticate_password(context: AppContext, hasher: PasswordHasher, request: PasswordSignIn) -> SignInResult:
+async def authenticate_password(context: AppContext, request: PasswordSignIn) -> SignInResult:
     await record_attempt(context, PASSWORD_LIMIT, request.email)
     async with context.session_factory() as db:
         password_hash = await db.scalar(select(User.password_hash).where(User.email == request.email))
     try:
-        is_password_correct = await hasher.verify_password(request.password, password_hash)
+        is_password_correct = await context.password_hasher.verify_password(request.password, password_hash)
     except UnavailableError:
         await undo_attempt(context, request.email, PASSWORD_LIMIT)
         raise
@@ -58,12 +57,12 @@ async def authenticate_password(context: AppContext, hasher: PasswordHasher, req
         return await create_session(db, user, context.settings, context.get_time())
 
 
-async def send_sign_up_code(context: AppContext, hasher: PasswordHasher, request: SignUp) -> PendingVerification:
+async def send_sign_up_code(context: AppContext, request: SignUp) -> PendingVerification:
     verification = EmailVerification(
         email=request.email,
         purpose=VerificationPurpose.SIGN_UP,
         display_name=request.display_name,
-        password_hash=await hasher.hash_password(request.password),
+        password_hash=await context.password_hasher.hash_password(request.password),
     )
     return await start_verification(context, verification)
 
@@ -88,10 +87,10 @@ async def authenticate_code(context: AppContext, confirmation: CodeConfirmation)
         return await create_session(db, account.user, context.settings, now, is_new_account=account.is_new)
 
 
-async def replace_password(context: AppContext, hasher: PasswordHasher, request: PasswordReset) -> SignInResult:
+async def replace_password(context: AppContext, request: PasswordReset) -> SignInResult:
     """Also revokes every earlier session and code of the account."""
     await validate_code(context, request, VerificationPurpose.PASSWORD_RESET)
-    password_hash = await hasher.hash_password(request.password)
+    password_hash = await context.password_hasher.hash_password(request.password)
     async with context.session_factory.begin() as db:
         verification = await consume_verification(db, request.verification_id)
         user = await _lock_user(db, verification.email)

@@ -16,12 +16,11 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.core.clock import Clock
 from app.core.errors import MissingResourceError
-from app.models.race import Race
+from app.models.race import IS_PUBLISHED, Race
 from app.services.ranking_cache_entry import RankingCacheEntry
 from app.services.ranking_encoder import RankingEncoder
 from app.services.ranking_events import RankingEvent
 from app.services.ranking_listener import RankingListener
-from app.services.ranking_snapshot import RankingSnapshot
 
 MAINTENANCE_INTERVAL_S = 0.1
 PUSH_SPREAD_RATIO = 0.5
@@ -46,9 +45,6 @@ class RankingCache:
             for task in tasks:
                 task.cancel()
             await asyncio.wait(tasks)
-
-    async def get_snapshot(self, race_id: UUID) -> RankingSnapshot:
-        return (await self.get_encoder(race_id)).snapshot
 
     async def get_encoder(self, race_id: UUID) -> RankingEncoder:
         """Return what is cached. Only the first read of a race waits for the database."""
@@ -79,7 +75,7 @@ class RankingCache:
         # PostgreSQL rejects text with a NUL character.
         if slug.isprintable():
             async with self._engine.connect() as connection:
-                statement = select(Race.id).where(Race.public_slug == slug, Race.published_at.is_not(None))
+                statement = select(Race.id).where(Race.public_slug == slug, IS_PUBLISHED)
                 if stored_race_id := await connection.scalar(statement):
                     return stored_race_id
         raise MissingResourceError("race_not_found", "No published race has this slug")

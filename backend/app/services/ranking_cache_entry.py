@@ -8,9 +8,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from app.core.clock import Clock
-from app.core.errors import MissingResourceError
 from app.models.race import Race
-from app.services.race_access import select_races
+from app.services.race_access import MissingRaceError, select_races
 from app.services.ranking_encoder import RankingEncoder
 from app.services.ranking_loader import load_athletes
 from app.services.ranking_snapshot import RankingSnapshot, build_snapshot
@@ -95,5 +94,5 @@ class RankingCacheEntry:
     async def _load_snapshot(self, db: AsyncSession, now: datetime) -> RankingSnapshot:
         race = await db.scalar(select_races().where(Race.id == self._race_id))
         if race is None:
-            raise MissingResourceError("race_not_found", f"No race with id={self._race_id}")
+            raise MissingRaceError(self._race_id)
         return build_snapshot(race, race.get_status(now), await load_athletes(db, race, now))

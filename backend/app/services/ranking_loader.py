@@ -9,7 +9,7 @@ from sqlalchemy import Row, any_, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.models.race import Race, RaceStatus
+from app.models.race import Race
 from app.models.registration import Registration, RegistrationStatus
 from app.models.run import Run
 from app.schemas.ranking import ResultSource
@@ -34,7 +34,7 @@ async def load_athletes(
         # An array parameter keeps one prepared statement for any number of ids.
         id_array = literal(list(registration_ids), ARRAY(Registration.id.type))
         statement = statement.where(Registration.id == any_(id_array))
-    is_race_closed = race.get_status(now) is RaceStatus.CLOSED
+    is_race_closed = race.is_closed(now)
     checkpoint_count = len(race.checkpoints)
     rows = await db.stream(statement.execution_options(yield_per=PARTITION_ROW_COUNT))
     athletes: list[Athlete] = []

@@ -8,11 +8,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.context import AppContext
-from app.core.errors import ForbiddenError
 from app.models.challenge import ChallengeEntry
 from app.models.run import Run, RunKind, RunSource, RunState
-from app.models.user import User
 from app.schemas.run_upload import NewRun, UploadStatus
+from app.services.consent import validate_consent
 from app.services.race_entries import claim_registration, validate_entry
 from app.services.run_access import lock_run
 from app.services.run_results import build_upload_status
@@ -20,7 +19,6 @@ from app.services.sessions import load_session_user_id
 
 # Every phone runs these statements within seconds of a mass start, so they are built once.
 SELECT_RUN_ID = select(Run.id).where(Run.id == bindparam("run_id"))
-SELECT_CONSENT = select(User.consent_at, User.consent_withdrawn_at).where(User.id == bindparam("user_id"))
 INSERT_RUN = insert(Run).on_conflict_do_nothing()
 
 
@@ -35,17 +33,6 @@ async def start_run(context: AppContext, session_id: UUID, new_run: NewRun) -> U
         if is_new_run:
             run.is_counted = await claim_registration(connection, run, now)
     return await build_upload_status(context, run, now)
-
-
-async def validate_consent(connection: AsyncConnection, user_id: UUID, instant: datetime) -> None:
-    """Raise unless consent holds now or was withdrawn after `instant`.
-
-    `instant` is not compared with consent_at, because a phone's clock can be behind the server's.
-    """
-    rows = await connection.execute(SELECT_CONSENT, {"user_id": user_id})
-    consent_at, withdrawn_at = rows.one()
-    if consent_at is None and (withdrawn_at is None or withdrawn_at <= instant):
-        raise ForbiddenError("consent_required", f"The caller had not given consent at {instant.isoformat()}")
 
 
 async def _insert_run(connection: AsyncConnection, user_id: UUID, new_run: NewRun, now: datetime) -> None:

@@ -12,9 +12,9 @@ from app.core.errors import RuleViolationError
 from app.models.run import Run, RunKind, RunSource, RunState
 from app.schemas.run import RunDetail
 from app.schemas.run_upload import RunSubmission, Workout
+from app.services.consent import validate_consent
 from app.services.run_access import lock_run
 from app.services.run_completion import build_end_update, validate_end
-from app.services.run_creation import validate_consent
 from app.services.run_history import load_run_detail
 from app.services.run_submission import submit_locked_run
 from app.services.sessions import load_session_user_id

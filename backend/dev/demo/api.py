@@ -62,5 +62,5 @@ async def open_demo_api(database_url: str) -> AsyncIterator[DemoApi]:
     settings = create_dev_settings(database_url)
     clock = DemoClock()
     app = create_app(settings, create_fake_gateways(settings), clock.get_time)
-    async with app.router.lifespan_context(app) as state, create_asgi_client(app, state) as client:
+    async with app.router.lifespan_context(app), create_asgi_client(app) as client:
         yield DemoApi(client, app.state.context, clock)

@@ -6,7 +6,7 @@ from datetime import date
 import pytest
 from sqlalchemy import text
 
-from app.api.auth import get_password_hasher
+from app.core.work_queue import WorkQueue
 from app.db.base import Base
 from app.models.challenge import Challenge, ChallengeEntry
 from app.services import passwords
@@ -76,15 +76,14 @@ async def user(create_user):
 
 
 @pytest.fixture
-def block_hashing(app, monkeypatch):
+def block_hashing(context, monkeypatch):
     """Inside the returned context, no hashing thread is free and the queue times out at once."""
 
     @contextmanager
     def block_hashing():
         with monkeypatch.context() as patch:
             patch.setattr("app.core.work_queue.QUEUE_TIMEOUT_S", 0)
-            patch.setattr(passwords, "MAX_CONCURRENT_HASH_COUNT", 0)
-            patch.setitem(app.dependency_overrides, get_password_hasher, passwords.PasswordHasher)
+            patch.setattr(context.password_hasher, "_queue", WorkQueue(0, passwords.QUEUE_RETRY_AFTER_S))
             yield
 
     return block_hashing

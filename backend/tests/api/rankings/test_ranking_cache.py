@@ -112,12 +112,12 @@ async def test_automatic_close_turns_started_into_dnf_without_an_event(clock, ra
 
 
 async def test_idle_race_is_evicted(context, clock, race):
-    snapshot = await context.ranking_cache.get_snapshot(race.id)
+    encoder = await context.ranking_cache.get_encoder(race.id)
 
     clock.advance_time(minutes=2)
     await context.ranking_cache.maintain_entries()
 
-    assert await context.ranking_cache.get_snapshot(race.id) is not snapshot
+    assert await context.ranking_cache.get_encoder(race.id) is not encoder
 
 
 async def test_upload_response_has_a_position_that_includes_its_passage(client, race, create_registration):
