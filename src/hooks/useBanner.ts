@@ -17,7 +17,7 @@ export function useBanner(): (banner: Banner) => void {
   return useCallback(
     ({ tone, title, message, onPress }) => {
       const { foreground, background } = toneTokens[tone];
-      AccessibilityInfo.announceForAccessibility(title);
+      AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
       showMessage({
         message: title,
         description: message,

@@ -9,7 +9,7 @@ import { useReducedMotion } from '../hooks/useReducedMotion';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/createServices';
 import { usePreferenceStore } from '../stores/preferenceStore';
-import { type Theme, ThemeContext, themes, typography } from '../theme';
+import { MAX_FONT_SCALE, type Theme, ThemeContext, themes, typography } from '../theme';
 import { SessionGate } from './SessionGate';
 
 const BANNER_DURATION_MS = 4000;
@@ -30,6 +30,7 @@ function BannerHost(): ReactElement {
       statusBarHeight={useSafeAreaInsets().top}
       titleStyle={typography.bodyStrong}
       textStyle={typography.caption}
+      textProps={{ maxFontSizeMultiplier: MAX_FONT_SCALE }}
     />
   );
 }

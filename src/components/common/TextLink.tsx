@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+// A control under the link wins where their targets overlap, so the slop above makes up the height.
+const MIN_GAP_BELOW = 6;
+
 interface TextLinkProps {
   label: string;
   onPress: () => void;
@@ -21,7 +24,9 @@ export function TextLink({
   variant = 'captionStrong',
   accessibilityLabel = label,
 }: TextLinkProps): ReactElement {
-  const hitSlop = (MIN_TARGET_SIZE - typography[variant].lineHeight) / 2;
+  const missingHeight = MIN_TARGET_SIZE - typography[variant].lineHeight;
+  const slop = missingHeight / 2;
+  const hitSlop = { top: missingHeight - MIN_GAP_BELOW, bottom: slop, left: slop, right: slop };
   return (
     <Touchable aria-label={accessibilityLabel} hitSlop={hitSlop} onPress={onPress} style={styles.link}>
       {icon && <Icon name={icon} size={16} color="brandText" />}

@@ -71,7 +71,8 @@ export function TabTitleBar({ title, trailing }: Pick<TopBarProps, 'title' | 'tr
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 52, paddingHorizontal: 8, marginBottom: 4 },
+  // zIndex gives the buttons priority over the hitSlop of a link under the bar.
+  bar: { zIndex: 1, minHeight: 52, paddingHorizontal: 8, marginBottom: 4 },
   slot: { width: MIN_TARGET_SIZE },
   tabTitleBar: { minHeight: 60, paddingHorizontal: space.gutter, flexWrap: 'wrap', alignContent: 'center' },
 });

@@ -23,7 +23,7 @@ export function AthleteResultCard({ splits, checkpoints }: AthleteResultCardProp
     <ListCard>
       <Row gap={12} style={[styles.athlete, hasLargeText && styles.stacked]}>
         <BibTag bib={row.bib} />
-        <Column flex={hasLargeText ? undefined : 1}>
+        <Column style={hasLargeText ? styles.stackedText : styles.text}>
           <AppText variant="heading" numberOfLines={3}>
             {row.name}
           </AppText>
@@ -40,5 +40,7 @@ export function AthleteResultCard({ splits, checkpoints }: AthleteResultCardProp
 
 const styles = StyleSheet.create({
   athlete: { padding: space.cardPadding },
+  text: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

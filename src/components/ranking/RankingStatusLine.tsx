@@ -84,7 +84,7 @@ export function ResultsStatusLine({ raceId, summary }: { raceId: string; summary
 }
 
 const styles = StyleSheet.create({
-  line: { flexWrap: 'wrap', paddingHorizontal: space.gutter, paddingVertical: 4 },
-  text: { flexGrow: 1 },
+  line: { paddingHorizontal: space.gutter, paddingVertical: 4 },
+  text: { flex: 1 },
   age: { fontVariant: ['tabular-nums'] },
 });
