@@ -15,7 +15,10 @@ CONNECTION_ERRORS = (OSError, PostgresError, InterfaceError, InternalClientError
 
 def parse_database_url(database_url: str) -> URL:
     """Select the asyncpg driver, so that the postgres:// address of a hosting provider works unchanged."""
-    return make_url(database_url).set(drivername=DRIVER_NAME)
+    url = make_url(database_url)
+    # asyncpg takes libpq's sslmode values under another name.
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername=DRIVER_NAME, query=query)
 
 
 def encode_json(value: object) -> str:
