@@ -22,7 +22,7 @@ export function CapacityTag({ race }: { race: RaceSummary }): ReactElement {
 }
 
 export function FinishTag({ registration }: { registration: OwnRegistration }): ReactElement {
-  if (registration.isUnderReview) return <SectionTag section="underReview" />;
+  if (registration.isUnderReview) return <StatusTag tone="warning" label={t('ranking.sections.underReview')} />;
   if (registration.isManual) return <StatusTag tone="neutral" label={t('ranking.manual')} />;
   return <SectionTag section="finished" />;
 }

@@ -25,10 +25,11 @@ export const ranking = {
     dq: 'Disqualified',
     notStarted: 'Not started',
   },
+  // Short forms of `sections`, which must fit the time column of a row.
   tags: {
     finished: 'Finished',
     onCourse: 'Running',
-    underReview: 'Under review',
+    underReview: 'In review',
     dnf: 'DNF',
     dq: 'DQ',
     notStarted: 'Not started',
