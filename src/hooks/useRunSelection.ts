@@ -11,6 +11,7 @@ import { useCurrentTimeMs } from './useCurrentTimeMs';
 import { useMyRaces } from './useMyRaces';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import type { RunPlan } from './useRunPreparation';
+import { useRunStore } from './useRunStore';
 import { useToday } from './useToday';
 
 const WINDOW_REFRESH_INTERVAL_MS = 30_000;
@@ -63,6 +64,9 @@ export function useRunSelection(preselection: TabRoutes['Run']): RunSelection {
   useRefetchOnFocus(racesQuery.refetch);
   const [state, setState] = useState({ preselection, choice: parsePreselection(preselection) });
   const choice = state.preselection === preselection ? state.choice : parsePreselection(preselection);
+  const isRecording = useRunStore((runState) => runState.isRecording);
+  // A choice lasts for one run, so that a race is not recorded as a second warm-up.
+  if (isRecording && choice.kind) setState({ preselection, choice: {} });
 
   const races = listRacesToRun(racesQuery.data?.details ?? [], nowMs);
   const selectedRace = races.find(({ id }) => id === choice.raceId) ?? races[0];

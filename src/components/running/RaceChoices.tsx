@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { differenceInDays } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ interface RaceChoicesProps {
 /** Times are on the phone's clock, not the race's, because the runner is about to act on them. */
 function describeRace(race: RaceDetail, nowMs: number): string {
   const windowEnd = new Date(race.windowEnd);
-  const time = formatDateTime(windowEnd, isSameDay(windowEnd, nowMs) ? 'time' : 'weekdayDayMonth');
+  const time = formatDateTime(windowEnd, differenceInDays(windowEnd, nowMs) === 0 ? 'time' : 'weekdayDayMonth');
   if (race.mode === 'virtual') return joinDetails(t('run.setup.race.anywhere'), t('run.setup.race.until', { time }));
   return joinDetails(
     t('run.setup.race.startBy', { time }),

@@ -5,7 +5,7 @@ import { buildChallenge, buildWeeks } from '../../../tests/activityBuilders';
 import { buildProfile, buildRegistration } from '../../../tests/builders';
 import { pressButton, renderApp, selectOption } from '../../../tests/renderApp';
 import { finishRun, flushPromises, moveRunner, startRun } from '../../../tests/runner';
-import { buildRegisteredRace, createRunEnvironment } from '../../../tests/runScreens';
+import { activateFinish, buildRegisteredRace, createRunEnvironment } from '../../../tests/runScreens';
 
 const VIRTUAL_RACE = buildRegisteredRace({
   id: 'race-2',
@@ -90,6 +90,27 @@ describe('the race choice', () => {
     await renderApp(await createRunEnvironment({ races: [VIRTUAL_RACE, buildRegisteredRace()] }));
 
     expect(await screen.findByRole('radio', { name: 'Canal 5K, Start by 10:00 · 6 checkpoints' })).toBeChecked();
+  });
+
+  test('is preselected again after a warm-up', async () => {
+    await renderApp(await createRunEnvironment({ races: [buildRegisteredRace()] }));
+    await selectOption('Free run');
+    await pressStartRun();
+    await pressButton('Start');
+    await screen.findByRole('button', { name: 'Pause' });
+
+    await activateFinish();
+    await pressButton('Save');
+
+    expect(await screen.findByRole('radio', { name: 'Race' })).toBeChecked();
+  });
+
+  test('gives the time of a deadline after midnight', async () => {
+    const races = [buildRegisteredRace({ windowEnd: '2026-10-11T00:30:00Z' })];
+
+    await renderApp(await createRunEnvironment({ races }));
+
+    expect(await screen.findByText('Start by 0:30 · 6 checkpoints')).toBeVisible();
   });
 
   test('follows the raceId parameter', async () => {
