@@ -2,14 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { isResultLocked, type SummaryRace, type SummaryRun } from '../../domain/runSummary';
+import { getRaceOutcome, isResultLocked, type SummaryRace, type SummaryRun } from '../../domain/runSummary';
 import { useBanner } from '../../hooks/useBanner';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { ConfirmationSheet, InlineNotice } from '../common';
 
+function getConsequence(race: SummaryRace): 'keepsResult' | 'withdrawsPendingResult' | 'withdrawsResult' {
+  if (isResultLocked(race)) return 'keepsResult';
+  return getRaceOutcome(race) === 'pending' ? 'withdrawsPendingResult' : 'withdrawsResult';
+}
+
 function ResultConsequence({ race }: { race: SummaryRace }): ReactElement {
-  const consequence = isResultLocked(race) ? 'keepsResult' : 'withdrawsResult';
+  const consequence = getConsequence(race);
   return (
     <InlineNotice
       tone={consequence === 'keepsResult' ? 'neutral' : 'warning'}

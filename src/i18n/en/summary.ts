@@ -67,6 +67,8 @@ export const summary = {
     message: 'Its route and splits are deleted, and it no longer counts toward your totals. This can’t be undone.',
     withdrawsResult: 'Your result is withdrawn',
     withdrawsResultMessage: 'You leave the ranking of {{name}}.',
+    withdrawsPendingResult: 'This run won’t count',
+    withdrawsPendingResultMessage: 'You get no result from it in {{name}}.',
     keepsResult: 'Your race result stays',
     keepsResultMessage: 'Only the organizer of {{name}} can change it.',
     confirm: 'Discard run',

@@ -158,6 +158,14 @@ describe('a run that is only on the phone', () => {
     expect(screen.getByText('Can’t save to this phone')).toBeVisible();
   });
 
+  test('warns before Discard that it will not count in its race', async () => {
+    await renderAfterRun({ target: RACE_TARGET, isOnline: false });
+
+    await pressButton('Discard');
+
+    expect(screen.getByText('You get no result from it in Canal 5K.')).toBeVisible();
+  });
+
   test('is never uploaded after Discard', async () => {
     const environment = await renderAfterRun({ isOnline: false });
 
