@@ -154,6 +154,16 @@ describe('when storage cannot be read', () => {
     expect(phone.getState().activeRun?.distanceM).toBeCloseTo(594, 0);
   });
 
+  test('a missing chunk costs only its own 100 points', async () => {
+    await startRun(phone);
+    await moveRunner(phone, 349, 3);
+    await AsyncStorage.removeItem(`run:v1:user-1:${phone.getState().activeRun?.id}:points:1`);
+
+    await phone.relaunchApp(10);
+
+    expect(phone.getState().activeRun?.distanceM).toBeCloseTo(744, 0);
+  });
+
   test('a corrupt record leaves no track behind', async () => {
     await startRun(phone);
     await moveRunner(phone, 10, 3);

@@ -50,11 +50,14 @@ async function readValue<Value>(storageKey: string): Promise<Value | null> {
 }
 
 async function readPoints(runKey: RunKey): Promise<RecordedPoint[]> {
-  const chunkCount = (await listStorageKeys(buildStorageKey(runKey, 'points:'))).length;
+  const keyPrefix = buildStorageKey(runKey, 'points:');
+  const chunkIndexes = (await listStorageKeys(keyPrefix)).map((key) => Number(key.slice(keyPrefix.length)));
+  // iOS drops the key of a value that it cannot read, so the indexes can have gaps.
+  const chunkCount = Math.max(-1, ...chunkIndexes) + 1;
   const points: RecordedPoint[] = [];
   for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
     const tuples = await readValue<PointTuple[]>(buildStorageKey(runKey, `points:${chunkIndex}`));
-    // Later points must keep their indexes, so a corrupt chunk becomes points that are too inaccurate to count.
+    // Later points must keep their indexes, so a lost chunk becomes points that are too inaccurate to count.
     const fillerTuple: PointTuple = [points.at(-1)?.timeMs ?? 0, 0, 0, MAX_ACCURACY_M + 1, 0];
     points.push(...(tuples ?? Array<PointTuple>(CHUNK_POINT_COUNT).fill(fillerTuple)).map(decodePoint));
   }
