@@ -54,6 +54,7 @@ export function createFakeLocationAdapter(clock: FakeClockAdapter): FakeLocation
   return {
     store,
     buildFix,
+    usesDeviceClock: false,
     async deliverFixes(fixes) {
       if (store.getState().isRegistered && fixes.length > 0) await fixHandler?.(fixes);
     },

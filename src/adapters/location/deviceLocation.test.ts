@@ -33,6 +33,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   registrations.clear();
   setAppState('active');
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(buildLocation(8));
   jest.mocked(Location.hasStartedLocationUpdatesAsync).mockImplementation(async (name) => registrations.has(name));
   jest.mocked(Location.startLocationUpdatesAsync).mockImplementation(async (name, options) => {
     if (Platform.OS === 'android' && options?.foregroundService && AppState.currentState !== 'active') {
@@ -138,14 +139,20 @@ test.each([null, {}])('treats an error event with the data %j as an empty batch'
 });
 
 test('takes a single reading without registering for updates', async () => {
-  jest
-    .mocked(Location.getCurrentPositionAsync)
-    .mockImplementation(async (options) =>
-      buildLocation(options?.accuracy === Location.Accuracy.BestForNavigation ? 5 : 100),
-    );
-
-  expect(await adapter.readFix()).toMatchObject({ accuracyM: 5 });
+  expect(await adapter.readFix()).toMatchObject({ accuracyM: 8 });
   expect(registrations.size).toBe(0);
+});
+
+test('asks a single reading for an accuracy that iOS can reach before its timeout', async () => {
+  await adapter.readFix();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ accuracy: Location.Accuracy.High }),
+  );
+});
+
+test('reports that fixes use the device clock on iOS only', () => {
+  expect(adapter.usesDeviceClock).toBe(Platform.select({ ios: true, android: false }));
 });
 
 test.each([

@@ -16,7 +16,8 @@ const GPS_ROLLOVER_PERIOD_MS = milliseconds({ weeks: 1024 });
 const LAST_GPS_ROLLOVER_MS = Date.UTC(2019, 3, 7);
 
 const READING_OPTIONS: Location.LocationOptions = {
-  accuracy: Location.Accuracy.BestForNavigation,
+  // High is 10 m on iOS, where a higher setting makes each reading wait about 10 s.
+  accuracy: Location.Accuracy.High,
   timeInterval: FIX_INTERVAL_MS,
   distanceInterval: 0,
   // By default Android offers network location in a dialog on every reading.
@@ -25,6 +26,7 @@ const READING_OPTIONS: Location.LocationOptions = {
 
 const UPDATE_OPTIONS: Location.LocationTaskOptions = {
   ...READING_OPTIONS,
+  accuracy: Location.Accuracy.BestForNavigation,
   activityType: Location.ActivityType.Fitness,
   // The native default is true, although the documented one is false.
   pausesUpdatesAutomatically: false,
@@ -84,6 +86,7 @@ async function requestForegroundPermission(): Promise<ForegroundPermission> {
 
 export function createLocationAdapter(): LocationAdapter {
   return {
+    usesDeviceClock: Platform.OS === 'ios',
     isInForeground,
     subscribeToForeground,
     requestForegroundPermission,

@@ -8,6 +8,8 @@ export type ForegroundPermission = 'precise' | 'approximate' | 'denied';
 export type FixHandler = (fixes: Fix[]) => Promise<void>;
 
 export interface LocationAdapter {
+  /** Whether the platform stamps fixes with the device clock rather than satellite time. */
+  usesDeviceClock: boolean;
   areServicesEnabled(): Promise<boolean>;
   requestForegroundPermission(): Promise<ForegroundPermission>;
   /** Resolves to whether "all the time" is granted. */

@@ -13,7 +13,7 @@ type AcquisitionAdapters = Pick<Adapters, 'clock' | 'location'>;
 export interface GpsAcquisition {
   startAcquisition(target: RunTarget): void;
   stopAcquisition(): void;
-  /** Null until two accurate readings have arrived. */
+  /** The clock of the fixes minus the device clock, or null while that is unknown. */
   getClockOffsetMs(): number | null;
 }
 
@@ -37,10 +37,17 @@ function pollFixes({ clock, location }: AcquisitionAdapters, onFix: (fix: Fix) =
 }
 
 export function createGpsAcquisition(adapters: AcquisitionAdapters, store: RunStore): GpsAcquisition {
-  const { clock } = adapters;
+  const { clock, location } = adapters;
   let clockSamples: ClockSample[] = [];
   let stopPolling: (() => void) | undefined;
   let cancelExpiry: (() => void) | undefined;
+
+  function getClockOffsetMs(): number | null {
+    const measuredOffsetMs = estimateClockOffsetMs(clockSamples);
+    // On a shared clock, a small offset is only the age of the readings, and would lengthen the run.
+    const isReadingAge = location.usesDeviceClock && Math.abs(measuredOffsetMs ?? 0) <= MAX_READING_AGE_MS;
+    return isReadingAge ? 0 : measuredOffsetMs;
+  }
 
   function stopAcquisition(): void {
     stopPolling?.();
@@ -58,7 +65,7 @@ export function createGpsAcquisition(adapters: AcquisitionAdapters, store: RunSt
       const accuracyM = fix?.accuracyM ?? null;
       const isReady = fix !== null && isAccurateFix(fix);
       const startLineDistanceM = fix && calculateStartLineDistanceM(target, fix);
-      const clockOffsetMs = estimateClockOffsetMs(clockSamples);
+      const clockOffsetMs = getClockOffsetMs();
       store.setState({ acquisition: { target, startedAtMs, clockOffsetMs, accuracyM, isReady, startLineDistanceM } });
     }
 
@@ -80,5 +87,5 @@ export function createGpsAcquisition(adapters: AcquisitionAdapters, store: RunSt
     stopPolling = pollFixes(adapters, handleReading);
   }
 
-  return { startAcquisition, stopAcquisition, getClockOffsetMs: () => estimateClockOffsetMs(clockSamples) };
+  return { startAcquisition, stopAcquisition, getClockOffsetMs };
 }

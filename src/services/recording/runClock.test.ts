@@ -2,7 +2,7 @@ import { buildRace } from '../../../tests/builders';
 import { createPhone, type Phone } from '../../../tests/recordingEnvironment';
 import { advanceClock, finishAndSummarize, flushPromises, moveRunner, startRun } from '../../../tests/runner';
 import { getAcquisitionState } from '../../domain/acquisitionState';
-import { buildRaceTarget } from '../../domain/runTarget';
+import { buildRaceTarget, type RunTarget } from '../../domain/runTarget';
 
 let phone: Phone;
 
@@ -10,6 +10,12 @@ beforeEach(async () => {
   phone = await createPhone();
   phone.adapters.connectivity.setOnline(false);
 });
+
+async function acquireGps(target: RunTarget = { kind: 'free' }) {
+  phone.services.gpsAcquisition.startAcquisition(target);
+  await flushPromises();
+  await moveRunner(phone, 2, 0);
+}
 
 describe.each([
   { clockOffsetMs: 300_000, startedAt: '2026-10-10T08:15:02.000Z' },
@@ -26,9 +32,7 @@ describe.each([
 
   test('moving time is right after GPS acquisition', async () => {
     phone.adapters.location.store.setState({ clockOffsetMs });
-    phone.services.gpsAcquisition.startAcquisition({ kind: 'free' });
-    await flushPromises();
-    await moveRunner(phone, 2, 0);
+    await acquireGps();
 
     await startRun(phone);
 
@@ -57,14 +61,29 @@ describe.each([
   });
 });
 
+test.each([
+  { cause: 'each reading was 9 s old', acquisitionOffsetMs: -9000, runOffsetMs: 0 },
+  { cause: 'the fixes are 5 minutes behind after all', acquisitionOffsetMs: -300_000, runOffsetMs: -300_000 },
+])(
+  'where fixes use the device clock, moving time is right when $cause',
+  async ({ acquisitionOffsetMs, runOffsetMs }) => {
+    const { location } = phone.adapters;
+    location.usesDeviceClock = true;
+    location.store.setState({ clockOffsetMs: acquisitionOffsetMs });
+    await acquireGps();
+
+    location.store.setState({ clockOffsetMs: runOffsetMs });
+    await startRun(phone);
+    await moveRunner(phone, 60, 3);
+
+    expect((await finishAndSummarize(phone)).movingTimeS).toBe(60);
+  },
+);
+
 test('a race can start on time when the device clock is 5 minutes slow', async () => {
   phone.adapters.location.store.setState({ clockOffsetMs: 300_000 });
 
-  phone.services.gpsAcquisition.startAcquisition(
-    buildRaceTarget(buildRace({ windowStart: '2026-10-10T08:15:00Z' }), 27),
-  );
-  await flushPromises();
-  await moveRunner(phone, 2, 0);
+  await acquireGps(buildRaceTarget(buildRace({ windowStart: '2026-10-10T08:15:00Z' }), 27));
 
   expect(getAcquisitionState(phone.getState().acquisition!, phone.adapters.clock.getTimeMs())).toBe('ready');
 });
