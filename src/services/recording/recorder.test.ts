@@ -92,17 +92,21 @@ describe('distance and pace', () => {
     expect(formatDistanceValue((await finishAndSummarize(phone)).distanceM, 'km')).toBe('1.00');
   });
 
-  test('a fix at 0, 0 after a gap changes neither the distance nor the route', async () => {
-    await startRun(phone);
-    await runDistance(phone, 500);
-    await advanceClock(phone, 60);
+  test.each([0, 10])(
+    'a fix at 0, 0 between a gap and %d more fixes is not measured or drawn',
+    async (laterFixCount) => {
+      await startRun(phone);
+      await runDistance(phone, 500);
+      await advanceClock(phone, 60);
 
-    await phone.adapters.location.deliverFixes(takeStep(phone, 0).map((fix) => ({ ...fix, lat: 0, lon: 0 })));
+      await phone.adapters.location.deliverFixes(takeStep(phone, 0).map((fix) => ({ ...fix, lat: 0, lon: 0 })));
+      await moveRunner(phone, laterFixCount, 0);
 
-    const { distanceM, segments } = await finishAndSummarize(phone);
-    expect(formatDistanceValue(distanceM, 'km')).toBe('0.50');
-    expect(new Set(segments.flat().map((point) => point.lon))).toEqual(new Set([5]));
-  });
+      const { distanceM, segments } = await finishAndSummarize(phone);
+      expect(formatDistanceValue(distanceM, 'km')).toBe('0.50');
+      expect(new Set(segments.flat().map((point) => point.lon))).toEqual(new Set([5]));
+    },
+  );
 
   test('adds no distance while the signal is too weak', async () => {
     await startRun(phone);
@@ -168,6 +172,8 @@ describe('delivery of fixes', () => {
 
     expect(await finishAndSummarize(phone)).toMatchObject({
       distanceM: expect.closeTo(1248, 0),
+      movingTimeS: 340,
+      segments: { length: 2 },
       kmSplits: [{ distanceM: 1000, durationS: 256 }, {}],
     });
   });

@@ -89,7 +89,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       }
       const previousState = run.track.state;
       if (applyFixes(run, fixes, deviceTimeMs)) isAtCheckpoint = true;
-      feedback.announceSplit(run, previousState);
+      feedback.announceSplit(run, previousState, deviceTimeMs);
       feedback.announceGpsLoss(run, deviceTimeMs);
     }
     await commitChanges({ isUploadUrgent: isAtCheckpoint });

@@ -9,6 +9,8 @@ import {
 } from '../../../tests/recordingEnvironment';
 import {
   buildRaceProgress,
+  collectFixes,
+  finishAndSummarize,
   finishRun,
   flushPromises,
   moveRunner,
@@ -36,6 +38,18 @@ describe('after the process is killed', () => {
     await runDistance(phone, 100);
 
     expect(phone.getState().activeRun).toMatchObject({ id, distanceM: expect.closeTo(2100, 0) });
+  });
+
+  test('fixes that the system held until the app was opened fill the gap', async () => {
+    phone.adapters.connectivity.setOnline(false);
+    await startRun(phone);
+    await moveRunner(phone, 60, 3);
+    const heldFixes = collectFixes(phone, 600, 3);
+
+    await phone.relaunchApp(0);
+    await Promise.all(heldFixes.map((fix) => phone.adapters.location.deliverFixes([fix])));
+
+    expect(await finishAndSummarize(phone)).toMatchObject({ movingTimeS: 660, distanceM: expect.closeTo(1980, 0) });
   });
 
   test('a paused run is still paused', async () => {

@@ -3,7 +3,7 @@ import { Vibration } from 'react-native';
 
 import { buildProfile } from '../../../tests/builders';
 import { createPhone, type Phone, RACE_TARGET } from '../../../tests/recordingEnvironment';
-import { buildRaceProgress, moveRunner, startRun } from '../../../tests/runner';
+import { buildRaceProgress, collectFixes, moveRunner, startRun } from '../../../tests/runner';
 import type { RaceProgress } from '../../api/generated';
 import { usePreferenceStore } from '../../stores/preferenceStore';
 
@@ -45,6 +45,15 @@ describe('speech', () => {
       '1 kilometer in 5 minutes 33 seconds.',
       '2 kilometers in 11 minutes 6 seconds. Last kilometer, 5 minutes 33 seconds.',
     ]);
+  });
+
+  test('skips the kilometers in a backlog of old fixes', async () => {
+    await startRun(phone);
+    await moveRunner(phone, 10, 3);
+
+    for (const fix of collectFixes(phone, 800, 3)) await phone.adapters.location.deliverFixes([fix]);
+
+    expect(listSpokenTexts()).toEqual([]);
   });
 
   test('announces miles to a runner who uses miles', async () => {

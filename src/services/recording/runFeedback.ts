@@ -19,7 +19,7 @@ const HAPTICS = {
 
 /** Speech and haptics. Each method announces only what has changed, and returns without waiting. */
 export interface RunFeedback {
-  announceSplit(run: LocalRun, previousState: TrackState): void;
+  announceSplit(run: LocalRun, previousState: TrackState, deviceTimeMs: number): void;
   announceGpsLoss(run: LocalRun, deviceTimeMs: number): void;
   announcePassage(progress: RaceProgress, previousProgress: RaceProgress | null): void;
 }
@@ -48,8 +48,11 @@ export function createRunFeedback({ location, speech }: Pick<Adapters, 'location
   }
 
   return {
-    announceSplit({ record: { units }, track }, previousState) {
-      const timesMs = getSplitTimesMs(track.state, units);
+    announceSplit(run, previousState, deviceTimeMs) {
+      // After a relaunch, iOS replays the fixes that it held. Their splits are out of date.
+      if (isGpsLost(getTimeline(run), deviceTimeMs)) return;
+      const { units } = run.record;
+      const timesMs = getSplitTimesMs(run.track.state, units);
       if (timesMs.length <= getSplitTimesMs(previousState, units).length) return;
       const timeS = Math.floor((timesMs.at(-1) ?? 0) / 1000);
       const splitS = timeS - Math.floor((timesMs.at(-2) ?? 0) / 1000);
