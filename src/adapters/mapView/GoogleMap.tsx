@@ -13,6 +13,8 @@ import type { MapViewProps } from './types';
 const METERS_PER_DEGREE = 111_195;
 const DOT_SPACING = 4;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+// Ascending in child order. The renderer sorts children by zIndex, and the iOS map can lose a child that moves.
+const Z_INDEX = { dottedLine: 1, lineCasing: 2, solidLine: 3, firstMarker: 4 };
 
 interface MapLineProps {
   line: Coordinate[];
@@ -56,6 +58,8 @@ export function GoogleMap({
   const region = { ...convertToLatLng(center), latitudeDelta: latSpan, longitudeDelta: lonSpan };
   // Google Maps measures a dash in meters on iOS and in pixels on Android.
   const dashUnitsPerPoint = Platform.OS === 'ios' ? (latSpan * METERS_PER_DEGREE) / viewport.height : PixelRatio.get();
+  const casingStroke = { strokeColor: colors.background, strokeWidth: 9, zIndex: Z_INDEX.lineCasing };
+  const solidStroke = { strokeColor: colors.brandStroke, strokeWidth: 4.5, zIndex: Z_INDEX.solidLine };
 
   function recenterMap(): void {
     setFrozenRegion(null);
@@ -84,18 +88,23 @@ export function GoogleMap({
             line={line}
             strokeColor={colors.textMuted}
             strokeWidth={3}
-            zIndex={1}
+            zIndex={Z_INDEX.dottedLine}
             dashLength={Math.ceil(DOT_SPACING * dashUnitsPerPoint)}
           />
         ))}
         {solidLines.map((line, index) => (
-          <MapLine key={index} line={line} strokeColor={colors.background} strokeWidth={9} zIndex={2} />
+          <MapLine key={index} line={line} {...casingStroke} />
         ))}
         {solidLines.map((line, index) => (
-          <MapLine key={index} line={line} strokeColor={colors.brandStroke} strokeWidth={4.5} zIndex={3} />
+          <MapLine key={index} line={line} {...solidStroke} />
         ))}
         {overlays.map(({ key, coordinate, icon }, index) => (
-          <Marker key={key} coordinate={convertToLatLng(coordinate)} anchor={CENTER_ANCHOR} zIndex={index}>
+          <Marker
+            key={key}
+            coordinate={convertToLatLng(coordinate)}
+            anchor={CENTER_ANCHOR}
+            zIndex={Z_INDEX.firstMarker + index}
+          >
             {icon}
           </Marker>
         ))}

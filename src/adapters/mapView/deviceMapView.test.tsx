@@ -25,7 +25,7 @@ function buildMap(line = LINE) {
       bounds={line}
       solidLines={[line]}
       dottedLines={[]}
-      overlays={[]}
+      overlays={[{ key: 'start', coordinate: locateOnCourse(0), icon: <></> }]}
     />
   );
 }
@@ -57,6 +57,13 @@ test('mounts no polyline for a single point', () => {
   render(buildMap([locateOnCourse(0)]));
 
   expect(listProps('Polyline')).toEqual([]);
+});
+
+test('gives markers a higher zIndex than lines, so that the renderer reorders no child', () => {
+  render(buildMap());
+
+  const zIndexes = [...listProps('Polyline'), ...listProps('Marker')].map(({ zIndex }) => zIndex);
+  expect(zIndexes).toEqual([2, 3, 4]);
 });
 
 test('stops following the route after a drag', () => {
