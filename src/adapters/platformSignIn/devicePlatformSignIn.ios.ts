@@ -1,5 +1,6 @@
 import { AppleAuthenticationScope, formatFullName, signInAsync } from 'expo-apple-authentication';
 
+import { AppleButton } from './AppleButton';
 import type { PlatformSignInAdapter } from './types';
 
 function isCancellation(error: unknown): boolean {
@@ -9,6 +10,7 @@ function isCancellation(error: unknown): boolean {
 export function createPlatformSignInAdapter(): PlatformSignInAdapter {
   return {
     provider: 'apple',
+    Button: AppleButton,
     async requestCredential(nonce) {
       try {
         const { identityToken, authorizationCode, fullName } = await signInAsync({

@@ -1,3 +1,9 @@
+import type { ComponentType } from 'react';
+
+export interface SignInButtonProps {
+  onPress: () => void;
+}
+
 interface PlatformCredential {
   identityToken: string;
   name: string | null;
@@ -5,6 +11,8 @@ interface PlatformCredential {
 
 export interface AppleSignInAdapter {
   provider: 'apple';
+  /** The system's button. Apple's guidelines allow no other logo artwork. */
+  Button: ComponentType<SignInButtonProps>;
   /** Resolves to null if the user cancels. Apple gives the name on the first authorization only. */
   requestCredential(nonce: string): Promise<(PlatformCredential & { authorizationCode: string }) | null>;
 }

@@ -12,11 +12,12 @@ import { ActionButton, ErrorNotice } from '../common';
 export function PlatformSignInButton(): ReactElement | null {
   const navigation = useNavigation();
   const { adapters, session } = useServices();
-  const { provider } = adapters.platformSignIn;
+  const { platformSignIn } = adapters;
+  const { provider } = platformSignIn;
   const { data: configuredProviders } = useQuery(listIdentityProvidersOptions());
   const signIn = useMutation({
     async mutationFn(clientId: string) {
-      const outcome = await authenticateWithPlatform(adapters.platformSignIn, clientId);
+      const outcome = await authenticateWithPlatform(platformSignIn, clientId);
       if (!outcome) return;
       if ('token' in outcome) await session.startSession(outcome);
       else navigation.navigate('EnterCode', outcome);
@@ -25,15 +26,21 @@ export function PlatformSignInButton(): ReactElement | null {
 
   const configuration = configuredProviders?.find((candidate) => candidate.provider === provider);
   if (!configuration) return null;
+
+  const startSignIn = (): void => signIn.mutate(configuration.clientId);
   return (
     <>
-      <ActionButton
-        variant="inverse"
-        icon={`logo-${provider}`}
-        label={t(`auth.signIn.${provider}`)}
-        isBusy={signIn.isPending}
-        onPress={() => signIn.mutate(configuration.clientId)}
-      />
+      {provider === 'apple' && !signIn.isPending ? (
+        <platformSignIn.Button onPress={startSignIn} />
+      ) : (
+        <ActionButton
+          variant="inverse"
+          icon={`logo-${provider}`}
+          label={t(`auth.signIn.${provider}`)}
+          isBusy={signIn.isPending}
+          onPress={startSignIn}
+        />
+      )}
       <ErrorNotice title={t('auth.signIn.failed')} error={signIn.error} />
     </>
   );

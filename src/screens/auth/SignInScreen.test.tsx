@@ -114,10 +114,11 @@ describe('platform account', () => {
 
   test('sends the name from the first authorization on a retry', async () => {
     const names = ['Ada Brandt'];
-    environment.adapters.platformSignIn = {
-      provider: 'apple',
-      requestCredential: async () => ({ identityToken: 'token', authorizationCode: 'code', name: names.pop() ?? null }),
-    };
+    environment.adapters.platformSignIn.requestCredential = async () => ({
+      identityToken: 'token',
+      authorizationCode: 'code',
+      name: names.pop() ?? null,
+    });
     environment.api.addRoute('POST', '/auth/apple', () => {
       throw new ApiRefusal(503, 'identity_unavailable');
     });
