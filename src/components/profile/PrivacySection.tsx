@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
 
 import { formatDateTime } from '../../domain/dates';
 import { useProfile } from '../../hooks/useProfile';
@@ -34,6 +35,7 @@ export function PrivacySection(): ReactElement {
   const navigation = useNavigation();
   const { consentAt } = useProfile();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const privacyPolicyUrl = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
   return (
     <>
@@ -60,6 +62,13 @@ export function PrivacySection(): ReactElement {
           />
         )}
         <ExportRow />
+        {privacyPolicyUrl ? (
+          <ListRow
+            leading={<IconDisc icon="document-text-outline" />}
+            title={t('profile.privacy.policy')}
+            onPress={() => void Linking.openURL(privacyPolicyUrl)}
+          />
+        ) : null}
       </ProfileSection>
       {isWithdrawing && <WithdrawConsentSheet onClose={() => setIsWithdrawing(false)} />}
     </>

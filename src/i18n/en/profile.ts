@@ -19,6 +19,7 @@ export const profile = {
     retentionDetail: 'Results stay in your history',
     giveConsent: 'Give consent',
     giveConsentDetail: 'See how your location is used',
+    policy: 'Privacy policy',
   },
   withdraw: {
     action: 'Withdraw consent',

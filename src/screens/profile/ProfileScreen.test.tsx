@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { createSignedInEnvironment, getRequestBodies } from '../../../tests/accountEnvironment';
@@ -86,6 +87,25 @@ describe('preferences', () => {
     fireEvent(screen.getByRole('switch', { name: 'Voice updates' }), 'valueChange', false);
 
     expect(usePreferenceStore.getState().isSpeechEnabled).toBe(false);
+  });
+});
+
+describe('privacy policy', () => {
+  afterEach(() => delete process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL);
+
+  test('opens the address that the build was given', async () => {
+    process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = 'https://example.com/privacy';
+    await openProfile();
+
+    await userEvent.press(screen.getByText('Privacy policy'));
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
+  });
+
+  test('is not offered by a build without an address', async () => {
+    await openProfile();
+
+    expect(screen.queryByText('Privacy policy')).toBeNull();
   });
 });
 
