@@ -5,6 +5,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from app.core.errors import UnavailableError
 from app.core.settings import Settings
@@ -54,7 +55,8 @@ def build_message(sender: str, recipient: str, subject: str, body: str) -> Email
     _, sender_address = parseaddr(sender)
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = recipient
+    # A non-ASCII domain would need the optional SMTPUTF8 extension. A non-ASCII local part has no ASCII form.
+    message["To"] = validate_email(recipient, check_deliverability=False).ascii_email or recipient
     message["Subject"] = subject
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=sender_address.split("@")[-1])

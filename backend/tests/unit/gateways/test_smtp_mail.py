@@ -84,9 +84,9 @@ async def start_server(handler):
         server.close()
 
 
-async def send_message(port, **fields):
+async def send_message(port, recipient="ada@example.com", **fields):
     settings = create_dev_settings("unused").model_copy(update={"smtp_host": HOST, "smtp_port": port} | fields)
-    await SmtpMailGateway(settings).send_message("ada@example.com", "123456 is your code", "Don’t share it.\n")
+    await SmtpMailGateway(settings).send_message(recipient, "123456 is your code", "Don’t share it.\n")
 
 
 async def test_message_arrives_with_its_headers_and_text(start_server, handler):
@@ -96,6 +96,12 @@ async def test_message_arrives_with_its_headers_and_text(start_server, handler):
     message = email.message_from_bytes(envelope.content, policy=email.policy.default)
     assert (envelope.mail_from, envelope.rcpt_tos) == ("no-reply@example.com", ["ada@example.com"])
     assert (message["Subject"], message.get_content()) == ("123456 is your code", "Don’t share it.\r\n")
+
+
+async def test_internationalized_domain_needs_no_smtputf8_extension(start_server, handler):
+    await send_message(await start_server(), recipient="ada@bücher.example.com")
+
+    assert handler.envelopes[0].rcpt_tos == ["ada@xn--bcher-kva.example.com"]
 
 
 async def test_credentials_are_sent_after_starttls(start_server, handler, tls_context):
