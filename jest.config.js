@@ -6,7 +6,7 @@ function createProject(preset, testMatch, testPathIgnorePatterns) {
   return {
     preset,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
-    setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/hermesBuiltIns.ts', '<rootDir>/tests/setup.ts'],
     testMatch,
     testPathIgnorePatterns,
   };
