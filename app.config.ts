@@ -12,6 +12,20 @@ const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY || undefined;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
 const easProjectId = process.env.EAS_PROJECT_ID || undefined;
 
+function requireHttpsUrl(variableName: string, url = ''): void {
+  if (!url.startsWith('https://')) throw new Error(`${variableName} must be an https:// address, but is "${url}"`);
+}
+
+const buildProfile = process.env.EAS_BUILD_PROFILE;
+// A release build blocks plain HTTP, and without an address it would crash at launch.
+if (buildProfile === 'preview' || buildProfile === 'production') {
+  requireHttpsUrl('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
+}
+// Both stores require a link to the policy inside the app.
+if (buildProfile === 'production') {
+  requireHttpsUrl('EXPO_PUBLIC_PRIVACY_POLICY_URL', process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL);
+}
+
 const config: ExpoConfig = {
   name: 'Chipless',
   slug: 'chipless',
@@ -47,11 +61,19 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  // App Store Connect requires a purpose string for each protected API that a library links, even an unused one.
   plugins: [
     './plugins/withoutUnusedCapabilities',
     ['./plugins/withStorageSize', { sizeMb: 64 }],
-    // Health Connect needs API level 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect needs API level 26.
+        android: { minSdkVersion: 26 },
+        // Without the scene life cycle, an app that is built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-location',
       {
@@ -59,7 +81,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Chipless keeps timing your run while the screen is locked. It never reads your position outside a run.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: 'Chipless times your run by GPS alone. It never reads your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -72,7 +94,7 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        photosPermission: false,
+        photosPermission: 'Chipless only adds your run sticker. It never reads your photos.',
         savePhotosPermission: 'Chipless saves your run sticker to your photos.',
         granularPermissions: [],
       },
@@ -92,7 +114,6 @@ const config: ExpoConfig = {
       {
         NSHealthShareUsageDescription:
           'Chipless reads your recent workouts and their routes so you can submit one to a race.',
-        // App Store Connect refuses a build that links HealthKit without this string, even if it only reads.
         NSHealthUpdateUsageDescription: 'Chipless only reads workouts. It never writes to Apple Health.',
         background: false,
       },

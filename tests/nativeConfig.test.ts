@@ -6,11 +6,17 @@ interface ManifestElement {
   $: Record<string, string>;
 }
 
-const UNSET_SETTINGS = { GOOGLE_MAPS_IOS_API_KEY: '', GOOGLE_MAPS_ANDROID_API_KEY: '' };
+const UNSET_SETTINGS = {
+  GOOGLE_MAPS_IOS_API_KEY: '',
+  GOOGLE_MAPS_ANDROID_API_KEY: '',
+  EAS_BUILD_PROFILE: '',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: '',
+};
 
 function introspectConfig(settings: Record<string, string> = {}) {
   const json = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
     encoding: 'utf8',
+    stdio: 'pipe',
     env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_NO_TELEMETRY: '1', ...UNSET_SETTINGS, ...settings },
   });
   const config = JSON.parse(json);
@@ -52,7 +58,7 @@ test.each([
   expect(gradleProperties).toContainEqual({ type: 'property', ...property });
 });
 
-test('iOS describes exactly the permissions that the app and the development client use', () => {
+test('iOS has a purpose string for exactly the protected APIs that the build links', () => {
   const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   expect(keys.sort()).toEqual([
@@ -61,8 +67,16 @@ test('iOS describes exactly the permissions that the app and the development cli
     'NSLocalNetworkUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+test('iOS adopts the scene life cycle', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
 });
 
 test('iOS runs in the background for speech and location only', () => {
@@ -87,4 +101,13 @@ test('a map key reaches its own platform only', () => {
   expect(config.manifest.application[0]['meta-data']).toContainEqual({
     $: { 'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'android-key' },
   });
+});
+
+test.each([
+  { profile: 'preview', apiUrl: 'http://chipless.example', variableName: 'EXPO_PUBLIC_API_URL' },
+  { profile: 'production', apiUrl: 'https://chipless.example', variableName: 'EXPO_PUBLIC_PRIVACY_POLICY_URL' },
+])('a $profile build fails without an HTTPS $variableName', ({ profile, apiUrl, variableName }) => {
+  expect(() => introspectConfig({ EAS_BUILD_PROFILE: profile, EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
+    `${variableName} must be an https:// address`,
+  );
 });
