@@ -49,17 +49,18 @@ def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_sys
         redoc_url=None,
     )
     engine = create_engine(settings)
+    live_queue = WorkQueue(LIVE_CONCURRENCY)
     app.state.context = AppContext(
         settings=settings,
         gateways=gateways,
         get_time=get_time,
         engine=engine,
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
-        ranking_cache=RankingCache(engine, get_time),
+        ranking_cache=RankingCache(engine, get_time, live_queue),
         socket_counter=SocketCounter(),
         rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
         password_hasher=PasswordHasher(),
-        live_queue=WorkQueue(LIVE_CONCURRENCY),
+        live_queue=live_queue,
         backlog_queue=WorkQueue(BACKLOG_CONCURRENCY),
         track_queue=WorkQueue(TRACK_CONCURRENCY),
     )

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 from app.core.errors import UnavailableError
 
@@ -30,3 +30,9 @@ class WorkQueue:
             yield
         finally:
             self._semaphore.release()
+
+    async def wait_for_earlier_callers(self) -> None:
+        """Return once the callers who are waiting now have been admitted, or after QUEUE_TIMEOUT_S."""
+        with suppress(UnavailableError):
+            async with self.hold_slot():
+                return

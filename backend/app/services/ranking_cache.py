@@ -16,6 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from app.core.clock import Clock
 from app.core.errors import MissingResourceError
+from app.core.work_queue import WorkQueue
 from app.models.race import IS_PUBLISHED, Race
 from app.services.ranking_cache_entry import RankingCacheEntry
 from app.services.ranking_encoder import RankingEncoder
@@ -30,8 +31,9 @@ logger = logging.getLogger(__name__)
 
 
 class RankingCache:
-    def __init__(self, engine: AsyncEngine, get_time: Clock) -> None:
+    def __init__(self, engine: AsyncEngine, get_time: Clock, live_queue: WorkQueue) -> None:
         self._engine = engine
+        self._live_queue = live_queue
         self._get_time = get_time
         self._entries: dict[UUID, RankingCacheEntry] = {}
         self._listener = RankingListener(engine, self._handle_event, self._mark_all_changed)
@@ -91,6 +93,8 @@ class RankingCache:
     async def _maintain_forever(self) -> None:
         while True:
             await asyncio.sleep(MAINTENANCE_INTERVAL_S)
+            # An overloaded worker pushes less often, which leaves it the CPU to catch up on uploads.
+            await self._live_queue.wait_for_earlier_callers()
             await self.maintain_entries()
 
     async def _rebuild_entry(self, race_id: UUID, entry: RankingCacheEntry) -> None:
