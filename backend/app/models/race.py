@@ -1,7 +1,6 @@
 import datetime as dt
 from enum import StrEnum
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Double, ForeignKey, UniqueConstraint, func
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -133,10 +132,6 @@ class Race(Base):
 
     def is_visible_to(self, user_id: UUID) -> bool:
         return self.published_at is not None or self.organizer_id == user_id
-
-    def convert_to_local_time(self, instant: dt.datetime) -> dt.datetime:
-        """The UTC offset in a response lets a phone show local race times without a time zone database."""
-        return instant.astimezone(ZoneInfo(self.time_zone))
 
 
 IS_PUBLISHED = Race.published_at.is_not(None)

@@ -51,10 +51,9 @@ class OwnRegistration(Schema):
     run_id: UUID | None
 
 
-class RaceOverview(Schema):
-    """The fields that RaceSummary and RaceDetail share."""
+class RaceHeader(Schema):
+    """The fields that every view of a race has, the public one included."""
 
-    id: UUID
     name: str
     date: dt.date
     time_zone: str
@@ -62,6 +61,12 @@ class RaceOverview(Schema):
     window_end: dt.datetime
     mode: RaceMode
     status: RaceStatus
+
+
+class RaceOverview(RaceHeader):
+    """The fields that RaceSummary and RaceDetail share."""
+
+    id: UUID
     course_distance_m: float | None
     athlete_limit: int
     effective_athlete_limit: int

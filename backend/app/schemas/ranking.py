@@ -1,15 +1,14 @@
 """Rankings and splits. Anyone with the race link reads these, so they hold no private field."""
 
-import datetime as dt
 from enum import StrEnum
 from uuid import UUID
 
 from pydantic import ConfigDict, Field
 
 from app.core.limits import MAX_ATHLETE_LIMIT, MAX_NAME_LENGTH
-from app.models.race import RaceMode, RaceStatus
+from app.models.race import RaceStatus
 from app.schemas.base import Coordinate, Schema
-from app.schemas.race import RaceCategory, RaceCheckpoint
+from app.schemas.race import RaceCategory, RaceCheckpoint, RaceHeader
 
 DEFAULT_PAGE_ROW_COUNT = 50
 MAX_PAGE_ROW_COUNT = 200
@@ -101,14 +100,7 @@ class AthleteSplits(Schema):
     passage_positions: list[int | None] = Field(description="The overall position of each time in passageTimesS")
 
 
-class PublicRace(Schema):
-    name: str
-    date: dt.date
-    time_zone: str
-    window_start: dt.datetime
-    window_end: dt.datetime
-    mode: RaceMode
-    status: RaceStatus
+class PublicRace(RaceHeader):
     join_code: str
     athlete_limit: int
     course_distance_m: float | None

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from app.models.race import Course, Race
+from app.models.race import Course, Race, RaceStatus
 from app.models.registration import HAS_STARTED, Registration
 from app.schemas.base import Coordinate
 from app.schemas.race import (
@@ -18,6 +19,7 @@ from app.schemas.race import (
     RaceCheckpoint,
     RaceCourse,
     RaceDetail,
+    RaceHeader,
     RaceOverview,
     RaceSummary,
 )
@@ -85,14 +87,8 @@ async def _build_overviews(
 
     return [
         RaceOverview(
+            **vars(build_race_header(race, race.get_status(now))),
             id=race.id,
-            name=race.name,
-            date=race.date,
-            time_zone=race.time_zone,
-            window_start=race.convert_to_local_time(race.window_start),
-            window_end=race.convert_to_local_time(race.window_end),
-            mode=race.mode,
-            status=race.get_status(now),
             course_distance_m=race.course_distance_m,
             athlete_limit=race.athlete_limit,
             effective_athlete_limit=race.effective_athlete_limit,
@@ -103,6 +99,19 @@ async def _build_overviews(
         )
         for race in races
     ]
+
+
+def build_race_header(race: Race, status: RaceStatus) -> RaceHeader:
+    return RaceHeader(
+        name=race.name,
+        date=race.date,
+        time_zone=race.time_zone,
+        # The race's UTC offset lets a phone show local race times without a time zone database.
+        window_start=race.window_start.astimezone(ZoneInfo(race.time_zone)),
+        window_end=race.window_end.astimezone(ZoneInfo(race.time_zone)),
+        mode=race.mode,
+        status=status,
+    )
 
 
 def _build_course(course: Course, *, is_organizer: bool) -> RaceCourse:

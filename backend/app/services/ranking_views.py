@@ -12,6 +12,7 @@ from app.schemas.ranking import (
     RankingSummary,
     SectionCounts,
 )
+from app.services.race_details import build_race_header
 from app.services.ranking_pages import build_rows
 from app.services.ranking_snapshot import RankingSnapshot
 
@@ -47,13 +48,7 @@ def build_athlete_splits(snapshot: RankingSnapshot, bib: int) -> AthleteSplits:
 def build_public_race(snapshot: RankingSnapshot) -> PublicRace:
     race = snapshot.race
     return PublicRace(
-        name=race.name,
-        date=race.date,
-        time_zone=race.time_zone,
-        window_start=race.convert_to_local_time(race.window_start),
-        window_end=race.convert_to_local_time(race.window_end),
-        mode=race.mode,
-        status=snapshot.status,
+        **vars(build_race_header(race, snapshot.status)),
         join_code=race.join_code,
         athlete_limit=race.effective_athlete_limit,
         course_distance_m=race.course_distance_m,
