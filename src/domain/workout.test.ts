@@ -102,7 +102,7 @@ describe('uploaded pauses', () => {
         const { pauseIntervals } = measureWorkout(buildWorkout({ pauses, points: [] })).upload;
         const boundariesMs = pauseIntervals.flatMap(({ startMs, endMs }) => [startMs, endMs!]);
 
-        expect(boundariesMs).toEqual(boundariesMs.toSorted((first, second) => first - second));
+        expect(boundariesMs).toEqual([...boundariesMs].sort((first, second) => first - second));
       }),
     );
   });
