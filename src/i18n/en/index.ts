@@ -2,15 +2,15 @@ import { auth, authErrors } from './auth';
 import { challenges, challengesErrors } from './challenges';
 import { common, commonErrors } from './common';
 import { organizer, organizerErrors } from './organizer';
-import { profile, profileErrors } from './profile';
-import { progress, progressErrors } from './progress';
+import { profile } from './profile';
+import { progress } from './progress';
 import { publicPage } from './publicPage';
 import { raceEditor, raceEditorErrors } from './raceEditor';
 import { races, racesErrors } from './races';
 import { ranking, rankingErrors } from './ranking';
 import { recording, recordingErrors } from './recording';
-import { run, runErrors } from './run';
-import { summary, summaryErrors } from './summary';
+import { run } from './run';
+import { summary } from './summary';
 import { workoutImport, workoutImportErrors } from './workoutImport';
 
 export const en = {
@@ -34,14 +34,10 @@ export const en = {
     ...authErrors,
     ...challengesErrors,
     ...organizerErrors,
-    ...profileErrors,
-    ...progressErrors,
     ...raceEditorErrors,
     ...racesErrors,
     ...rankingErrors,
     ...recordingErrors,
-    ...runErrors,
-    ...summaryErrors,
     ...workoutImportErrors,
   },
 } as const;

@@ -58,5 +58,3 @@ export const profile = {
   },
   push: { resultTitle: 'Your result is in', resultMessage: 'Tap to open {{raceName}}.' },
 } as const;
-
-export const profileErrors = {} as const;

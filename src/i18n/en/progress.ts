@@ -32,5 +32,3 @@ export const progress = {
     pageFailed: 'Couldn’t load earlier runs',
   },
 } as const;
-
-export const progressErrors = {} as const;

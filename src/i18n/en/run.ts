@@ -168,5 +168,3 @@ export const run = {
     refusedMessage: 'Saved, but not accepted. Tap to see why.',
   },
 } as const;
-
-export const runErrors = {} as const;

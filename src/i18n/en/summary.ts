@@ -107,5 +107,3 @@ export const summary = {
     saveFailed: 'Couldn’t save the sticker',
   },
 } as const;
-
-export const summaryErrors = {} as const;
