@@ -33,7 +33,7 @@ export function buildAthleteSplits(overrides: Partial<AthleteSplits> = {}): Athl
   return {
     row: buildRankingRow(),
     categoryPosition: 1,
-    rankedCount: 40,
+    athleteCount: 40,
     source: 'phone',
     passageTimesS: [0, 240, 480, 720, 960, 1200],
     passagePositions: [null, 1, 1, 1, 1, 1],

@@ -61,7 +61,7 @@ export function formatAthleteDetails(splits: AthleteSplits): string {
 
 /** Formats an athlete's time, average pace and overall position. */
 export function formatResultMetrics(
-  { row, rankedCount }: AthleteSplits,
+  { row, athleteCount }: AthleteSplits,
   checkpoints: CheckpointDistance[],
   units: Units,
 ): MetricText[] {
@@ -76,7 +76,7 @@ export function formatResultMetrics(
     {
       label: t('ranking.overall'),
       value: String(row.position ?? UNKNOWN_VALUE_TEXT),
-      unit: row.position === null ? undefined : t('ranking.splits.ofCount', { count: rankedCount }),
+      unit: row.position === null ? undefined : t('ranking.splits.ofCount', { count: athleteCount }),
     },
   ];
 }

@@ -94,7 +94,7 @@ class RankingView(Schema):
 class AthleteSplits(Schema):
     row: RankingRow = Field(description="The athlete's row in the overall ranking")
     category_position: int | None
-    ranked_count: int = Field(description="Athletes in the race who have a position")
+    athlete_count: int
     source: ResultSource | None
     passage_times_s: list[int | None] = Field(description="By checkpoint order, up to the last one passed")
     passage_positions: list[int | None] = Field(description="The overall position of each time in passageTimesS")

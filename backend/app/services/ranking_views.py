@@ -38,7 +38,7 @@ def build_athlete_splits(snapshot: RankingSnapshot, bib: int) -> AthleteSplits:
     return AthleteSplits(
         row=RankingRow.model_validate(row),
         category_position=snapshot.ranking.find_category_position(athlete),
-        ranked_count=snapshot.ranking.ranked_count,
+        athlete_count=snapshot.athlete_count,
         source=athlete.source,
         passage_times_s=list(athlete.passage_times_s),
         passage_positions=[checkpoint_ranking.find_position(athlete, order) for order in passed_orders],

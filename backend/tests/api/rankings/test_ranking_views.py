@@ -112,7 +112,7 @@ async def test_splits_give_the_position_at_each_checkpoint(client, race, create_
     assert splits.pop("row")["gapS"] == 58
     assert splits == {
         "categoryPosition": 1,
-        "rankedCount": 2,
+        "athleteCount": 2,
         "source": "import",
         "passageTimesS": [0, 230, None, 730, 990, 1258],
         "passagePositions": [None, 1, None, 2, 2, 2],
