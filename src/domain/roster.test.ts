@@ -22,3 +22,7 @@ test.each([
 test('a result under review is not listed as finished', () => {
   expect(filterRoster(ENTRIES, 'finished').map(({ bib }) => bib)).toEqual([1]);
 });
+
+test('the search finds letters without a decomposition by their ASCII spelling', () => {
+  expect(searchRoster([buildRosterEntry({ name: 'Søren Łoś-Weiß' })], 'soren los weiss')).toHaveLength(1);
+});

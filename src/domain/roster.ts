@@ -5,14 +5,18 @@ export const ROSTER_FILTERS = ['all', 'review', 'started', 'finished', 'dnf', 'd
 export type RosterFilter = (typeof ROSTER_FILTERS)[number];
 export type RosterStatus = Exclude<RosterFilter, 'all'>;
 
+// Letters that Unicode does not decompose.
+const ASCII_SPELLINGS: Record<string, string> = { æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss' };
+
 // A refetch keeps the identity of unchanged entries, so each name is normalized once rather than per keystroke.
 const normalizedNames = new WeakMap<RosterEntry, string>();
 
 function normalizeText(text: string): string {
-  return text
+  const letters = text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
+  return Array.from(letters, (letter) => ASCII_SPELLINGS[letter] ?? letter).join('');
 }
 
 function getNormalizedName(entry: RosterEntry): string {
