@@ -28,13 +28,14 @@ import { t } from '../../i18n';
 import { formatCheckpointName } from '../../i18n/labels';
 import { radius } from '../../theme';
 import { ActionButton, FormSheet, FormTextField } from '../common';
-import { CoursePreview } from './CoursePreview';
 import { buildParsedField, splitSaveError } from '../common/formFields';
+import { CoursePreview } from './CoursePreview';
 import { NumberStepper } from './NumberStepper';
 
 // In kilometers or miles.
 const DISTANCE_STEP = 0.05;
 const DISTANCE_ERROR_CODES = ['checkpoint_too_close', 'checkpoint_past_finish'];
+const RADIUS_ERROR_CODES = ['checkpoint_radius_too_large'];
 
 function buildRadiusField(units: Units): z.ZodType<number, string> {
   const rule = zCheckpointUpdate.shape.radiusM;
@@ -88,7 +89,8 @@ export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: 
     mutationFn: (body: Required<NewCheckpoint>) => saveCheckpoint(race.id, checkpoint?.id, body),
   });
   const removal = useRaceMutation(removeCheckpointMutation());
-  const { fieldError, formError } = splitSaveError(save.error, DISTANCE_ERROR_CODES);
+  const { fieldError: distanceError, formError: otherError } = splitSaveError(save.error, DISTANCE_ERROR_CODES);
+  const { fieldError: radiusError, formError } = splitSaveError(otherError, RADIUS_ERROR_CODES);
 
   const removeButton = checkpoint && isMovable && (
     <ActionButton
@@ -138,7 +140,7 @@ export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: 
             max={Number(formatDistanceValue(courseDistanceM, units)) - DISTANCE_STEP}
             step={DISTANCE_STEP}
             decimalCount={2}
-            error={fieldError}
+            error={distanceError}
           />
         </>
       )}
@@ -148,6 +150,7 @@ export function CheckpointSheet({ race, courseDistanceM, checkpoint, onClose }: 
           name="radiusM"
           label={t('raceEditor.checkpoints.radius', { unit: SMALL_UNITS[units].unit })}
           hint={t('raceEditor.checkpoints.radiusHint')}
+          error={radiusError}
           selectTextOnFocus
           inputMode="numeric"
           enterKeyHint="done"
