@@ -38,6 +38,8 @@ export interface ActiveRun extends RunTimeline {
   standing: RaceStanding | null;
   /** Null outside a race and after the finish passage. */
   nextCheckpoint: NextCheckpoint | null;
+  /** The registration was deleted in mid-run, so the server keeps the run as a free run. */
+  isRemovedFromRace: boolean;
   /** Why the server refused the run. Recording continues. */
   refusal: ApiFailure | null;
 }

@@ -10,6 +10,7 @@ import { InlineNotice } from '../common';
 export function LiveRunNotice({ isGpsLost }: { isGpsLost: boolean }): ReactElement | null {
   const hasStorageError = useRunStore((state) => state.hasStorageError);
   const refusal = useRunStore(({ activeRun }) => activeRun?.refusal);
+  const isRemovedFromRace = useRunStore(({ activeRun }) => activeRun?.isRemovedFromRace);
   useAnnouncement(t(isGpsLost ? 'run.live.signalLost.title' : 'run.live.announcements.signalRestored'));
   useAnnouncement(hasStorageError ? t('run.live.writeFailed.title') : null);
 
@@ -21,6 +22,16 @@ export function LiveRunNotice({ isGpsLost }: { isGpsLost: boolean }): ReactEleme
         icon="warning"
         title={t(`run.live.${problem}.title`)}
         message={t(`run.live.${problem}.message`)}
+      />
+    );
+  }
+  if (isRemovedFromRace) {
+    return (
+      <InlineNotice
+        tone="warning"
+        icon="alert-circle"
+        title={t('run.live.removed.title')}
+        message={t('run.live.removed.message')}
       />
     );
   }

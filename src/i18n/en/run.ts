@@ -144,6 +144,7 @@ export const run = {
       message: 'Still recording. Keep Chipless open and free up space.',
     },
     refused: 'Recording on this phone only',
+    removed: { title: 'You’re no longer in this race', message: 'Your run continues as a free run.' },
     raceFinished: {
       title: 'You finished',
       counted: 'Your result already counts.',

@@ -6,7 +6,7 @@ import { ApiRefusal } from '../../../dev/inMemoryApi/inMemoryApi';
 import { createSignedInEnvironment, getRequestBodies } from '../../../tests/accountEnvironment';
 import { buildProfile } from '../../../tests/builders';
 import { fillField, pressButton, renderApp } from '../../../tests/renderApp';
-import { finishRun, runDistance, startRun } from '../../../tests/runner';
+import { finishRun, flushPromises, runDistance, startRun } from '../../../tests/runner';
 import type { TestEnvironment } from '../../../tests/testEnvironment';
 import { usePreferenceStore } from '../../stores/preferenceStore';
 
@@ -159,7 +159,7 @@ describe('consent', () => {
     await act(() => startRun(environment));
     environment.api.addRoute('GET', '/me', () => buildProfile({ consentAt: null }));
 
-    await act(() => environment.services.queryClient.refetchQueries());
+    await act(() => environment.services.queryClient.refetchQueries().then(flushPromises));
 
     expect(await screen.findByText('Run summary')).toBeVisible();
     expect(environment.adapters.location.store.getState().isRegistered).toBe(false);

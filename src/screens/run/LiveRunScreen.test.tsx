@@ -100,6 +100,15 @@ describe('notices', () => {
     expect(await screen.findByText('It started outside the race window.')).toBeVisible();
   });
 
+  test('says when the organizer has removed the runner from the race', async () => {
+    const environment = await renderLiveRun(RACE_TARGET);
+    environment.server.raceProgress = null;
+
+    await act(() => moveRunner(environment, 10, 3));
+
+    expect(screen.getByText('You’re no longer in this race')).toBeVisible();
+  });
+
   test('announces a passage, a pause and a lost signal, but never the clock', async () => {
     const environment = await renderLiveRun(RACE_TARGET);
     environment.server.raceProgress = buildRaceProgress({ passageTimesS: [0, 298], nextCheckpointOrder: 2 });

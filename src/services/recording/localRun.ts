@@ -31,6 +31,7 @@ export interface RunRecord extends Omit<RunTimeline, 'lastPointTimeMs'> {
   /** Device time. Null makes the next upload due at once. */
   lastUploadAtMs: number | null;
   standing: RaceStanding | null;
+  isRemovedFromRace: boolean;
   refusal: ApiFailure | null;
   /** Replaces the points of a run that is still unsent when its track expires. */
   expiredSummary: TrackSummary | null;
@@ -68,6 +69,7 @@ export function buildRunRecord(deviceTimeMs: number, clockOffsetMs: number | nul
     serverOnlyPointCount: 0,
     lastUploadAtMs: null,
     standing: null,
+    isRemovedFromRace: false,
     refusal: null,
     expiredSummary: null,
   };

@@ -16,7 +16,7 @@ const unsentRunCache = new WeakMap<RunRecord, UnsentRun>();
 
 function buildActiveRun(run: LocalRun): ActiveRun {
   const { id, target, track } = run;
-  const { pauses, standing, refusal } = run.record;
+  const { pauses, standing, isRemovedFromRace, refusal } = run.record;
   const { distanceM, lastPoint } = track.state;
   const isPaused = hasOpenPause(pauses);
   return {
@@ -32,6 +32,7 @@ function buildActiveRun(run: LocalRun): ActiveRun {
     standing,
     nextCheckpoint:
       target.kind === 'race' ? estimateNextCheckpoint(target.race.checkpoints, standing, distanceM) : null,
+    isRemovedFromRace,
     refusal,
   };
 }

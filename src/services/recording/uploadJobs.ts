@@ -63,7 +63,7 @@ async function uploadRun(context: UploadContext, run: LocalRun, token: string): 
   if (isComplete && restoredPointCount !== null) return removeUploadedRun(context, run, token);
 
   applyUploadCursor(run, nextPointIndex);
-  updateRecord(run, { refusal: null });
+  updateRecord(run, { refusal: null, isRemovedFromRace: run.target.kind === 'race' && data.race === null });
   if (!hasBacklog) {
     const { standing } = run.record;
     if (data.race && isActiveRun(run)) feedback.announcePassage(data.race, standing);
