@@ -17,15 +17,21 @@ from app.core.limits import DEFAULT_MAX_BODY_BYTES
 from app.core.settings import Settings
 from app.core.work_queue import WorkQueue
 from app.db.engine import create_engine
+from app.db.statement_pipeline import StatementPipeline
+from app.services.batch_storage import SAVE_BATCH
 from app.services.passwords import PasswordHasher
 from app.services.ranking_cache import RankingCache
+from app.services.run_access import READ_RUN
 from app.services.socket_limits import SocketCounter
 from app.tasks.scheduler import run_scheduler
 
-# Each slot can hold a connection. Together they leave some of the default pool to rankings and other requests.
-LIVE_CONCURRENCY = 4
+LIVE_CONCURRENCY = 64
 BACKLOG_CONCURRENCY = 1
+# Each of these slots holds a connection, as each pipeline does. The rest of the default pool serves other requests.
+TRANSACTION_CONCURRENCY = 3
 TRACK_CONCURRENCY = 3
+# Uploads that were read in one group are also written in one.
+UPLOAD_GROUP_INTERVAL_S = 0.025
 
 
 @asynccontextmanager
@@ -61,8 +67,11 @@ def create_app(settings: Settings, gateways: Gateways, get_time: Clock = get_sys
         rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
         password_hasher=PasswordHasher(),
         live_queue=live_queue,
+        transaction_queue=WorkQueue(TRANSACTION_CONCURRENCY),
         backlog_queue=WorkQueue(BACKLOG_CONCURRENCY),
         track_queue=WorkQueue(TRACK_CONCURRENCY),
+        run_read_pipeline=StatementPipeline(engine, READ_RUN, UPLOAD_GROUP_INTERVAL_S),
+        batch_write_pipeline=StatementPipeline(engine, SAVE_BATCH),
     )
     app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)

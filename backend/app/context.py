@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from app.core.clock import Clock
 from app.core.settings import Settings
 from app.core.work_queue import WorkQueue
+from app.db.statement_pipeline import StatementPipeline
 from app.gateways.identity import IdentityGateway
 from app.gateways.mail import MailGateway
 from app.gateways.payment import PaymentGateway
@@ -36,7 +37,11 @@ class AppContext:
     password_hasher: PasswordHasher
     # Run creations and the small batches of phones that are online.
     live_queue: WorkQueue
+    # Run creations and the batches that need a transaction of their own.
+    transaction_queue: WorkQueue
     # Large batches from phones that were offline.
     backlog_queue: WorkQueue
     # Requests that compute over a whole track: ending, submitting and importing a run.
     track_queue: WorkQueue
+    run_read_pipeline: StatementPipeline
+    batch_write_pipeline: StatementPipeline

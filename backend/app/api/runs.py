@@ -37,7 +37,7 @@ router.add_api_route("/runs/{run_id}/points", upload_points, methods=["POST"], r
 
 @router.post("/runs")
 async def create_run(body: NewRun, session_id: CurrentSessionId, context: Context) -> UploadStatus:
-    async with context.live_queue.hold_slot():
+    async with context.live_queue.hold_slot(), context.transaction_queue.hold_slot():
         return await start_run(context, session_id, body)
 
 

@@ -1,10 +1,10 @@
 """Runs a SQLAlchemy statement directly on asyncpg. It is for uploads, where SQLAlchemy's execution dominates."""
 
-from collections.abc import Mapping
-from typing import cast
+from collections.abc import Mapping, Sequence
+from typing import Any, cast
 
 import asyncpg
-from sqlalchemy import URL, ClauseElement
+from sqlalchemy import URL, ClauseElement, Integer, bindparam
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.sql.compiler import SQLCompiler
@@ -12,10 +12,17 @@ from sqlalchemy.sql.compiler import SQLCompiler
 from app.db.engine import CONNECTION_ERRORS, DRIVER_NAME
 
 DIALECT = URL.create(DRIVER_NAME).get_dialect()()
+CALL_INDEX = bindparam("call_index", type_=Integer).label("call_index")
+
+Parameters = Mapping[str, object]
+DriverRow = dict[str, Any]
 
 
 class DriverStatement:
-    """No column type converts values: a JSON parameter is text, and an enum column is returned as text."""
+    """A statement that returns at most one row, with CALL_INDEX among its columns.
+
+    No column type converts values: a JSON parameter is text, and an enum column is returned as text.
+    """
 
     def __init__(self, statement: ClauseElement) -> None:
         compiled = cast(SQLCompiler, statement.compile(dialect=DIALECT))
@@ -23,14 +30,28 @@ class DriverStatement:
         self._parameter_names = compiled.positiontup or []
         self._literals = {name: bind.value for bind, name in compiled.bind_names.items() if not bind.required}
 
-    async def fetch_row(self, connection: AsyncConnection, parameters: Mapping[str, object]) -> asyncpg.Record | None:
-        """The statement commits by itself, unless a SQLAlchemy statement has already begun a transaction."""
-        values = {**self._literals, **parameters}
+    async def fetch_row(self, connection: AsyncConnection, parameters: Parameters) -> DriverRow | None:
+        (row,) = await self.fetch_rows(connection, [parameters])
+        return row
+
+    async def fetch_rows(self, connection: AsyncConnection, calls: Sequence[Parameters]) -> list[DriverRow | None]:
+        """Return the row of each call, in one round trip.
+
+        The calls commit together, unless a SQLAlchemy statement has already begun a transaction.
+        """
+        arguments = [self._list_arguments(parameters, call_index) for call_index, parameters in enumerate(calls)]
         driver = cast("asyncpg.Connection[asyncpg.Record]", (await connection.get_raw_connection()).driver_connection)
         try:
-            return await driver.fetchrow(self._sql, *[values[name] for name in self._parameter_names])
+            records = await driver.fetchmany(self._sql, arguments)
         except CONNECTION_ERRORS as error:
             # SQLAlchemy did not see the error, so it would return a closed connection to the pool.
             is_closed = driver.is_closed()
             await connection.invalidate()
             raise DBAPIError(self._sql, None, error, connection_invalidated=is_closed) from error
+        rows = [dict(record.items()) for record in records]
+        rows_by_call_index = {row.pop(CALL_INDEX.name): row for row in rows}
+        return [rows_by_call_index.get(call_index) for call_index in range(len(calls))]
+
+    def _list_arguments(self, parameters: Parameters, call_index: int) -> list[object]:
+        values = {**self._literals, **parameters, CALL_INDEX.name: call_index}
+        return [values[name] for name in self._parameter_names]

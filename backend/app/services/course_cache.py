@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import OrderedDict
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,14 +16,26 @@ from app.timing.prepared_course import PreparedCourse, prepare_live_course, prep
 
 MAX_CACHED_COURSE_COUNT = 64
 
-# Keyed by race id and Race.course_version, least recently used first. An entry is never stale.
-_courses: OrderedDict[tuple[UUID, int], PreparedCourse] = OrderedDict()
+
+class CourseKey(NamedTuple):
+    race_id: UUID
+    course_version: int
+
+
+# Least recently used first. An entry is never stale.
+_courses: OrderedDict[CourseKey, PreparedCourse] = OrderedDict()
 # At the start of a race many batches miss the cache at once, and only the first should prepare the course.
 _load_lock = asyncio.Lock()
 
 
+def find_cached_course(key: CourseKey) -> PreparedCourse | None:
+    if key in _courses:
+        _courses.move_to_end(key)
+    return _courses.get(key)
+
+
 async def get_prepared_course(connection: AsyncConnection, race_id: UUID, course_version: int) -> PreparedCourse:
-    key = (race_id, course_version)
+    key = CourseKey(race_id, course_version)
     if key not in _courses:
         async with _load_lock:
             if key not in _courses:

@@ -23,7 +23,11 @@ async def notify_ranking_changed(
 
     With registration_id, workers reload that one row. Without it, they reload the race and all its rows.
     """
-    await db.execute(NOTIFY, {"payload": f"{race_id}:{registration_id or ''}"})
+    await db.execute(NOTIFY, {"payload": encode_ranking_event(race_id, registration_id)})
+
+
+def encode_ranking_event(race_id: UUID, registration_id: UUID | None) -> str:
+    return f"{race_id}:{registration_id or ''}"
 
 
 def parse_ranking_event(payload: str) -> RankingEvent:

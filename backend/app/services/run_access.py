@@ -10,11 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from app.core.errors import MissingResourceError
 from app.db.base import JsonObject
-from app.db.driver_statement import DriverStatement
+from app.db.driver_statement import CALL_INDEX, DriverStatement
+from app.db.statement_pipeline import StatementPipeline
 from app.models.race import RACE_CLOSES_AT, Race
 from app.models.registration import Registration
 from app.models.run import Run, RunSource, RunState
 from app.models.user import AuthSession
+from app.services.course_cache import CourseKey
 from app.services.sessions import load_session_user_id
 from app.services.track_storage import is_track_expired
 from app.timing.moving_time import Pause
@@ -82,6 +84,12 @@ class WritableRun(RunRow):
         # JSON stores each Pause as a list.
         self.pauses = [Pause(*pause) for pause in self.pauses]
 
+    def get_course_key(self) -> CourseKey | None:
+        """Return None outside a race, and after the finish: timing it again after closing would flag it as late."""
+        if self.race_id is None or self.course_version is None or self.race_time_s is not None:
+            return None
+        return CourseKey(self.race_id, self.course_version)
+
 
 def select_runs() -> Select[*tuple[Any, ...]]:
     return (
@@ -120,6 +128,7 @@ IS_OWN_RUN = and_(
 SELECT_OWN_RUN = (
     select_runs()
     .add_columns(
+        CALL_INDEX,
         RUN_ROW_VERSION.label("row_version"),
         Run.user_id,
         Run.is_complete,
@@ -135,24 +144,23 @@ LOCK_RUN = select(Run.id).where(IS_OWN_RUN).with_for_update(of=Run, key_share=Tr
 READ_RUN = DriverStatement(SELECT_OWN_RUN)
 
 
-async def read_run(connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime) -> WritableRun:
-    """Like lock_run, but it takes no lock and begins no transaction."""
-    row = await READ_RUN.fetch_row(connection, {"run_id": run_id, "session_id": session_id, "now": now})
-    if row is None:
-        await load_session_user_id(connection, session_id, now)
-        raise MissingRunError(run_id)
-    return WritableRun(**row)
+async def read_run(pipeline: StatementPipeline, session_id: UUID, run_id: UUID, now: datetime) -> WritableRun | None:
+    """Take no lock, and return None where lock_run would raise. `pipeline` runs READ_RUN."""
+    row = await pipeline.fetch_row({"run_id": run_id, "session_id": session_id, "now": now})
+    return None if row is None else WritableRun(**row)
 
 
 async def lock_run_if_exists(
     connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime
 ) -> WritableRun | None:
     """Lock the run until the transaction ends. Raises UnauthenticatedError if the session is not valid."""
-    if await connection.scalar(LOCK_RUN, {"run_id": run_id, "session_id": session_id, "now": now}) is None:
-        await load_session_user_id(connection, session_id, now)
-        return None
+    parameters = {"run_id": run_id, "session_id": session_id, "now": now}
+    is_locked = await connection.scalar(LOCK_RUN, parameters) is not None
     # A separate statement sees the registration as the previous holder of the lock left it.
-    return await read_run(connection, session_id, run_id, now)
+    if is_locked and (row := await READ_RUN.fetch_row(connection, parameters)):
+        return WritableRun(**row)
+    await load_session_user_id(connection, session_id, now)
+    return None
 
 
 async def lock_run(connection: AsyncConnection, session_id: UUID, run_id: UUID, now: datetime) -> WritableRun:

@@ -1,4 +1,5 @@
 from contextlib import AsyncExitStack
+from dataclasses import replace
 from unittest.mock import patch
 
 import pytest
@@ -6,7 +7,8 @@ from sqlalchemy import text
 
 from app.core import work_queue
 from app.db.driver_statement import DriverStatement
-from app.services import point_upload, run_access
+from app.db.statement_pipeline import StatementPipeline
+from app.services import point_upload
 from tests.run_client import RunClient, build_points, get_error
 
 
@@ -58,6 +60,16 @@ async def test_new_run_gets_503_when_the_live_queue_is_full(context, client, ath
     assert get_error(response) == (503, "unavailable")
 
 
+async def test_ordinary_batch_needs_no_transaction_slot(context, start_run, race, fill_queue):
+    run = await start_run(race)
+    await run.upload_track(960)
+    await fill_queue(context.transaction_queue)
+
+    response = await run.upload_points(build_points(1000)[241:], first_point_index=241)
+
+    assert response.json()["race"]["passageTimesS"] == [0, 243]
+
+
 async def test_refused_backlog_releases_its_slot(start_run):
     run = await start_run()
     await run.upload_points(build_points(3000, lat=91))
@@ -99,9 +111,10 @@ async def test_imports_are_limited_per_user(client, athlete):
     assert [get_error(response) for response in responses[-2:]] == [(422, "invalid_request"), (429, "rate_limited")]
 
 
-async def test_connection_cut_during_an_upload_gets_503(start_run, monkeypatch):
+async def test_connection_cut_during_an_upload_gets_503(app, context, start_run):
     run = await start_run()
-    monkeypatch.setattr(run_access, "READ_RUN", DriverStatement(text("SELECT pg_terminate_backend(pg_backend_pid())")))
+    termination = DriverStatement(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+    app.state.context = replace(context, batch_write_pipeline=StatementPipeline(context.engine, termination))
 
     response = await run.upload_points(build_points(36))
 
