@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 
 import { defineConfig } from 'vite';
 
-// backend/app/services/public_page.py looks up these paths and the logo in the manifest.
+// backend/app/services/rankings/public_page.py looks up these paths and the logo in the manifest.
 const ENTRY_PATHS = ['main.tsx', '../assets/icon.png'];
 
 export default defineConfig({

@@ -18,11 +18,11 @@ from app.core.settings import Settings
 from app.core.work_queue import WorkQueue
 from app.db.engine import create_engine
 from app.db.statement_pipeline import StatementPipeline
-from app.services.batch_storage import SAVE_BATCH
-from app.services.passwords import PasswordHasher
-from app.services.ranking_cache import RankingCache
-from app.services.run_access import READ_RUN
-from app.services.socket_limits import SocketCounter
+from app.services.accounts.passwords import PasswordHasher
+from app.services.rankings.ranking_cache import RankingCache
+from app.services.rankings.socket_limits import SocketCounter
+from app.services.runs.batch_storage import SAVE_BATCH
+from app.services.runs.run_access import READ_RUN
 from app.tasks.scheduler import run_scheduler
 
 LIVE_CONCURRENCY = 64

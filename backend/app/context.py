@@ -12,9 +12,9 @@ from app.db.statement_pipeline import StatementPipeline
 from app.gateways.identity import IdentityGateway
 from app.gateways.mail import MailGateway
 from app.gateways.payment import PaymentGateway
-from app.services.passwords import PasswordHasher
-from app.services.ranking_cache import RankingCache
-from app.services.socket_limits import SocketCounter
+from app.services.accounts.passwords import PasswordHasher
+from app.services.rankings.ranking_cache import RankingCache
+from app.services.rankings.socket_limits import SocketCounter
 
 
 @dataclass(frozen=True)

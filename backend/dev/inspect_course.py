@@ -3,7 +3,7 @@
 import json
 import sys
 
-from app.services.gpx_parsing import InvalidGpxError, parse_gpx
+from app.services.courses.gpx_parsing import InvalidGpxError, parse_gpx
 from app.timing.checkpoints import generate_checkpoints
 from app.timing.course import measure_course
 from dev.file_argument import parse_file_argument

@@ -8,7 +8,7 @@ from app.api.dependencies import Context, Database, Now
 from app.models.user import Units, User
 from app.schemas.base import Name, Schema
 from app.schemas.user import SignInResult
-from app.services.sessions import create_session
+from app.services.accounts.sessions import create_session
 
 router = APIRouter()
 

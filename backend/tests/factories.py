@@ -10,8 +10,8 @@ from app.models.race import Category, CategorySex, Checkpoint, Course, Race, Rac
 from app.models.registration import Registration
 from app.models.run import Run, RunKind, RunSource, RunState
 from app.models.user import Sex, User
+from app.services.accounts.sessions import create_session
 from app.services.join_codes import generate_join_code
-from app.services.sessions import create_session
 
 WINDOW_START = datetime(2026, 10, 10, 8, 0, tzinfo=UTC)
 WINDOW_END = datetime(2026, 10, 10, 10, 0, tzinfo=UTC)

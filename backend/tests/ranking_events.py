@@ -1,6 +1,6 @@
 import pytest
 
-from app.services.ranking_events import RANKING_CHANNEL, parse_ranking_event
+from app.services.rankings.ranking_events import RANKING_CHANNEL, parse_ranking_event
 
 
 @pytest.fixture

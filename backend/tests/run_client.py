@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from app.services.track_storage import load_batches, unpack_points
+from app.services.runs.track_storage import load_batches, unpack_points
 from tests.factories import WINDOW_START, locate_on_course
 
 # At this speed a point falls every 4 m, so a checkpoint's 30 m radius is entered 28 m and 7 s before its center.

@@ -18,9 +18,9 @@ from app.schemas.auth import (
     VerificationReference,
 )
 from app.schemas.user import SignInResult
-from app.services import email_sign_in, platform_sign_in
-from app.services.email_codes import restart_verification
-from app.services.sessions import revoke_session
+from app.services.accounts import email_sign_in, platform_sign_in
+from app.services.accounts.email_codes import restart_verification
+from app.services.accounts.sessions import revoke_session
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 limited_router = APIRouter(dependencies=[Depends(limit_auth_requests)])

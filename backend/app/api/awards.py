@@ -5,7 +5,7 @@ from fastapi import APIRouter
 
 from app.api.dependencies import Context, CurrentSessionId, CurrentUserId, Database
 from app.schemas.awards import Awards, AwardSettings
-from app.services.awards import load_public_awards, load_visible_awards, save_award_settings
+from app.services.results.awards import load_public_awards, load_visible_awards, save_award_settings
 
 router = APIRouter()
 

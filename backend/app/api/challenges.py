@@ -6,8 +6,8 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentUserId, Database, Now
 from app.api.rate_limits import JoinCodeQuota
 from app.schemas.challenge import ChallengeCode, ChallengeDetail, ChallengeSummary, NewChallenge
-from app.services.challenge_membership import add_member_by_code, create_own_challenge, remove_member
-from app.services.challenge_views import load_challenge_detail, load_own_challenges
+from app.services.activity.challenge_membership import add_member_by_code, create_own_challenge, remove_member
+from app.services.activity.challenge_views import load_challenge_detail, load_own_challenges
 
 router = APIRouter(tags=["challenges"])
 

@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.context import AppContext
 from app.core.errors import UnauthenticatedError
 from app.models.user import User
-from app.services.sessions import decode_session_id, load_session_user_id
+from app.services.accounts.sessions import decode_session_id, load_session_user_id
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

@@ -4,7 +4,7 @@ from http import HTTPStatus
 
 from fastapi import Request, Response
 
-from app.services.ranking_encoder import EncodedBody
+from app.services.rankings.ranking_encoder import EncodedBody
 
 # no-cache lets a client store the body, and makes it revalidate with the ETag before each use.
 CACHEABLE_HEADERS = {"Cache-Control": "no-cache", "Vary": "Accept-Encoding", "X-Robots-Tag": "noindex"}

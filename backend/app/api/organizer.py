@@ -11,7 +11,8 @@ from app.api.dependencies import Context, CurrentUser, CurrentUserId, Database, 
 from app.api.encoded_responses import build_json_response
 from app.models.registration import Registration
 from app.schemas.roster import Disqualification, ManualTime, NewGuest, ResultAcceptance, RosterEntry
-from app.services.organizer_decisions import (
+from app.services.rankings.ranking_encoder import EncodedBody
+from app.services.results.organizer_decisions import (
     close_organized_race,
     delete_registration,
     lock_organized_registration,
@@ -19,9 +20,8 @@ from app.services.organizer_decisions import (
     save_dq_reason,
     save_manual_time,
 )
-from app.services.ranking_encoder import EncodedBody
-from app.services.results_csv import export_results_csv
-from app.services.roster import load_roster, register_guest
+from app.services.results.results_csv import export_results_csv
+from app.services.results.roster import load_roster, register_guest
 
 # The range of the integer column.
 MAX_BIB = 2**31 - 1

@@ -8,7 +8,7 @@ from fastapi.responses import HTMLResponse
 from app.api.dependencies import Context, CurrentUserId, Database, Now
 from app.api.templates import templates
 from app.schemas.payment import RacePayment
-from app.services.payments import load_race_payment, open_checkout, record_checkout
+from app.services.races.payments import load_race_payment, open_checkout, record_checkout
 
 router = APIRouter(tags=["payments"])
 

@@ -5,11 +5,11 @@ from fastapi.responses import StreamingResponse
 
 from app.api.dependencies import Context, CurrentSessionId, CurrentUser, CurrentUserId, Database, Now
 from app.schemas.user import ConsentWithdrawal, Profile, ProfileUpdate
-from app.services.account_deletion import delete_user
-from app.services.accounts import apply_profile_update
-from app.services.consent import record_consent, record_withdrawal
-from app.services.data_export import stream_export
-from app.services.sessions import renew_session
+from app.services.accounts.account_deletion import delete_user
+from app.services.accounts.accounts import apply_profile_update
+from app.services.accounts.consent import record_consent, record_withdrawal
+from app.services.accounts.data_export import stream_export
+from app.services.accounts.sessions import renew_session
 
 router = APIRouter(tags=["profile"])
 

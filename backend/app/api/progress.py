@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.api.dependencies import CurrentUserId, Database
 from app.schemas.base import CalendarDate
 from app.schemas.progress import Progress
-from app.services.progress import load_progress
+from app.services.activity.progress import load_progress
 
 router = APIRouter(tags=["progress"])
 

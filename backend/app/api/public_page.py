@@ -11,8 +11,8 @@ from app.api.encoded_responses import accepts_gzip
 from app.api.templates import templates
 from app.core.errors import MissingResourceError
 from app.db.engine import CONNECTION_ERRORS
-from app.services.public_page import PageFiles, load_asset, load_page_files
-from app.services.ranking_access import load_public_ranking
+from app.services.rankings.public_page import PageFiles, load_asset, load_page_files
+from app.services.rankings.ranking_access import load_public_ranking
 
 COMMON_HEADERS = {"X-Content-Type-Options": "nosniff", "X-Robots-Tag": "noindex"}
 PAGE_HEADERS = COMMON_HEADERS | {

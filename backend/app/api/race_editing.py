@@ -19,15 +19,15 @@ from app.schemas.race_editing import (
     RegistrationSettings,
     VirtualDistance,
 )
-from app.services.category_editing import replace_categories
-from app.services.category_presets import CATEGORY_PRESETS
-from app.services.checkpoint_editing import change_checkpoint, delete_checkpoint, insert_checkpoint
-from app.services.course_editing import change_lap_count, change_virtual_distance
-from app.services.course_upload import store_course_file
-from app.services.gpx_parsing import MAX_GPX_SIZE_BYTES
-from app.services.race_access import load_organized_race
-from app.services.race_details import build_race_detail
-from app.services.race_editing import (
+from app.services.courses.checkpoint_editing import change_checkpoint, delete_checkpoint, insert_checkpoint
+from app.services.courses.course_editing import change_lap_count, change_virtual_distance
+from app.services.courses.course_upload import store_course_file
+from app.services.courses.gpx_parsing import MAX_GPX_SIZE_BYTES
+from app.services.races.category_editing import replace_categories
+from app.services.races.category_presets import CATEGORY_PRESETS
+from app.services.races.race_access import load_organized_race
+from app.services.races.race_details import build_race_detail
+from app.services.races.race_editing import (
     change_basics,
     change_registration_settings,
     create_draft,

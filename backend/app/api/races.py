@@ -16,11 +16,11 @@ from app.schemas.race import (
     RacePage,
     RaceSummary,
 )
-from app.services.own_races import load_my_races, load_past_races
-from app.services.race_access import load_visible_race
-from app.services.race_details import build_race_detail
-from app.services.race_registration import build_category_preview, register_user, withdraw_user
-from app.services.race_search import load_matching_races, load_open_races, load_race_by_code
+from app.services.races.own_races import load_my_races, load_past_races
+from app.services.races.race_access import load_visible_race
+from app.services.races.race_details import build_race_detail
+from app.services.races.race_registration import build_category_preview, register_user, withdraw_user
+from app.services.races.race_search import load_matching_races, load_open_races, load_race_by_code
 
 MAX_PAGE_OFFSET = 1_000_000
 

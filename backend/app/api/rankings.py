@@ -14,8 +14,8 @@ from app.api.encoded_responses import build_cacheable_response
 from app.core.errors import MissingResourceError
 from app.db.engine import CONNECTION_ERRORS
 from app.schemas.ranking import AthleteSplits, PublicRace, RankingQuery, RankingView
-from app.services.ranking_access import load_public_ranking, load_visible_ranking
-from app.services.ranking_stream import stream_view_messages
+from app.services.rankings.ranking_access import load_public_ranking, load_visible_ranking
+from app.services.rankings.ranking_stream import stream_view_messages
 
 NOT_FOUND_CLOSE_CODE = 4404
 

@@ -1,6 +1,6 @@
 """Request limits, counted in each worker's memory.
 
-Limits that protect one account must hold across workers, so services/attempt_limits.py counts those in a table.
+Limits that protect one account must hold across workers, so attempt_limits.py counts those in a table.
 """
 
 import time

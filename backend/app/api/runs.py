@@ -15,12 +15,12 @@ from app.api.track_limits import SUBMISSION_LIMIT, TRACK_SLOT
 from app.api.workout_body import MAX_WORKOUT_BODY_BYTES, WorkoutBody, describe_workout_body
 from app.schemas.run import RunDetail, RunPage
 from app.schemas.run_upload import NewRun, PointBatch, RunEnd, RunSubmission, UploadStatus
-from app.services.point_upload import store_batch
-from app.services.run_completion import complete_run, discard_own_run
-from app.services.run_creation import start_run
-from app.services.run_history import load_run_detail, load_run_page
-from app.services.run_submission import submit_own_run
-from app.services.workout_import import store_workout
+from app.services.runs.point_upload import store_batch
+from app.services.runs.run_completion import complete_run, discard_own_run
+from app.services.runs.run_creation import start_run
+from app.services.runs.run_history import load_run_detail, load_run_page
+from app.services.runs.run_submission import submit_own_run
+from app.services.runs.workout_import import store_workout
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50

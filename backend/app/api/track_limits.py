@@ -7,7 +7,7 @@ from limits import RateLimitItemPerMinute
 
 from app.api.dependencies import Context, CurrentSessionId
 from app.api.rate_limits import WINDOW_MINUTES, Quota
-from app.services.sessions import load_session_user_id
+from app.services.accounts.sessions import load_session_user_id
 
 SUBMISSIONS_PER_USER = RateLimitItemPerMinute(30, WINDOW_MINUTES, namespace="submission")
 

@@ -15,8 +15,8 @@ from app.core.limits import MAX_RUN_POINT_COUNT
 from app.core.offloading import offload_computation
 from app.db.base import JsonObject
 from app.schemas.run_upload import Workout, WorkoutImport
-from app.services.track_storage import pack_track
-from app.services.workout_import import PackedWorkout
+from app.services.runs.track_storage import pack_track
+from app.services.runs.workout_import import PackedWorkout
 
 TYPICAL_POINT_BYTES = 100
 MAX_POINT_BYTES = 150

@@ -21,7 +21,7 @@ class Registration(Base):
     """An entry in a race.
 
     The GPS result is stored on the run, and the organizer's decisions are stored here.
-    services/results.py derives the status from both, so each decision can be undone.
+    services/results/derivation.py derives the status from both, so each decision can be undone.
     """
 
     __tablename__ = "registrations"

@@ -82,7 +82,7 @@ class Run(Base):
 
 
 class TrackBatch(Base):
-    """The points of one upload, as parallel arrays. services/track_storage.py packs and unpacks them."""
+    """The points of one upload, as parallel arrays. services/runs/track_storage.py packs and unpacks them."""
 
     __tablename__ = "track_batches"
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.context import AppContext
 from app.models.user import AttemptCounter, AuthSession, EmailVerification, SignInNonce
-from app.services.track_retention import delete_expired_tracks, end_abandoned_runs
+from app.services.runs.track_retention import delete_expired_tracks, end_abandoned_runs
 
 # Outside the 32-bit range of hashtext, from which other advisory locks take their keys.
 CLEANUP_LOCK_KEY = 2**32

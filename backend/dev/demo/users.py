@@ -9,8 +9,8 @@ from random import Random
 from sqlalchemy import select
 
 from app.models.user import Sex, User
-from app.services.passwords import calculate_password_hash
-from app.services.sessions import create_session
+from app.services.accounts.passwords import calculate_password_hash
+from app.services.accounts.sessions import create_session
 from dev.demo.api import DemoApi, DemoUser
 
 TEST_LOGINS_PATH = Path(__file__).parents[3] / "dev" / "testLogins.json"

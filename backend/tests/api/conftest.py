@@ -1,6 +1,6 @@
 import pytest
 
-from app.services import passwords
+from app.services.accounts import passwords
 
 
 @pytest.fixture(autouse=True)

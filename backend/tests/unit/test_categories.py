@@ -4,7 +4,7 @@ import pytest
 
 from app.models.race import Category, CategorySex
 from app.models.user import Sex
-from app.services.categories import calculate_age, match_category
+from app.services.races.categories import calculate_age, match_category
 
 OPEN = Category(name="Open", sex=CategorySex.ANY, min_age=0, max_age=120)
 ANY_18_TO_29 = Category(name="18–29", sex=CategorySex.ANY, min_age=18, max_age=29)

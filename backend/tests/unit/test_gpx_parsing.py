@@ -1,7 +1,7 @@
 import pytest
 
-from app.services.gpx_import import import_gpx
-from app.services.gpx_parsing import InvalidGpxError, parse_gpx
+from app.services.courses.gpx_import import import_gpx
+from app.services.courses.gpx_parsing import InvalidGpxError, parse_gpx
 from app.timing.course import measure_course
 from dev.synthetic_tracks import build_gpx, build_polyline, build_straight_course
 

@@ -8,12 +8,12 @@ from hypothesis import strategies as st
 from app.models.race import Category, Race, RaceStatus
 from app.models.registration import RegistrationStatus
 from app.models.user import Sex
-from app.services.athlete_search import SearchIndex
-from app.services.checkpoint_ranking import CheckpointRanking
-from app.services.ranking import Athlete, rank_athletes
-from app.services.ranking_cache_entry import calculate_rebuild_interval
-from app.services.ranking_snapshot import build_snapshot
-from app.services.results import Result
+from app.services.rankings.athlete_search import SearchIndex
+from app.services.rankings.checkpoint_ranking import CheckpointRanking
+from app.services.rankings.ranking import Athlete, rank_athletes
+from app.services.rankings.ranking_cache_entry import calculate_rebuild_interval
+from app.services.rankings.ranking_snapshot import build_snapshot
+from app.services.results.derivation import Result
 
 
 def build_athlete(bib, passage_times_s, status=RegistrationStatus.STARTED, is_under_review=False, category_id=None):

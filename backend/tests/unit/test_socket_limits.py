@@ -1,6 +1,6 @@
 import pytest
 
-from app.services import socket_limits
+from app.services.rankings import socket_limits
 
 
 @pytest.fixture

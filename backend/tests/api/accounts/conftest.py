@@ -9,7 +9,7 @@ from sqlalchemy import text
 from app.core.work_queue import WorkQueue
 from app.db.base import Base
 from app.models.challenge import Challenge, ChallengeEntry
-from app.services import passwords
+from app.services.accounts import passwords
 from tests.run_client import RunClient
 
 
@@ -113,7 +113,7 @@ def notified_race_ids(monkeypatch):
     async def record_notification(db, race_id):
         race_ids.append(race_id)
 
-    monkeypatch.setattr("app.services.accounts.notify_ranking_changed", record_notification)
+    monkeypatch.setattr("app.services.accounts.accounts.notify_ranking_changed", record_notification)
     return race_ids
 
 

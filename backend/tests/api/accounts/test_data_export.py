@@ -1,6 +1,6 @@
 import pytest
 
-from app.services.data_export import stream_export
+from app.services.accounts.data_export import stream_export
 
 
 @pytest.fixture

@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 
-from app.services import passwords
-from app.services.passwords import PasswordHasher, calculate_password_hash
+from app.services.accounts import passwords
+from app.services.accounts.passwords import PasswordHasher, calculate_password_hash
 from tests.run_client import get_error
 
 

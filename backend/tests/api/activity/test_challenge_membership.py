@@ -33,7 +33,7 @@ async def test_owner_is_the_first_member(user, post_challenge, list_challenges):
 async def test_join_code_that_is_in_use_is_generated_again(monkeypatch, create_challenge, post_challenge):
     await create_challenge(join_code="RUN234")
     codes = iter(["RUN234", "RUN567"])
-    monkeypatch.setattr("app.services.challenge_membership.generate_join_code", lambda: next(codes))
+    monkeypatch.setattr("app.services.activity.challenge_membership.generate_join_code", lambda: next(codes))
 
     assert (await post_challenge()).json()["joinCode"] == "RUN567"
 

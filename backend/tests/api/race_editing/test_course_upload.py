@@ -1,7 +1,7 @@
 import pytest
 
-from app.services import course_upload
-from app.services.gpx_import import import_gpx
+from app.services.courses import course_upload
+from app.services.courses.gpx_import import import_gpx
 from dev.synthetic_tracks import build_gpx, build_straight_course, build_street_loop
 
 MEBIBYTE = 1024 * 1024

@@ -7,8 +7,8 @@ from sqlalchemy import select, text
 
 from app.models.race import Race, RaceMode
 from app.models.run import RunSource
-from app.services.course_editing import begin_course_change
-from app.services.race_entries import validate_entry
+from app.services.courses.course_editing import begin_course_change
+from app.services.runs.race_entries import validate_entry
 from dev.synthetic_tracks import build_circular_loop
 
 TIMEOUT_S = 30

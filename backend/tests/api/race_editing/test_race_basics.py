@@ -3,7 +3,7 @@ from datetime import date
 
 import pytest
 
-from app.services import race_editing
+from app.services.races import race_editing
 
 
 async def test_new_race_is_a_draft_with_the_free_limit(post_race):

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import update
 
 from app.models.run import Run
-from app.services.ranking_events import notify_ranking_changed
+from app.services.rankings.ranking_events import notify_ranking_changed
 
 
 @pytest.fixture

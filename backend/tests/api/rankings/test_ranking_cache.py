@@ -7,9 +7,9 @@ from sqlalchemy import delete
 
 from app.models.registration import Registration
 from app.models.user import Sex
-from app.services import ranking_cache_entry
-from app.services.ranking_cache_entry import RankingCacheEntry
-from app.services.ranking_events import notify_ranking_changed
+from app.services.rankings import ranking_cache_entry
+from app.services.rankings.ranking_cache_entry import RankingCacheEntry
+from app.services.rankings.ranking_events import notify_ranking_changed
 from tests.run_client import RunClient
 
 WAIT_TIMEOUT_S = 30

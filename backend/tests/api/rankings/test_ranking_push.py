@@ -11,8 +11,8 @@ from websockets import ConnectionClosed, connect
 
 from app.application import create_app
 from app.schemas.ranking import RankingQuery
-from app.services import socket_limits
-from app.services.ranking_stream import stream_view_messages
+from app.services.rankings import socket_limits
+from app.services.rankings.ranking_stream import stream_view_messages
 from tests.run_client import RunClient
 
 RECEIVE_TIMEOUT_S = 30

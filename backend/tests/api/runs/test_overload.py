@@ -8,7 +8,7 @@ from sqlalchemy import text
 from app.core import work_queue
 from app.db.driver_statement import DriverStatement
 from app.db.statement_pipeline import StatementPipeline
-from app.services import point_upload
+from app.services.runs import point_upload
 from tests.run_client import RunClient, build_points, get_error
 
 

@@ -3,7 +3,7 @@ from unittest.mock import AsyncMock, Mock
 
 import pytest
 
-from app.services import course_cache
+from app.services.courses import course_cache
 from tests.run_client import RunClient
 
 

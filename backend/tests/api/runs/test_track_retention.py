@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import func, select, text
 
 from app.models.run import TrackBatch
-from app.services.track_retention import delete_expired_tracks, end_abandoned_runs
+from app.services.runs.track_retention import delete_expired_tracks, end_abandoned_runs
 from tests.factories import WINDOW_START
 from tests.run_client import FINISH_PASSAGE_TIMES_S
 
