@@ -11,6 +11,8 @@ from sqlalchemy.sql.compiler import SQLCompiler
 
 from app.db.engine import CONNECTION_ERRORS, DRIVER_NAME
 
+# Uploads share connections, so one that hangs without a reset would otherwise stop them all.
+STATEMENT_TIMEOUT_S = 10
 DIALECT = URL.create(DRIVER_NAME).get_dialect()()
 CALL_INDEX = bindparam("call_index", type_=Integer).label("call_index")
 
@@ -42,12 +44,14 @@ class DriverStatement:
         arguments = [self._list_arguments(parameters, call_index) for call_index, parameters in enumerate(calls)]
         driver = cast("asyncpg.Connection[asyncpg.Record]", (await connection.get_raw_connection()).driver_connection)
         try:
-            records = await driver.fetchmany(self._sql, arguments)
+            records = await driver.fetchmany(self._sql, arguments, timeout=STATEMENT_TIMEOUT_S)
         except CONNECTION_ERRORS as error:
+            is_lost = driver.is_closed() or isinstance(error, TimeoutError)
+            # A graceful close would wait for a server that may never answer.
+            driver.terminate()
             # SQLAlchemy did not see the error, so it would return a closed connection to the pool.
-            is_closed = driver.is_closed()
             await connection.invalidate()
-            raise DBAPIError(self._sql, None, error, connection_invalidated=is_closed) from error
+            raise DBAPIError(self._sql, None, error, connection_invalidated=is_lost) from error
         rows = [dict(record.items()) for record in records]
         rows_by_call_index = {row.pop(CALL_INDEX.name): row for row in rows}
         return [rows_by_call_index.get(call_index) for call_index in range(len(calls))]

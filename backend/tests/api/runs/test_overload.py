@@ -121,6 +121,16 @@ async def test_connection_cut_during_an_upload_gets_503(app, context, start_run)
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
 
 
+async def test_upload_gets_503_when_the_database_does_not_answer(start_run, db, monkeypatch):
+    run = await start_run()
+    await db.execute(text("LOCK TABLE runs"))
+    monkeypatch.setattr("app.db.driver_statement.STATEMENT_TIMEOUT_S", 0.01)
+
+    response = await run.upload_points(build_points(36))
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
+
+
 async def test_finish_is_not_stored_when_the_connection_is_cut_before_its_commit(start_run, race):
     run = await start_run(race)
     points = build_points(5000)
