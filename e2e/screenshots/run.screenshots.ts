@@ -1,6 +1,6 @@
 import { addDays, addMinutes } from 'date-fns';
 
-import { withdrawFromRace } from '../../src/api/generated';
+import { removeRegistration, withdrawFromRace } from '../../src/api/generated';
 import { abortRequests, captureScreen, captureWithText, suspendRequests } from '../support/capture';
 import { createChallenge } from '../support/challenges';
 import { createUser, expect, locateText, openApp, pressButton, test } from '../support/fixtures';
@@ -130,6 +130,19 @@ test('a challenge run on a phone whose storage is full', async ({ page }) => {
   await setConditions(page, { isOnline: false });
   await holdFinish(page);
   await captureScreen(page, 'summary-storage-error');
+});
+
+test('a runner who is removed in mid-run', async ({ page }) => {
+  const { runner, race } = await createRaceEntry();
+  await openApp(page, runner);
+  await selectOption(page, /Canal Bridge/);
+  await startRun(page);
+  await runDistance(page, 600);
+  await expect(page.getByLabel('Rank 1 of 1')).toBeVisible();
+
+  await removeRegistration({ client: runner.client, path: { race_id: race.id, bib: 1 } });
+  await runDistance(page, 600);
+  await captureWithText(page, 'You’re no longer in this race', 'run-live-removed');
 });
 
 test('a four-digit rank', async ({ page }) => {

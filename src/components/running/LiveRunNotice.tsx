@@ -13,6 +13,7 @@ export function LiveRunNotice({ isGpsLost }: { isGpsLost: boolean }): ReactEleme
   const isRemovedFromRace = useRunStore(({ activeRun }) => activeRun?.isRemovedFromRace);
   useAnnouncement(t(isGpsLost ? 'run.live.signalLost.title' : 'run.live.announcements.signalRestored'));
   useAnnouncement(hasStorageError ? t('run.live.writeFailed.title') : null);
+  useAnnouncement(isRemovedFromRace ? t('run.live.removed.title') : null);
 
   if (isGpsLost || hasStorageError) {
     const problem = isGpsLost ? 'signalLost' : 'writeFailed';

@@ -107,6 +107,7 @@ describe('notices', () => {
     await act(() => moveRunner(environment, 10, 3));
 
     expect(screen.getByText('You’re no longer in this race')).toBeVisible();
+    expect(screen.getByText('Free run')).toBeVisible();
   });
 
   test('announces a passage, a pause and a lost signal, but never the clock', async () => {

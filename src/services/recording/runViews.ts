@@ -5,18 +5,22 @@ import { shallow } from 'zustand/shallow';
 import type { RunDetail } from '../../api/generated';
 import { estimateNextCheckpoint } from '../../domain/checkpointEstimate';
 import { calculateCurrentPaceSPerKm } from '../../domain/currentPace';
+import type { RunTarget } from '../../domain/runTarget';
 import { hasOpenPause } from '../../domain/runTimeline';
 import { summarizeTrack } from '../../domain/trackSummary';
 import type { ActiveRun, QueuedAction, RunStore, UnsentRun } from '../../stores/runStore';
 import { formatRunInstant, getTimeline, isActiveRun, type LocalRun, type RunRecord } from './localRun';
 import { TRACK_RETENTION_MS } from './trackExpiry';
 
+const FREE_RUN_TARGET: RunTarget = { kind: 'free' };
+
 // A finished run changes only with its record, so it is not summarized again for each fix of a later run.
 const unsentRunCache = new WeakMap<RunRecord, UnsentRun>();
 
 function buildActiveRun(run: LocalRun): ActiveRun {
-  const { id, target, track } = run;
+  const { id, track } = run;
   const { pauses, standing, isRemovedFromRace, refusal } = run.record;
+  const target = isRemovedFromRace ? FREE_RUN_TARGET : run.target;
   const { distanceM, lastPoint } = track.state;
   const isPaused = hasOpenPause(pauses);
   return {
