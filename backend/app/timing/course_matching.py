@@ -30,7 +30,6 @@ OFF_COURSE_COST_M = 45
 GAP_ESTIMATE_WEIGHT = 0.1
 # A gap with more displacement is more likely a lap, but the stop stays close enough in cost to raise a flag.
 DISPLACED_STOP_COST_M = 45
-STOP_DISPLACEMENT_WEIGHT = 1
 BACKWARD_GAP_COST_M = 150
 
 
@@ -115,7 +114,7 @@ def _calculate_gap_cost_m(advance_m: float, movement: Movement) -> float:
     stop_cost_m = abs(abs(advance_m) - displacement_m)
     if displacement_m <= MAX_STOP_DRIFT_M:
         return min(running_cost_m, stop_cost_m)
-    stop_cost_m += DISPLACED_STOP_COST_M + STOP_DISPLACEMENT_WEIGHT * displacement_m
+    stop_cost_m += DISPLACED_STOP_COST_M + displacement_m
     # A runner who reappears further back has more likely run most of a lap than walked backward.
     is_backward = advance_m < -MAX_STOP_DRIFT_M
     return min(running_cost_m, stop_cost_m) + (BACKWARD_GAP_COST_M if is_backward else 0)

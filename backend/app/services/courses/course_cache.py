@@ -34,12 +34,11 @@ def find_cached_course(key: CourseKey) -> PreparedCourse | None:
     return _courses.get(key)
 
 
-async def get_prepared_course(connection: AsyncConnection, race_id: UUID, course_version: int) -> PreparedCourse:
-    key = CourseKey(race_id, course_version)
+async def get_prepared_course(connection: AsyncConnection, key: CourseKey) -> PreparedCourse:
     if key not in _courses:
         async with _load_lock:
             if key not in _courses:
-                _courses[key] = await _load_prepared_course(connection, race_id)
+                _courses[key] = await _load_prepared_course(connection, key.race_id)
     _courses.move_to_end(key)
     if len(_courses) > MAX_CACHED_COURSE_COUNT:
         _courses.popitem(last=False)

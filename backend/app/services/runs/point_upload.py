@@ -80,7 +80,7 @@ async def _append_points(connection: AsyncConnection, run: WritableRun, points: 
     state = load_timing_state(run.timing_state)
     course = None
     if course_key := run.get_course_key():
-        course = await get_prepared_course(connection, *course_key)
+        course = await get_prepared_course(connection, course_key)
         if run.timed_course_version != run.course_version:
             state = await replay_track(await load_batches(connection, run.run_id), run.pauses, course)
             run.timed_course_version = run.course_version

@@ -12,7 +12,7 @@ from app.core.errors import RuleViolationError
 from app.models.run import Run, RunKind, RunSource, RunState
 from app.schemas.run import RunDetail
 from app.schemas.run_upload import RunSubmission
-from app.services.courses.course_cache import get_prepared_course
+from app.services.courses.course_cache import CourseKey, get_prepared_course
 from app.services.races.race_access import ClosedRaceError
 from app.services.runs.race_entries import (
     LockedRegistration,
@@ -57,7 +57,7 @@ async def _enter_race(connection: AsyncConnection, run: WritableRun, submission:
     entry = await validate_entry(connection, race_id, run.user_id, run.source, run.started_at, now)
     if not run.has_track(now):
         raise RuleViolationError("track_expired", f"The track of run id={run.run_id} has expired")
-    course = await get_prepared_course(connection, race_id, entry.course_version)
+    course = await get_prepared_course(connection, CourseKey(race_id, entry.course_version))
     state = await replay_track(await load_batches(connection, run.run_id), run.pauses, course)
     outcome = build_outcome(state, course, entry.closes_at, now)
     if run.source is RunSource.IMPORT and isinstance(course, VirtualCourse):
